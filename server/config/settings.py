@@ -1,0 +1,145 @@
+"""Production settings. docs/deployment.md lists the environment variables."""
+
+from pathlib import Path
+from urllib.parse import urlsplit
+
+import django_stubs_ext
+import environ
+
+from config.beat_schedule import BEAT_SCHEDULE
+from config.rest_framework import *  # noqa: F403
+
+django_stubs_ext.monkeypatch()
+env = environ.Env()
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=str(SERVER_DIRECTORY / "data")))
+DATA_DIRECTORY.mkdir(parents=True, exist_ok=True)
+REDIS_URL = env.str("REDIS_URL", default="redis://localhost:6379/0")
+# Separates the Redis keys and channels of installations that share one Redis server.
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="portside")
+
+SECRET_KEY = env.str("SECRET_KEY")
+PUBLIC_URL = env.str("PUBLIC_URL", default="https://portside.fm").rstrip("/")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
+
+INSTALLED_APPS = [
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.humanize",
+    "django.contrib.sessions",
+    "django.contrib.messages",
+    "django.contrib.staticfiles",
+    "rest_framework",
+    "drf_spectacular",
+    "portside.common",
+    "portside.media",
+    "portside.search",
+    "portside.ports",
+    "portside.accounts",
+    "portside.notifications",
+    "portside.catalog",
+    "portside.crews",
+    "portside.uploads",
+    "portside.billing",
+    "portside.ads",
+    "portside.plays",
+    "portside.payouts",
+    "portside.library",
+    "portside.streaming",
+    "portside.shows",
+    "portside.discussions",
+    "portside.achievements",
+    "portside.moderation",
+    "portside.discovery",
+    "portside.profiles",
+    "portside.realtime",
+    "portside.operations",
+    "portside.website",
+    "portside.studio",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
+]
+
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
+    }
+]
+
+DATABASES = {
+    "default": {
+        "ENGINE": "django.db.backends.sqlite3",
+        "NAME": DATA_DIRECTORY / "portside.sqlite3",
+        # Must stay 0 under ASGI, where every request runs in a new thread.
+        "CONN_MAX_AGE": env.int("DATABASE_CONN_MAX_AGE", default=0),
+        "OPTIONS": {
+            # With IMMEDIATE, a transaction waits for the write lock when it begins, so writes
+            # are serialized and none fails halfway.
+            "transaction_mode": "IMMEDIATE",
+            "timeout": 30,
+            "init_command": "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL",
+        },
+    }
+}
+BATCH_PAUSE_SECONDS = 0.05
+
+STATIC_URL = "/static/"
+MEDIA_ROOT = DATA_DIRECTORY / "media"
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}],
+            "prefix": REDIS_KEY_PREFIX,
+        },
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = BEAT_SCHEDULE
+CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "celerybeat-schedule")
+
+vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Portside <hello@portside.fm>")
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL", default="support@portside.fm")
+
+SUBSCRIPTION_PRICE_CENTS = env.int("SUBSCRIPTION_PRICE_CENTS", default=1599)
+# False removes "Manage on web" and every price from the app, for stores that forbid them.
+SHOW_PURCHASE_LINKS = env.bool("SHOW_PURCHASE_LINKS", default=True)
+
+SECURE_SSL_REDIRECT = True
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SESSION_COOKIE_SECURE = True
+CSRF_COOKIE_SECURE = True

@@ -1,0 +1,19 @@
+"""Development settings: plain HTTP, fakes and the /dev endpoints."""
+
+import os
+
+os.environ.setdefault("SECRET_KEY", "development-only-secret-key-of-at-least-32-bytes")
+os.environ.setdefault("PUBLIC_URL", "http://localhost:8000")
+
+from config.settings import *  # noqa: F403
+from config.settings import INSTALLED_APPS
+
+DEBUG = True
+ALLOWED_HOSTS = ["*"]
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+ROOT_URLCONF = "dev.urls"
+
+SECURE_SSL_REDIRECT = False
+SECURE_HSTS_SECONDS = 0
+SESSION_COOKIE_SECURE = False
+CSRF_COOKIE_SECURE = False

@@ -1,0 +1,27 @@
+"""Session tokens: JWTs that are valid only while their DeviceSession row exists."""
+
+from django.utils import timezone
+from rest_framework_simplejwt.tokens import AccessToken, Token
+
+from portside.accounts.models import SESSION_LIFETIME, DeviceSession
+
+SESSION_ID_CLAIM = "sid"
+
+
+def create_session_token(*, session: DeviceSession) -> str:
+    token = AccessToken.for_user(session.user)
+    token.set_exp(lifetime=SESSION_LIFETIME)
+    token[SESSION_ID_CLAIM] = str(session.id)
+    return str(token)
+
+
+def find_active_session(*, session_id: str) -> DeviceSession | None:
+    return (
+        DeviceSession.objects.select_related("user__port")
+        .filter(id=session_id, expires_at__gt=timezone.now(), user__is_active=True)
+        .first()
+    )
+
+
+def find_token_session(*, token: Token) -> DeviceSession | None:
+    return find_active_session(session_id=token[SESSION_ID_CLAIM])

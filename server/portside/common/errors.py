@@ -1,0 +1,24 @@
+"""The API's one error shape: {"type", "errors": [{"code", "detail", "attr"}]}."""
+
+from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
+from drf_standardized_errors.formatter import ExceptionFormatter
+from drf_standardized_errors.types import Error
+from rest_framework.exceptions import APIException
+
+
+class ServiceError(APIException):
+    """A request that a business rule refuses. Clients branch on code and display message."""
+
+    def __init__(self, *, code: str, message: str, status_code: int = 400) -> None:
+        super().__init__(detail=message, code=code)
+        self.code = code
+        self.message = message
+        self.status_code = status_code
+
+
+class CamelCaseExceptionFormatter(ExceptionFormatter):
+    def get_errors(self) -> list[Error]:
+        errors = super().get_errors()
+        for error in errors:
+            error.attr = error.attr and camelize_re.sub(underscore_to_camel, error.attr)
+        return errors

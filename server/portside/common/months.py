@@ -1,0 +1,17 @@
+"""UTC calendar months, written as YYYY-MM."""
+
+from datetime import UTC, datetime
+
+
+def format_month(instant: datetime) -> str:
+    return instant.astimezone(UTC).strftime("%Y-%m")
+
+
+def get_month_start(month: str) -> datetime:
+    return datetime.strptime(month, "%Y-%m").replace(tzinfo=UTC)
+
+
+def add_months(month: str, month_count: int) -> str:
+    start = get_month_start(month)
+    year, month_index = divmod(start.year * 12 + start.month - 1 + month_count, 12)
+    return f"{year:04d}-{month_index + 1:02d}"

@@ -1,0 +1,5 @@
+from typing import Any
+
+
+def create_http_application(*, django_application: Any) -> Any:
+    return django_application

@@ -1,0 +1,33 @@
+from django.db import models
+from django.utils import timezone
+
+
+class NotificationKind(models.TextChoices):
+    REPLY = "reply"
+    BADGE = "badge"
+    EARLY_TRACK = "earlyTrack"
+    NEW_SHOW = "newShow"
+    CHAT_OPEN = "chatOpen"
+    SHOW_CHANGE = "showChange"
+    MODERATION = "moderation"
+
+
+class Notification(models.Model):
+    user = models.ForeignKey("accounts.User", models.CASCADE, related_name="notifications")
+    # The user whose name or text the notification quotes. It is deleted with their content.
+    actor = models.ForeignKey(
+        "accounts.User", models.CASCADE, null=True, blank=True, related_name="+"
+    )
+    kind = models.CharField(max_length=16, choices=NotificationKind)
+    title = models.CharField(max_length=300)
+    body = models.CharField(max_length=500, blank=True)
+    # The part of an app link after portside://, for example "shows/12".
+    link_path = models.CharField(max_length=200)
+    dedupe_key = models.CharField(max_length=100)
+    created_at = models.DateTimeField(default=timezone.now)
+    read_at = models.DateTimeField(null=True, blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "dedupe_key"], name="unique_notification")
+        ]
