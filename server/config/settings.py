@@ -111,6 +111,23 @@ BATCH_PAUSE_SECONDS = 0.05
 
 STATIC_URL = "/static/"
 MEDIA_ROOT = DATA_DIRECTORY / "media"
+STORAGES: dict[str, dict[str, object]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+# The bucket must be private. boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
+if S3_BUCKET_NAME := env.str("S3_BUCKET_NAME", default=""):
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET_NAME,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            "region_name": env.str("S3_REGION_NAME", default=None),
+            "signature_version": "s3v4",
+            # Spools files above 10 MB to disk; the default keeps a whole original in memory.
+            "max_memory_size": 10_000_000,
+        },
+    }
 
 CHANNEL_LAYERS = {
     "default": {
