@@ -151,6 +151,15 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Portside <hello@port
 SUPPORT_EMAIL = env.str("SUPPORT_EMAIL", default="support@portside.fm")
 
 SUBSCRIPTION_PRICE_CENTS = env.int("SUBSCRIPTION_PRICE_CENTS", default=1599)
+# The dotted path of a billing.gateway.PaymentGateway class. Without one, the website shows
+# PAYMENT_INSTRUCTIONS and staff record payments in the admin.
+PAYMENT_GATEWAY = env.str("PAYMENT_GATEWAY", default="")
+PAYMENT_INSTRUCTIONS = env.str(
+    "PAYMENT_INSTRUCTIONS", default=f"Write to {SUPPORT_EMAIL} and we will tell you how to pay."
+)
+# The webhook refuses every request while this is empty.
+PAYMENT_WEBHOOK_SECRET = env.str("PAYMENT_WEBHOOK_SECRET", default="")
+MINIMUM_TRANSFER_CENTS = env.int("MINIMUM_TRANSFER_CENTS", default=1000)
 # False removes "Manage on web" and every price from the app, for stores that forbid them.
 SHOW_PURCHASE_LINKS = env.bool("SHOW_PURCHASE_LINKS", default=True)
 

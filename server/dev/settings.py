@@ -12,6 +12,7 @@ DEBUG = True
 ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
+PAYMENT_GATEWAY = "dev.payments.FakePaymentGateway"
 
 SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
