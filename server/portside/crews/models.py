@@ -30,3 +30,4 @@ class CrewMember(models.Model):
         constraints = [
             models.UniqueConstraint(fields=["user", "artist", "source"], name="unique_crew_member")
         ]
+        indexes = [models.Index(fields=["artist", "valid_until", "user"])]

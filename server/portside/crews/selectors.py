@@ -2,7 +2,9 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from portside.accounts.models import User
-from portside.catalog.models import Artist
+from portside.catalog.models import Artist, Track
+from portside.catalog.selectors import list_visible_artists, list_visible_tracks
+from portside.common.errors import ServiceError
 from portside.crews.models import CrewMember
 
 
@@ -19,3 +21,28 @@ def get_crew_artist_ids(*, user: User) -> set[int]:
 
 def has_crew_access(*, user: User, artist_id: int) -> bool:
     return artist_id in get_crew_artist_ids(user=user)
+
+
+def get_accessible_crew_artist(*, user: User, artist_id: int) -> Artist:
+    """Return the artist of a Crew that user may enter, or raise a 404 or 403 ServiceError."""
+    artist = list_visible_artists().filter(id=artist_id).first()
+    if artist is None:
+        raise ServiceError(code="not_found", message="This Crew isn't available.", status_code=404)
+    if not has_crew_access(user=user, artist_id=artist_id):
+        raise ServiceError(
+            code="crew_only", message=f"This is for {artist.name}'s Crew only.", status_code=403
+        )
+    return artist
+
+
+def count_crew_members(*, artist: Artist) -> int:
+    """Count current members once each, whatever the sources of their access."""
+    return list_active_memberships().filter(artist=artist).values("user").distinct().count()
+
+
+def list_early_tracks(*, artist: Artist) -> QuerySet[Track]:
+    return (
+        list_visible_tracks()
+        .filter(artist=artist, early_crew_until__gt=timezone.now())
+        .order_by("-release_at", "album_id", "position")
+    )
