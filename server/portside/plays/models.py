@@ -21,6 +21,24 @@ class PlayEvent(models.Model):
         constraints = [
             models.UniqueConstraint(fields=["user", "started_at", "track"], name="unique_play")
         ]
+        # Covers the weekly listener ranking, which then reads no table rows.
+        indexes = [models.Index(fields=["artist", "started_at", "user", "seconds_played"])]
+
+
+class PlayExtension(models.Model):
+    """Growth of a play that was reported after the play's booking month had closed."""
+
+    play = models.ForeignKey(PlayEvent, models.PROTECT, related_name="extensions", db_index=False)
+    # The play's total length after this extension.
+    seconds_played = models.PositiveIntegerField()
+    # The seconds that this extension credits to month.
+    counted_seconds = models.PositiveIntegerField()
+    month = models.CharField(max_length=7, db_index=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["play", "seconds_played"], name="unique_play_extension")
+        ]
 
 
 class MonthlyArtistTotal(models.Model):

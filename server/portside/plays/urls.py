@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.plays import views
+
+urlpatterns = [
+    path("plays", views.PlayUploadView.as_view()),
+    path("me/recent-tracks", views.RecentTracksView.as_view()),
+]
