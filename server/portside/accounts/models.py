@@ -20,9 +20,16 @@ class Tier(models.TextChoices):
     PAID = "paid"
 
 
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
 class UserManager(BaseUserManager["User"]):
+    def get_by_natural_key(self, username: str | None) -> "User":
+        return self.get(email=normalize_email(username or ""))
+
     def create_superuser(self, email: str, password: str | None = None) -> "User":
-        user = self.model(email=email.strip().lower(), is_staff=True, is_superuser=True)
+        user = self.model(email=normalize_email(email), is_staff=True, is_superuser=True)
         user.set_password(password)
         user.save()
         return user
@@ -52,6 +59,9 @@ class User(AbstractBaseUser, PermissionsMixin):
 
     def __str__(self) -> str:
         return self.email or f"Deleted user {self.pk}"
+
+    def clean(self) -> None:
+        self.email = normalize_email(self.email) if self.email else None
 
     @property
     def tier(self) -> Tier:
@@ -88,3 +98,28 @@ class Block(models.Model):
                 condition=~models.Q(blocker=models.F("blocked")), name="no_self_block"
             ),
         ]
+
+
+class SignInCode(models.Model):
+    """An emailed code. The row outlives the code, because the throttles count rows."""
+
+    email_hash = models.CharField(max_length=64)
+    client_hash = models.CharField(max_length=64)
+    code_hash = models.CharField(max_length=64)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    created_at = models.DateTimeField(default=timezone.now)
+    used_at = models.DateTimeField(null=True, blank=True)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["email_hash", "created_at"]),
+            models.Index(fields=["client_hash", "created_at"]),
+        ]
+
+
+class WebLink(models.Model):
+    """A single-use token that signs a web view in as a child of session."""
+
+    token_hash = models.CharField(max_length=64, primary_key=True)
+    session = models.ForeignKey(DeviceSession, models.CASCADE, related_name="+")
+    expires_at = models.DateTimeField()

@@ -1,6 +1,8 @@
 """Session tokens: JWTs that are valid only while their DeviceSession row exists."""
 
 from django.utils import timezone
+from django.utils.crypto import salted_hmac
+from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from portside.accounts.models import SESSION_LIFETIME, DeviceSession
@@ -25,3 +27,16 @@ def find_active_session(*, session_id: str) -> DeviceSession | None:
 
 def find_token_session(*, token: Token) -> DeviceSession | None:
     return find_active_session(session_id=token[SESSION_ID_CLAIM])
+
+
+def find_raw_token_session(*, raw_token: str) -> DeviceSession | None:
+    try:
+        token = AccessToken(raw_token)  # type: ignore[arg-type]
+    except TokenError:
+        return None
+    return find_token_session(token=token)
+
+
+def hash_secret(value: str) -> str:
+    """Return a hash that is keyed with SECRET_KEY, so a database copy cannot reverse it."""
+    return salted_hmac("portside.accounts", value, algorithm="sha256").hexdigest()

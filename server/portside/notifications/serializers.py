@@ -12,3 +12,7 @@ class NotificationSerializer(Serializer):
     link_path = serializers.CharField()
     created_at = serializers.DateTimeField()
     read_at = serializers.DateTimeField(allow_null=True)
+
+
+class NotificationsReadSerializer(Serializer):
+    up_to_id = IdField()

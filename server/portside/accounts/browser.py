@@ -1,0 +1,48 @@
+"""Website sign-ins: Django sessions that last as long as their DeviceSession."""
+
+from collections.abc import Callable
+
+from django.contrib import auth
+from django.contrib.sessions.backends.base import SessionBase
+from django.http import HttpRequest, HttpResponse
+
+from portside.accounts.models import DeviceSession
+from portside.accounts.services import revoke_session
+from portside.accounts.tokens import find_active_session
+
+DEVICE_SESSION_KEY = "device_session_id"
+
+
+def log_in_browser(request: HttpRequest, session: DeviceSession) -> None:
+    log_out_browser(request)
+    auth.login(request, session.user)
+    request.session[DEVICE_SESSION_KEY] = str(session.id)
+    request.session.set_expiry(session.expires_at)
+
+
+def log_out_browser(request: HttpRequest) -> None:
+    if session := find_browser_session(django_session=request.session):
+        revoke_session(session=session)
+    auth.logout(request)
+
+
+def find_browser_session(*, django_session: SessionBase) -> DeviceSession | None:
+    session_id = django_session.get(DEVICE_SESSION_KEY)
+    return find_active_session(session_id=session_id) if session_id else None
+
+
+class DeviceSessionMiddleware:
+    """Signs a browser out when its DeviceSession has ended. Admin password logins have none."""
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        # Reading the session adds "Vary: Cookie", so requests without the cookie skip it.
+        if (
+            request.session.session_key
+            and DEVICE_SESSION_KEY in request.session
+            and find_browser_session(django_session=request.session) is None
+        ):
+            auth.logout(request)
+        return self.get_response(request)
