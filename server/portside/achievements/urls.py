@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.achievements import views
+
+urlpatterns = [
+    path("me/achievements", views.AchievementsView.as_view()),
+    path("me/badges/seen", views.BadgesSeenView.as_view()),
+]
