@@ -109,6 +109,8 @@ DATABASES = {
     }
 }
 BATCH_PAUSE_SECONDS = 0.05
+# migrate loads the bundled cities that have at least this population.
+PORT_MIN_POPULATION = 0
 
 STATIC_URL = "/static/"
 MEDIA_ROOT = DATA_DIRECTORY / "media"

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.ports import views
+
+urlpatterns = [
+    path("ports", views.PortSearchView.as_view()),
+    path("ports/nearest", views.NearestPortView.as_view()),
+]

@@ -1,16 +1,36 @@
 """Writes to the search index. Visibility is checked at query time, so drafts may be indexed."""
 
+import json
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 
-from django.db import transaction
+from django.db import connection, transaction
 
-from portside.search.models import DocumentKind, SearchEntry
+from portside.search.models import SearchEntry
 from portside.search.normalization import collect_indexed_tokens, join_words
 from portside.search.terms import KIND_CODES, Field, format_term
 
 DOCUMENT_ID_BITS = 40
 KIND_BITS = 3
+DELETE_BATCH_SIZE = 900
+# FTS5 writes a new segment after every statement and every descending rowid, so a batch is one
+# statement over a JSON array of EntryRow values in ascending order.
+INSERT_SQL = """
+    INSERT INTO search_searchentry (id, kind, document_id, artist_id, port_id, terms)
+    SELECT json_extract(value, '$[0]'), json_extract(value, '$[1]'), json_extract(value, '$[2]'),
+           json_extract(value, '$[3]'), json_extract(value, '$[4]'), json_extract(value, '$[5]')
+    FROM json_each(%s)
+"""
+
+
+class EntryRow(NamedTuple):
+    id: int
+    kind: str
+    document_id: int
+    artist_id: int | None
+    port_id: int | None
+    terms: str
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -18,7 +38,7 @@ class Document:
     document_id: int
     # The name or title.
     text: str
-    # Other whole names of the same thing.
+    # Other whole names of the same thing, each normalized by join_words.
     aliases: Sequence[str] = ()
     # Text that a query may mix with the name, such as a track's artist name.
     context: str = ""
@@ -51,23 +71,24 @@ def index_document(
 
 def index_documents(*, kind: str, documents: Iterable[Document]) -> None:
     """Add or replace documents of one DocumentKind in bulk."""
-    entries = [build_entry(kind=kind, document=document) for document in documents]
-    # FTS5 writes a new segment whenever a rowid is lower than the previous one.
-    entries.sort(key=lambda entry: entry.id)
-    with transaction.atomic():
-        document_ids = [entry.document_id for entry in entries]
-        SearchEntry.objects.filter(kind=kind, document_id__in=document_ids).delete()
-        SearchEntry.objects.bulk_create(entries)
+    rows = sorted(build_entry_row(kind=kind, document=document) for document in documents)
+    document_ids = [row.document_id for row in rows]
+    with transaction.atomic(), connection.cursor() as cursor:
+        # SQLite limits the number of parameters in one statement.
+        for start in range(0, len(document_ids), DELETE_BATCH_SIZE):
+            batch_ids = document_ids[start : start + DELETE_BATCH_SIZE]
+            SearchEntry.objects.filter(kind=kind, document_id__in=batch_ids).delete()
+        cursor.execute(INSERT_SQL, [json.dumps(rows)])
 
 
 def remove_document(*, kind: str, document_id: int) -> None:
     SearchEntry.objects.filter(kind=kind, document_id=document_id).delete()
 
 
-def build_entry(*, kind: str, document: Document) -> SearchEntry:
-    return SearchEntry(
+def build_entry_row(*, kind: str, document: Document) -> EntryRow:
+    return EntryRow(
         id=get_entry_id(kind=kind, document=document),
-        kind=DocumentKind(kind),
+        kind=kind,
         document_id=document.document_id,
         artist_id=document.artist_id,
         port_id=document.port_id,
@@ -87,7 +108,7 @@ def get_entry_id(*, kind: str, document: Document) -> int:
 
 def list_terms(*, kind: str, document: Document) -> list[str]:
     name_tokens = collect_indexed_tokens(document.text)
-    whole_aliases = {join_words(alias) for alias in document.aliases}
+    whole_aliases = set(document.aliases)
     tokens_by_field = {
         Field.WHOLE_NAME: {join_words(document.text)},
         Field.WHOLE_ALIAS: whole_aliases,
@@ -98,6 +119,6 @@ def list_terms(*, kind: str, document: Document) -> list[str]:
     return [
         format_term(kind=kind, field=field, token=token)
         for field, tokens in tokens_by_field.items()
-        for token in sorted(tokens)
+        for token in tokens
         if token
     ]
