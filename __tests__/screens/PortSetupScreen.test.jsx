@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp, user } from '../support/renderApp';
+import { fixtures } from '../support/runtime';
+
+async function renderPortSetup() {
+  return renderApp({
+    session: await fixtures.createListener({ portId: undefined }),
+  });
+}
+
+test('location suggests the nearest city', async () => {
+  await renderPortSetup();
+
+  await user.press(screen.getByRole('button', { name: 'Use my location' }));
+
+  expect(await screen.findByText('Oregon, United States')).toBeVisible();
+});
+
+test('a denied location permission points to manual entry', async () => {
+  const { location } = await renderPortSetup();
+  location.denyPermission();
+
+  await user.press(screen.getByRole('button', { name: 'Use my location' }));
+
+  expect(
+    await screen.findByText(/Location is off.*Type your city/),
+  ).toBeVisible();
+});
+
+test('an unknown city shows the empty state', async () => {
+  await renderPortSetup();
+
+  await user.paste(screen.getByLabelText('City'), 'zzzzqqq');
+
+  expect(await screen.findByText('No city found')).toBeVisible();
+});

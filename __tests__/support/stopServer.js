@@ -1,0 +1,3 @@
+module.exports = function stopServer() {
+  return global.testServer.stop();
+};

@@ -1,0 +1,25 @@
+import { createFakeKeychain } from './createFakeKeychain';
+import { createFakeLocation } from './createFakeLocation';
+
+/** The stand-ins that the browser preview and Jest share. */
+export function createFakeServices({
+  serverUrl,
+  network,
+  storage,
+  secureStorage,
+}) {
+  return {
+    serverUrl,
+    device: {
+      getDetails: () => ({
+        name: 'Preview',
+        platform: 'ios',
+        appVersion: '1.0.0',
+      }),
+    },
+    keychain: createFakeKeychain(secureStorage),
+    location: createFakeLocation(),
+    network,
+    storage,
+  };
+}

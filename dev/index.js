@@ -1,0 +1,7 @@
+// The entry point of debug builds on a phone. It keeps every native adapter.
+import { registerApp } from '../src/registerApp';
+import { createNativeServices } from '../src/services/createNativeServices';
+
+const serverUrl = process.env.PORTSIDE_SERVER_URL || 'http://localhost:8000';
+
+registerApp(createNativeServices({ serverUrl }));

@@ -1,0 +1,26 @@
+import { createFakeNetwork } from '../fakes/createFakeNetwork';
+import { createFakeServices } from '../fakes/createFakeServices';
+
+const OFFLINE_KEY = 'preview.isOffline';
+
+/** Storage is per browser tab, so that two tabs are two phones. */
+export function createPreviewServices() {
+  const network = createFakeNetwork({
+    fetch: (request, options) => window.fetch(request, options),
+    WebSocket,
+    isConnected: sessionStorage.getItem(OFFLINE_KEY) !== 'true',
+  });
+  // Airplane mode outlasts a reload, as it outlasts an app restart.
+  network.subscribe(({ isConnected }) =>
+    sessionStorage.setItem(OFFLINE_KEY, !isConnected),
+  );
+
+  return {
+    ...createFakeServices({
+      serverUrl: window.location.origin,
+      network,
+      storage: sessionStorage,
+      secureStorage: sessionStorage,
+    }),
+  };
+}

@@ -1,0 +1,26 @@
+// The browser preview's entry point.
+import { AppRegistry } from 'react-native';
+import appManifest from '../../app.json';
+import { openLinkPath } from '../../src/navigation/links';
+import { registerApp } from '../../src/registerApp';
+import { signOut, startSession } from '../../src/session/authentication';
+import { useSessionStore } from '../../src/session/sessionStore';
+import { createPreviewServices } from './createPreviewServices';
+
+const services = createPreviewServices();
+registerApp(services);
+AppRegistry.runApplication(appManifest.name, {
+  rootTag: document.getElementById('root'),
+});
+
+/** What the control panel and the Chromium tests can do from outside the app. */
+window.preview = {
+  services,
+  openLinkPath,
+  async switchSession(session) {
+    if (useSessionStore.getState().status === 'signedIn') {
+      await signOut();
+    }
+    await startSession(session);
+  },
+};

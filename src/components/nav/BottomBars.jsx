@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomBarsStore } from '../../hooks/useBottomInset';
+import { TabBar } from './TabBar';
+
+const MIN_BOTTOM_MARGIN = 12;
+
+/** Floats over every screen, and publishes its height so that content can clear it. */
+export function BottomBars({ activeTabName }) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_MARGIN);
+  useEffect(() => () => useBottomBarsStore.setState({ height: 0 }), []);
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) =>
+        useBottomBarsStore.setState({ height: nativeEvent.layout.height })
+      }
+      style={[styles.bars, { paddingBottom }]}
+    >
+      <TabBar activeTabName={activeTabName} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,40 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../api/connectionStore';
+import { radii, spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function OfflineBanner() {
+  const colors = useColors();
+  if (useIsOnline()) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role="alert"
+      style={[styles.banner, { backgroundColor: colors.inverseSurface }]}
+    >
+      <Icon source={CloudOff} size={18} color="inverseOnSurface" />
+      <Text weight="medium" color="inverseOnSurface" style={styles.text}>
+        You're offline. Your plays still count.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: spacing.page,
+    marginVertical: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.input,
+  },
+  text: { flex: 1 },
+});

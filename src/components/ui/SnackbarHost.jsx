@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { radii, typography } from '../../theme/tokens';
+import { hideSnackbar, useSnackbarStore } from '../../utils/snackbar';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 6000;
+
+export function SnackbarHost() {
+  const snackbar = useSnackbarStore(state => state.snackbar);
+  const paddingBottom = useBottomInset();
+  if (!snackbar) {
+    return null;
+  }
+  const { id, message, action } = snackbar;
+  return (
+    <Snackbar
+      key={id}
+      visible
+      duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      onDismiss={hideSnackbar}
+      action={action && { ...action, labelStyle: typography.label }}
+      wrapperStyle={[styles.wrapper, { paddingBottom }]}
+      style={styles.snackbar}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { paddingHorizontal: 6 },
+  snackbar: { borderRadius: radii.input },
+});

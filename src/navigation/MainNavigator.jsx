@@ -1,0 +1,50 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
+import { BottomBars } from '../components/nav/BottomBars';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { OverlayHost } from '../overlays/OverlayHost';
+import { usePendingLink } from './links';
+import { useOverlayStore } from './overlayStore';
+import { DETAIL_ROUTES } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+function MainLayout({ state, children }) {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasOverlay = useOverlayStore(({ overlays }) =>
+    overlays.some(overlay => !overlay.isClosing),
+  );
+  const route = DETAIL_ROUTES[state.routes[state.index].name];
+  const activeTabName = getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Home';
+
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={hasOverlay} style={styles.fill}>
+        {children}
+        {!route?.hidesBottomBars && !isKeyboardVisible && (
+          <BottomBars activeTabName={activeTabName} />
+        )}
+      </View>
+      <OverlayHost />
+    </View>
+  );
+}
+
+export function MainNavigator() {
+  usePendingLink();
+  return (
+    <Stack.Navigator
+      layout={props => <MainLayout {...props} />}
+      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {Object.entries(DETAIL_ROUTES).map(([name, { getComponent }]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

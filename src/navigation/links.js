@@ -1,0 +1,53 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+import { createStore } from '../storage/createStore';
+import { openScreen } from './actions';
+import { DETAIL_ROUTES } from './routes';
+
+const LINK_PREFIX = 'portside://';
+
+/** Holds a link until the main navigator is mounted, which can be after sign-in. */
+const useLinkStore = createStore(
+  { pendingPath: null },
+  { survivesSignOut: true },
+);
+
+/** Opens the screen for a path such as "shows/12?tab=chat". Ignores an unknown path. */
+export function openLinkPath(linkPath) {
+  const screens = Object.fromEntries(
+    Object.entries(DETAIL_ROUTES)
+      .filter(([, { path }]) => path)
+      .map(([name, { path }]) => [name, path]),
+  );
+  const [route] = getStateFromPath(linkPath, { screens })?.routes ?? [];
+  if (route && route.name in screens) {
+    openScreen(route.name, route.params);
+  }
+}
+
+function storeLink(url) {
+  if (url?.startsWith(LINK_PREFIX)) {
+    useLinkStore.setState({ pendingPath: url.slice(LINK_PREFIX.length) });
+  }
+}
+
+export function useLinkListener() {
+  useEffect(() => {
+    Linking.getInitialURL().then(storeLink);
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      storeLink(url),
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
+export function usePendingLink() {
+  const pendingPath = useLinkStore(state => state.pendingPath);
+  useEffect(() => {
+    if (pendingPath) {
+      useLinkStore.setState({ pendingPath: null });
+      openLinkPath(pendingPath);
+    }
+  }, [pendingPath]);
+}

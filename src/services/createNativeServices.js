@@ -1,0 +1,16 @@
+import { device } from './device';
+import { keychain } from './keychain';
+import { location } from './location';
+import { createNetwork } from './network';
+import { createStorage } from './storage';
+
+export function createNativeServices({ serverUrl }) {
+  return {
+    serverUrl,
+    device,
+    keychain,
+    location,
+    network: createNetwork({ serverUrl }),
+    storage: createStorage(),
+  };
+}

@@ -1,0 +1,14 @@
+/** Every storage key. Renaming one, or changing its value, needs a migration. */
+export const STORAGE_KEYS = {
+  queryCache: 'portside.queryCache',
+  serverClock: 'portside.serverClock',
+  session: 'portside.session',
+  settings: 'portside.settings',
+};
+
+/** The keys that survive sign-out. Every other key is removed. */
+export const DEVICE_STORAGE_KEYS = [
+  STORAGE_KEYS.serverClock,
+  STORAGE_KEYS.session,
+  STORAGE_KEYS.settings,
+];

@@ -1,0 +1,45 @@
+export function formatNumber(value) {
+  return value.toLocaleString('en-US');
+}
+
+/** 1119 becomes "$11.19". */
+export function formatCents(amountCents) {
+  return (amountCents / 100).toLocaleString('en-US', {
+    style: 'currency',
+    currency: 'USD',
+  });
+}
+
+/** (2, 'track') becomes "2 tracks". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+function padTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
+/** 221 becomes "3:41", and 3700 becomes "1:01:40". */
+export function formatClockTime(totalSeconds) {
+  const seconds = padTwoDigits(Math.floor(totalSeconds % 60));
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const hours = Math.floor(totalSeconds / 3600);
+  return hours > 0
+    ? `${hours}:${padTwoDigits(minutes)}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+/** 45 becomes "45 s", 600 "10 min" and 15000 "4 h 10 min". */
+export function formatDuration(totalSeconds) {
+  const minutes = Math.floor(totalSeconds / 60);
+  if (minutes === 0) {
+    return `${Math.floor(totalSeconds)} s`;
+  }
+  return minutes < 60
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)} h ${padTwoDigits(minutes % 60)} min`;
+}
+
+export function formatPortName(port) {
+  return `${port.city}, ${port.region || port.country}`;
+}
