@@ -49,9 +49,10 @@ export function checkCodegen({ outputDirectory }) {
   ]);
 
   // The command exits with status 0 on some failures, so its output is the evidence.
-  const specNames = listNativePackages().flatMap(
-    ({ codegenConfig }) => codegenConfig?.name ?? [],
-  );
+  const specNames = listNativePackages()
+    .map(({ codegenConfig }) => codegenConfig)
+    .filter(config => config && !config.includesGeneratedCode)
+    .map(({ name }) => name);
   const missingFiles = specNames
     .flatMap(name => [
       `android/app/build/generated/source/codegen/jni/${name}.h`,
