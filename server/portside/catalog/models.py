@@ -46,6 +46,8 @@ class Album(models.Model):
     # The calendar date that is displayed in every time zone. Track.release_at controls access.
     release_date = models.DateField(null=True, blank=True)
     human_certified_at = models.DateTimeField(null=True, blank=True)
+    # True once the artist has reordered the tracks, after which uploads no longer sort them.
+    has_manual_order = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
@@ -63,11 +65,20 @@ class Track(models.Model):
     status = models.CharField(max_length=16, choices=TrackStatus, default=TrackStatus.DRAFT)
     release_at = models.DateTimeField(null=True, blank=True)
     early_crew_until = models.DateTimeField(null=True, blank=True)
+    # When the Crew was told that this track is available early.
+    crew_notified_at = models.DateTimeField(null=True, blank=True)
     # Set by moderation only. An artist's own removal is TrackStatus.TAKEN_DOWN.
     hidden = models.BooleanField(default=False)
 
     class Meta:
-        indexes = [models.Index(fields=["artist", "-release_at"])]
+        indexes = [
+            models.Index(fields=["artist", "-release_at"]),
+            models.Index(
+                fields=["early_crew_until"],
+                condition=models.Q(early_crew_until__isnull=False),
+                name="track_early_crew_until",
+            ),
+        ]
 
     def __str__(self) -> str:
         return self.title

@@ -1,7 +1,15 @@
+from typing import NamedTuple
+
 from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from portside.catalog.models import Album, Artist, ArtistStatus, Track, TrackStatus
+from portside.common.errors import ServiceError
+
+
+class AlbumDetail(NamedTuple):
+    album: Album
+    tracks: list[Track]
 
 
 def list_visible_tracks() -> QuerySet[Track]:
@@ -21,3 +29,24 @@ def list_visible_albums() -> QuerySet[Album]:
 
 def list_visible_artists() -> QuerySet[Artist]:
     return Artist.objects.filter(status=ArtistStatus.ACTIVE)
+
+
+def get_visible_track(*, track_id: int) -> Track:
+    track = list_visible_tracks().filter(id=track_id).first()
+    if track is None:
+        raise ServiceError(code="not_found", message="This track isn’t available.", status_code=404)
+    return track
+
+
+def get_album_detail(*, album_id: int) -> AlbumDetail:
+    """Return a visible album with its visible tracks in track order."""
+    tracks = list(list_visible_tracks().filter(album_id=album_id).order_by("position", "id"))
+    if not tracks:
+        raise ServiceError(code="not_found", message="This album isn’t available.", status_code=404)
+    album = tracks[0].album
+    album.artist = tracks[0].artist
+    return AlbumDetail(album, tracks)
+
+
+def is_crew_only(*, track: Track) -> bool:
+    return track.early_crew_until is not None and timezone.now() < track.early_crew_until

@@ -32,3 +32,17 @@ class TrackSerializer(Serializer):
     artist = ArtistReferenceSerializer()
     album = AlbumReferenceSerializer()
     artwork = ArtworkField(source="album.artwork_key")
+
+
+class AlbumSerializer(Serializer):
+    """Serializes an AlbumDetail."""
+
+    id = IdField(source="album.id")
+    title = serializers.CharField(source="album.title")
+    artist = ArtistSummarySerializer(source="album.artist")
+    artwork = ArtworkField(source="album.artwork_key")
+    release_date = serializers.DateField(source="album.release_date", allow_null=True)
+    human_certified_at = serializers.DateTimeField(
+        source="album.human_certified_at", allow_null=True
+    )
+    tracks = TrackSerializer(many=True)

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.catalog import views
+
+urlpatterns = [
+    path("albums/<id:album_id>", views.AlbumView.as_view()),
+    path("tracks/<id:track_id>", views.TrackView.as_view()),
+    path("artists/<id:artist_id>/tracks", views.ArtistTrackListView.as_view()),
+]
