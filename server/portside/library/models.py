@@ -43,6 +43,15 @@ class DownloadState(models.TextChoices):
     FAILED = "failed"
 
 
+class DownloadAvailability(models.TextChoices):
+    AVAILABLE = "available"
+    CREW_ONLY = "crewOnly"
+    # Withheld by moderation.
+    HIDDEN = "hidden"
+    # Withdrawn by the artist.
+    REMOVED = "removed"
+
+
 class Download(models.Model):
     """A track on one device. The file's path is known only to that device."""
 

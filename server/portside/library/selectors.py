@@ -1,0 +1,108 @@
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from django.db.models import Case, Count, Exists, Min, OuterRef, Q, QuerySet, Value, When
+from django.utils import timezone
+
+from portside.accounts.models import DeviceSession, User
+from portside.catalog.models import ArtistStatus, Track
+from portside.catalog.selectors import list_visible_tracks
+from portside.common.errors import ServiceError
+from portside.crews.selectors import get_crew_artist_ids
+from portside.library.models import Download, DownloadAvailability, Like, Playlist
+
+PLAYLIST_ARTWORK_COUNT = 4
+
+
+@dataclass
+class PlaylistSummary:
+    playlist: Playlist
+    track_count: int = 0
+    artwork_keys: list[str] = field(default_factory=list)
+
+
+@dataclass
+class PlaylistDetail(PlaylistSummary):
+    tracks: list[Track] = field(default_factory=list)
+
+
+def has_visible_track() -> Exists:
+    return Exists(list_visible_tracks().filter(id=OuterRef("track_id")))
+
+
+def list_likes(*, user: User) -> QuerySet[Like]:
+    """Return the likes of visible tracks, newest first. The others return with their track."""
+    likes = user.likes.filter(has_visible_track())
+    return likes.select_related("track__artist", "track__album").order_by("-id")
+
+
+def list_liked_track_ids(*, user: User) -> list[int]:
+    return list(user.likes.values_list("track_id", flat=True))
+
+
+def list_playlists(*, user: User) -> QuerySet[Playlist]:
+    return user.playlists.order_by("-id")
+
+
+def get_playlist(*, user: User, playlist_id: int) -> Playlist:
+    playlist = user.playlists.filter(id=playlist_id).first()
+    if playlist is None:
+        raise ServiceError(
+            code="not_found", message="This playlist no longer exists.", status_code=404
+        )
+    return playlist
+
+
+def summarize_playlists(*, playlists: Sequence[Playlist]) -> list[PlaylistSummary]:
+    """Count the visible tracks of each playlist and find its first covers, in one query."""
+    summaries = {playlist.id: PlaylistSummary(playlist) for playlist in playlists}
+    cover_groups = (
+        list_visible_tracks()
+        .filter(playlist_entries__playlist__in=playlists)
+        .values_list("playlist_entries__playlist", "album__artwork_key")
+        .annotate(track_count=Count("id"))
+        .order_by(Min("playlist_entries__position"))
+    )
+    for playlist_id, artwork_key, track_count in cover_groups:
+        summary = summaries[playlist_id]
+        summary.track_count += track_count
+        if artwork_key and len(summary.artwork_keys) < PLAYLIST_ARTWORK_COUNT:
+            summary.artwork_keys.append(artwork_key)
+    return list(summaries.values())
+
+
+def get_playlist_detail(*, playlist: Playlist) -> PlaylistDetail:
+    [summary] = summarize_playlists(playlists=[playlist])
+    tracks = list_visible_tracks().filter(playlist_entries__playlist=playlist)
+    return PlaylistDetail(
+        playlist,
+        track_count=summary.track_count,
+        artwork_keys=summary.artwork_keys,
+        tracks=list(tracks.order_by("playlist_entries__position")),
+    )
+
+
+def list_device_downloads(*, session: DeviceSession) -> QuerySet[Download]:
+    """Return the downloads of one device, each annotated with its availability."""
+    crew_artist_ids = get_crew_artist_ids(user=session.user)
+    is_moderated = Q(track__hidden=True) | Q(track__artist__status=ArtistStatus.SUSPENDED)
+    is_early = Q(track__early_crew_until__gt=timezone.now())
+    availability = Case(
+        When(is_moderated, then=Value(DownloadAvailability.HIDDEN)),
+        When(~has_visible_track(), then=Value(DownloadAvailability.REMOVED)),
+        When(
+            is_early & ~Q(track__artist__in=crew_artist_ids),
+            then=Value(DownloadAvailability.CREW_ONLY),
+        ),
+        default=Value(DownloadAvailability.AVAILABLE),
+    )
+    return session.downloads.annotate(availability=availability).order_by("id")
+
+
+def list_user_downloads(*, user: User) -> QuerySet[Download]:
+    """Return the downloads of all of user's devices, newest first."""
+    return (
+        Download.objects.filter(device_session__user=user)
+        .select_related("device_session", "track__artist", "track__album")
+        .order_by("-id")
+    )

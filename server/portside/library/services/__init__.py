@@ -1,0 +1,1 @@
+"""Library writes. Each names one operation, so two devices never overwrite each other."""
