@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.streaming import views
+
+urlpatterns = [
+    path("tracks/<id:track_id>/stream", views.StreamUrlView.as_view()),
+    path("tracks/<id:track_id>/download", views.DownloadUrlView.as_view()),
+]
