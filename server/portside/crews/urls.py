@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.crews.views import CrewBoardView
+
+urlpatterns = [
+    path("crews/<id:artist_id>", CrewBoardView.as_view()),
+]

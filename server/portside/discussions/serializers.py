@@ -91,3 +91,8 @@ class TalkQuerySerializer(Serializer):
 class PopularTagSerializer(Serializer):
     name = serializers.CharField()
     post_count = serializers.IntegerField()
+
+
+class PopularTagListSerializer(Serializer):
+    results = PopularTagSerializer(many=True)
+    next = serializers.CharField(allow_null=True)

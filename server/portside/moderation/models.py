@@ -2,6 +2,8 @@ from django.db import models
 from django.utils import timezone
 
 REASON_MAX_LENGTH = 500
+# Leaves room for the appeal instructions in a notification body.
+DECISION_REASON_MAX_LENGTH = 300
 
 
 class TargetType(models.TextChoices):
@@ -10,6 +12,14 @@ class TargetType(models.TextChoices):
     MESSAGE = "message"
     SHOW = "show"
     AD = "ad"
+    ARTIST = "artist"
+    USER = "user"
+
+
+# Artists and users are targets of decisions only. A report names one piece of their content.
+REPORTABLE_TYPE_CHOICES = [
+    choice for choice in TargetType.choices if choice[0] not in (TargetType.ARTIST, TargetType.USER)
+]
 
 
 class ReportState(models.TextChoices):
@@ -20,7 +30,7 @@ class ReportState(models.TextChoices):
 
 
 class Report(models.Model):
-    target_type = models.CharField(max_length=16, choices=TargetType)
+    target_type = models.CharField(max_length=16, choices=REPORTABLE_TYPE_CHOICES)
     target_id = models.BigIntegerField()
     reporter = models.ForeignKey("accounts.User", models.CASCADE, related_name="reports")
     reason = models.CharField(max_length=REASON_MAX_LENGTH)
@@ -33,3 +43,38 @@ class Report(models.Model):
                 fields=["target_type", "target_id", "reporter"], name="unique_report"
             )
         ]
+        indexes = [
+            models.Index(fields=["state"]),
+            models.Index(fields=["target_type", "target_id", "state"]),
+        ]
+
+
+class Action(models.TextChoices):
+    DISMISS = "dismiss"
+    HIDE = "hide"
+    REMOVE = "remove"
+    SUSPEND = "suspend"
+    BAN = "ban"
+    UNHIDE = "unhide"
+    REINSTATE = "reinstate"
+    UNBAN = "unban"
+
+
+class Decision(models.Model):
+    """One entry of the moderation log. It holds no copy of the target's text."""
+
+    # Null when the report threshold hid a track.
+    moderator = models.ForeignKey(
+        "accounts.User", models.PROTECT, null=True, blank=True, related_name="+"
+    )
+    action = models.CharField(max_length=16, choices=Action)
+    target_type = models.CharField(max_length=16, choices=TargetType)
+    target_id = models.BigIntegerField()
+    # The user whose content or account the decision is about. Null for an ad.
+    owner = models.ForeignKey(
+        "accounts.User", models.PROTECT, null=True, blank=True, related_name="+"
+    )
+    reason = models.CharField(max_length=DECISION_REASON_MAX_LENGTH, blank=True)
+    # The number of reports that were open at the time.
+    report_count = models.PositiveIntegerField()
+    created_at = models.DateTimeField(default=timezone.now)

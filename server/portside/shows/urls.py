@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.shows import views
+
+urlpatterns = [
+    path("shows", views.ShowListView.as_view()),
+    path("shows/<id:show_id>", views.ShowView.as_view()),
+    path("shows/<id:show_id>/rsvp", views.RsvpView.as_view()),
+    path("shows/<id:show_id>/hot-vote", views.HotVoteView.as_view()),
+]

@@ -1,0 +1,41 @@
+"""What the owner of moderated content is told. The notifications app mails these too."""
+
+from django.conf import settings
+
+from portside.moderation.models import Action, Decision
+from portside.moderation.targets import Target
+from portside.notifications.models import NotificationKind
+from portside.notifications.services import notify_users
+
+RESTRICTION_TITLES: dict[str, str] = {
+    Action.HIDE: "“{title}” was hidden",
+    Action.REMOVE: "A moderator removed something you posted",
+    Action.SUSPEND: "Your artist profile was suspended",
+    Action.BAN: "You can no longer post on Portside",
+}
+RELEASE_TITLES: dict[str, str] = {
+    Action.DISMISS: "We reviewed “{title}”, and it stays on Portside",
+    Action.UNHIDE: "“{title}” is no longer hidden",
+    Action.REINSTATE: "Your artist profile was reinstated",
+    Action.UNBAN: "You can post on Portside again",
+}
+TITLES = RESTRICTION_TITLES | RELEASE_TITLES
+
+
+def notify_owner(*, decision: Decision, target: Target) -> None:
+    # An author never learns that a post was reported unless a moderator acts on it.
+    if target.owner is None or (decision.action == Action.DISMISS and target.artist is None):
+        return
+    paragraphs = [decision.reason] if decision.reason else []
+    if decision.action in RESTRICTION_TITLES:
+        paragraphs.append(
+            f"To appeal, email {settings.SUPPORT_EMAIL} and mention case {decision.id}."
+        )
+    notify_users(
+        user_ids=[target.owner.id],
+        kind=NotificationKind.MODERATION,
+        title=TITLES[decision.action].format(title=target.title),
+        body="\n\n".join(paragraphs),
+        link_path="inbox",
+        dedupe_key=f"decision:{decision.id}",
+    )
