@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.payouts import views
+
+urlpatterns = [
+    path("me/ledgers", views.LedgerListView.as_view()),
+    path("me/ledgers/<str:month>", views.LedgerView.as_view()),
+]

@@ -1,0 +1,53 @@
+"""The money side of account deletion."""
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
+
+from portside.accounts.models import User
+from portside.billing.models import Payment, Refund
+from portside.billing.references import ERASED_PREFIX
+from portside.billing.services import cancel_all_subscriptions, erase_references
+from portside.payouts.models import DueRefund, PayoutDetails, Statement, TransferStatus
+from portside.payouts.schedule import get_last_finished_month, get_month_end
+from portside.plays.models import PlayEvent
+
+
+@transaction.atomic
+def anonymise_listener(*, user: User) -> None:
+    """Stop billing, and remove the location data from the plays that the ledgers need.
+
+    Plays, payments and ledgers keep their reference to the User row, whose personal fields
+    the caller erases.
+    """
+    cancel_all_subscriptions(user=user)
+    PlayEvent.objects.filter(user=user).update(time_zone="UTC")
+    user.deleted_at = user.deleted_at or timezone.now()
+    user.paid_tier_expires_at = None
+    user.save(update_fields=["deleted_at", "paid_tier_expires_at"])
+
+
+def erase_settled_records() -> None:
+    """Erase deleted users' payment references and payout details once no money is outstanding."""
+    last_month = get_last_finished_month()
+    if last_month is None:
+        return
+    users = User.objects.filter(deleted_at__lt=get_month_end(last_month))
+
+    payments = Payment.objects.filter(user=OuterRef("pk"))
+    refunds = Refund.objects.filter(payment__user=OuterRef("pk"))
+    settled_payers = users.filter(
+        Exists(payments.exclude(reference__startswith=ERASED_PREFIX))
+        | Exists(refunds.exclude(reference__startswith=ERASED_PREFIX)),
+        ~Exists(payments.filter(month__gt=last_month)),
+        ~Exists(DueRefund.objects.filter(ledger__user=OuterRef("pk"), refunded_at=None)),
+    )
+    for user_id in list(settled_payers.values_list("id", flat=True)):
+        erase_references(user_id=user_id)
+
+    unpaid_statements = (
+        Statement.objects.filter(artist=OuterRef("artist"))
+        .exclude(streaming_cents=0, crew_cents=0)
+        .exclude(transfer__status=TransferStatus.PAID)
+    )
+    PayoutDetails.objects.filter(~Exists(unpaid_statements), artist__user__in=users).delete()
