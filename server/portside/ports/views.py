@@ -16,7 +16,7 @@ class PortSearchView(APIView):
     permission_classes = (AllowAny,)
 
     @extend_schema(
-        operation_id="searchPorts",
+        operation_id="search_ports",
         parameters=[SearchQuerySerializer],
         responses=PortPageSerializer,
     )
@@ -29,7 +29,7 @@ class PortSearchView(APIView):
 
 class NearestPortView(APIView):
     @extend_schema(
-        operation_id="getNearestPort", parameters=[CoordinateSerializer], responses=PortSerializer
+        operation_id="get_nearest_port", parameters=[CoordinateSerializer], responses=PortSerializer
     )
     def get(self, request: Request) -> Response:
         parameters = CoordinateSerializer(data=request.query_params)

@@ -1,0 +1,73 @@
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from django.conf import settings
+from django.db.models import F
+
+from portside.accounts.models import User
+from portside.achievements.selectors import get_listener_percentile
+from portside.catalog.models import Album, Artist, Track
+from portside.catalog.selectors import (
+    list_visible_albums,
+    list_visible_artists,
+    list_visible_tracks,
+)
+from portside.common.errors import ServiceError
+from portside.common.money import format_cents
+from portside.crews.models import Crew
+from portside.crews.selectors import has_crew_access
+from portside.shows.models import Show
+from portside.shows.selectors import annotate_viewer_state, list_upcoming_shows
+
+TRACK_COUNT = 10
+ALBUM_COUNT = 50
+SHOW_COUNT = 30
+
+
+class CrewCard(NamedTuple):
+    is_member: bool
+    web_price_label: str | None
+
+
+@dataclass(frozen=True, kw_only=True)
+class ArtistProfile:
+    artist: Artist
+    tracks: list[Track]
+    track_count: int
+    albums: list[Album]
+    shows: list[Show]
+    crew_enabled: bool
+    crew: CrewCard | None
+    percentile: int | None
+
+
+def get_artist_profile(*, artist_id: int, viewer: User) -> ArtistProfile:
+    artist = list_visible_artists().select_related("home_port").filter(id=artist_id).first()
+    if artist is None:
+        raise ServiceError(
+            code="not_found", message="This artist isn’t available.", status_code=404
+        )
+    tracks = list_visible_tracks().filter(artist=artist)
+    albums = list_visible_albums().filter(artist=artist)
+    shows = annotate_viewer_state(shows=list_upcoming_shows().filter(artist=artist), user=viewer)
+    crew = Crew.objects.filter(artist=artist).first()
+    return ArtistProfile(
+        artist=artist,
+        tracks=list(tracks.order_by("-album_id", "position", "id")[:TRACK_COUNT]),
+        track_count=tracks.count(),
+        albums=list(albums.order_by(F("release_date").desc(nulls_last=True), "-id")[:ALBUM_COUNT]),
+        shows=list(shows[:SHOW_COUNT]),
+        crew_enabled=crew is not None and crew.is_enabled,
+        crew=find_crew_card(crew=crew, viewer=viewer) if crew else None,
+        percentile=get_listener_percentile(user=viewer, artist=artist),
+    )
+
+
+def find_crew_card(*, crew: Crew, viewer: User) -> CrewCard | None:
+    """A Crew that has stopped selling keeps its card for the remaining members."""
+    is_member = has_crew_access(user=viewer, artist_id=crew.artist_id)
+    if not crew.is_enabled and not is_member:
+        return None
+    shows_price = crew.is_enabled and settings.SHOW_PURCHASE_LINKS
+    price_label = f"{format_cents(crew.price_cents).removesuffix('.00')} a month"
+    return CrewCard(is_member=is_member, web_price_label=price_label if shows_price else None)
