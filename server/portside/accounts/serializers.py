@@ -11,7 +11,7 @@ class SignInCodeSerializer(Serializer):
 
 
 class DeviceSerializer(Serializer):
-    name = serializers.CharField(allow_blank=True, default="", max_length=100)
+    name = serializers.CharField(source="device_name", allow_blank=True, default="", max_length=100)
     platform = serializers.CharField(allow_blank=True, default="", max_length=20)
     app_version = serializers.CharField(allow_blank=True, default="", max_length=40)
 

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.profiles import views
+
+urlpatterns = [
+    path("auth/session", views.SessionView.as_view()),
+    path("me", views.MeView.as_view()),
+]

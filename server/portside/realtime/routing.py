@@ -1,3 +1,6 @@
-from typing import Any
+from channels.sessions import SessionMiddlewareStack
+from django.urls import path
 
-websocket_urlpatterns: list[Any] = []
+from portside.realtime.consumer import EventConsumer
+
+websocket_urlpatterns = [path("ws", SessionMiddlewareStack(EventConsumer.as_asgi()))]

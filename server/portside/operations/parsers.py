@@ -1,0 +1,14 @@
+from typing import Any
+
+from djangorestframework_camel_case.parser import CamelCaseJSONParser
+from rest_framework.exceptions import ParseError
+
+
+class JsonParser(CamelCaseJSONParser):  # type: ignore[misc]
+    """Refuses deeply nested JSON with a 400, where the base class fails with a 500."""
+
+    def parse(self, *args: Any, **kwargs: Any) -> Any:
+        try:
+            return super().parse(*args, **kwargs)
+        except RecursionError:
+            raise ParseError("The JSON body is nested too deeply.") from None
