@@ -1,3 +1,4 @@
+from django.core.exceptions import ValidationError
 from django.db import models
 from django.utils import timezone
 
@@ -42,6 +43,12 @@ class Challenge(models.Model):
 
     def __str__(self) -> str:
         return self.title
+
+    def clean(self) -> None:
+        if self.week_start and self.week_start.weekday() != 0:
+            raise ValidationError({"week_start": "A week starts on a Monday."})
+        if self.target == 0:
+            raise ValidationError({"target": "The target must be at least 1."})
 
     @property
     def title(self) -> str:

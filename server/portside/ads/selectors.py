@@ -22,10 +22,20 @@ class UnavailableReason(models.TextChoices):
     NO_AD = "no_ad", "No ad right now — try again shortly"
 
 
+def list_reservations() -> QuerySet[AdView]:
+    return AdView.objects.filter(reserved_until__gt=timezone.now())
+
+
+def get_reserved_micros(*, ad: SponsorAd) -> int:
+    totals = list_reservations().filter(ad=ad).aggregate(micros=Sum("price_micros", default=0))
+    return int(totals["micros"])
+
+
 def list_ads_with_available_micros(*, user: User) -> QuerySet[SponsorAd]:
     """Annotate available_micros: the budget that is neither spent nor reserved by other users."""
     reserved_micros = (
-        AdView.objects.filter(ad=OuterRef("pk"), reserved_until__gt=timezone.now())
+        list_reservations()
+        .filter(ad=OuterRef("pk"))
         .exclude(user=user)
         .values("ad")
         .annotate(total=Sum("price_micros"))

@@ -1,0 +1,3 @@
+from tests.plays.conftest import clock
+
+__all__ = ["clock"]
