@@ -1,5 +1,6 @@
 """Periodic tasks. Each is idempotent and catches up after downtime."""
 
+from datetime import timedelta
 from typing import Any
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
@@ -10,5 +11,13 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "rank-top-listeners": {
         "task": "portside.achievements.tasks.rank_top_listeners",
         "schedule": 15 * 60,
+    },
+    "send-notification-mail": {
+        "task": "portside.notifications.tasks.send_notification_mail",
+        "schedule": timedelta(minutes=1),
+    },
+    "delete-expired-rows": {
+        "task": "portside.operations.tasks.delete_expired_rows",
+        "schedule": timedelta(hours=1),
     },
 }

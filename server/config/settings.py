@@ -7,7 +7,9 @@ import django_stubs_ext
 import environ
 
 from config.beat_schedule import BEAT_SCHEDULE
+from config.log_settings import LOGGING as LOGGING
 from config.rest_framework import *  # noqa: F403
+from config.rest_framework import REST_FRAMEWORK
 
 django_stubs_ext.monkeypatch()
 env = environ.Env()
@@ -62,6 +64,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "portside.operations.middleware.ApiErrorMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -74,6 +77,8 @@ MIDDLEWARE = [
 
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
+# Limits every request body, except for the files of a website upload.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
@@ -145,6 +150,7 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = BEAT_SCHEDULE
 CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "celerybeat-schedule")
 
@@ -166,7 +172,14 @@ MINIMUM_TRANSFER_CENTS = env.int("MINIMUM_TRANSFER_CENTS", default=1000)
 # False removes "Manage on web" and every price from the app, for stores that forbid them.
 SHOW_PURCHASE_LINKS = env.bool("SHOW_PURCHASE_LINKS", default=True)
 
+# The number of proxies that append to X-Forwarded-For. With 0, forwarding headers are ignored.
+TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
+REST_FRAMEWORK["NUM_PROXIES"] = TRUSTED_PROXY_COUNT
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
+
 SECURE_SSL_REDIRECT = True
+# Load balancers probe over plain HTTP.
+SECURE_REDIRECT_EXEMPT = [r"^api/v1/health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True

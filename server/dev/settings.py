@@ -12,6 +12,10 @@ DEBUG = True
 ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
+EMAIL_BACKEND = "dev.mail.InboxEmailBackend"
+# Plain text in the default format of each process, with readable tracebacks.
+LOGGING = {}
+CELERY_WORKER_HIJACK_ROOT_LOGGER = True
 PAYMENT_GATEWAY = "dev.payments.FakePaymentGateway"
 
 SECURE_SSL_REDIRECT = False

@@ -8,7 +8,7 @@ from portside.billing.access import broadcast_account_change
 from portside.common.errors import ServiceError
 from portside.notifications.models import MUTABLE_KINDS
 from portside.ports.models import Port
-from portside.shows.text import clean_text
+from portside.shows.text import clean_line
 
 
 @transaction.atomic
@@ -23,8 +23,8 @@ def update_profile(
     """Change the fields that are not None, in the database and on the user instance."""
     changes: dict[str, Any] = {}
     if display_name is not None:
-        changes["display_name"] = clean_text(
-            " ".join(display_name.split()), field_name="name", max_length=DISPLAY_NAME_MAX_LENGTH
+        changes["display_name"] = clean_line(
+            display_name, field_name="name", max_length=DISPLAY_NAME_MAX_LENGTH
         )
     if port_id is not None:
         if not Port.objects.filter(id=port_id).exists():
