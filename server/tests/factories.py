@@ -4,6 +4,9 @@ import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory
 
+from portside.catalog.services.indexing import build_document, index_artist
+from portside.search.index import index_documents
+
 
 def create_relative_time(**offset):
     return factory.LazyFunction(lambda: timezone.now() + timedelta(**offset))
@@ -52,8 +55,26 @@ class ArtistFactory(DjangoModelFactory):
     user = factory.SubFactory(UserFactory, role="artist", port=factory.SelfAttribute("..home_port"))
     human_certified_at = create_relative_time(days=-400)
 
+    @classmethod
+    def _create(cls, model_class, *args, **kwargs):
+        artist = super()._create(model_class, *args, **kwargs)
+        index_artist(artist=artist)
+        return artist
 
-class AlbumFactory(DjangoModelFactory):
+
+class SearchableReleaseFactory(DjangoModelFactory):
+    class Meta:
+        abstract = True
+
+    @classmethod
+    def _create(cls, model_class, *args, **kwargs):
+        item = super()._create(model_class, *args, **kwargs)
+        document = build_document(artist=item.artist, item=item)
+        index_documents(kind=model_class._meta.model_name, documents=[document])
+        return item
+
+
+class AlbumFactory(SearchableReleaseFactory):
     class Meta:
         model = "catalog.Album"
 
@@ -61,7 +82,7 @@ class AlbumFactory(DjangoModelFactory):
     title = factory.Sequence(lambda index: f"Album {index}")
 
 
-class TrackFactory(DjangoModelFactory):
+class TrackFactory(SearchableReleaseFactory):
     class Meta:
         model = "catalog.Track"
 
