@@ -1,5 +1,7 @@
 import { startConnectionMonitor } from './api/connectionMonitor';
 import { queryClient, restoreQueryCache } from './api/queryClient';
+import { startPlayUploader } from './playback/playUploader';
+import { startPlayback } from './playback/startPlayback';
 import { installServices } from './services/registry';
 import { startTokenRenewal } from './session/authentication';
 import { restoreSession, useSessionStore } from './session/sessionStore';
@@ -9,7 +11,8 @@ import { resetSessionStores, restoreStores } from './storage/createStore';
  * Work that runs while a user is signed in. Each task returns its stop
  * function, which receives { isSignOut } and runs before the stores reset.
  */
-const SESSION_TASKS = [startTokenRenewal];
+const SESSION_TASKS = [
+startTokenRenewal, startPlayback, startPlayUploader];
 
 /** Starts everything that runs outside React. Resolves to a stop function. */
 export async function startRuntime(services) {

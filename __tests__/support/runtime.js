@@ -3,6 +3,7 @@ import { createFixtureClient } from '../../dev/createFixtureClient';
 import { createFakeNetwork } from '../../dev/fakes/createFakeNetwork';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
+import { createSimulatedAudioPlayer } from '../../dev/fakes/createSimulatedAudioPlayer';
 import { startRuntime } from '../../src/runtime';
 import { startSession } from '../../src/session/authentication';
 
@@ -29,6 +30,7 @@ export function createTestServices(overrides) {
       storage: createMemoryStorage(),
       secureStorage: createMemoryStorage(),
     }),
+    audioPlayer: createSimulatedAudioPlayer(),
     ...overrides,
   };
 }

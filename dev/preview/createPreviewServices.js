@@ -1,3 +1,4 @@
+import { createBrowserAudioPlayer } from '../fakes/createBrowserAudioPlayer';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeServices } from '../fakes/createFakeServices';
 
@@ -22,5 +23,6 @@ export function createPreviewServices() {
       storage: sessionStorage,
       secureStorage: sessionStorage,
     }),
+    audioPlayer: createBrowserAudioPlayer(),
   };
 }

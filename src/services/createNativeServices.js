@@ -1,3 +1,4 @@
+import { createAudioPlayer } from './audioPlayer';
 import { device } from './device';
 import { keychain } from './keychain';
 import { location } from './location';
@@ -7,6 +8,7 @@ import { createStorage } from './storage';
 export function createNativeServices({ serverUrl }) {
   return {
     serverUrl,
+    audioPlayer: createAudioPlayer(),
     device,
     keychain,
     location,

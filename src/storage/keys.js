@@ -1,5 +1,8 @@
 /** Every storage key. Renaming one, or changing its value, needs a migration. */
 export const STORAGE_KEYS = {
+  playLog: 'portside.playLog',
+  progress: 'portside.progress',
+  queue: 'portside.queue',
   queryCache: 'portside.queryCache',
   serverClock: 'portside.serverClock',
   session: 'portside.session',
@@ -8,6 +11,7 @@ export const STORAGE_KEYS = {
 
 /** The keys that survive sign-out. Every other key is removed. */
 export const DEVICE_STORAGE_KEYS = [
+  STORAGE_KEYS.playLog,
   STORAGE_KEYS.serverClock,
   STORAGE_KEYS.session,
   STORAGE_KEYS.settings,

@@ -1,0 +1,50 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet } from 'react-native';
+import { useTrackRestriction } from '../../hooks/useTrackRestriction';
+import { openOverlay } from '../../navigation/overlayStore';
+import { useCurrentTrack } from '../../playback/stores';
+import { sizes } from '../../theme/tokens';
+import { showSnackbar } from '../../utils/snackbar';
+import { Artwork } from '../ui/Artwork';
+import { IconButton } from '../ui/IconButton';
+import { ListItem } from '../ui/ListItem';
+
+/**
+ * A track's row. A track that cannot be played now says why.
+ * menuOptions are MenuItem props that this list adds to the track menu.
+ */
+export function TrackListItem({ track, subtitle = track.artist.name, onPlay, menuOptions, leading, trailing, ...props }) {
+  const isCurrent = useCurrentTrack()?.id === track.id;
+  const restriction = useTrackRestriction()(track);
+  const openMenu = () => openOverlay('TrackMenu', { track, extraOptions: menuOptions });
+
+  return (
+    <ListItem
+      leading={
+        leading ?? (
+          <Artwork artwork={track.artwork} size={sizes.rowArtwork} style={restriction && styles.restricted} />
+        )
+      }
+      title={track.title}
+      titleColor={isCurrent ? 'primary' : 'onSurface'}
+      subtitle={restriction?.label ?? subtitle}
+      onPress={restriction ? () => showSnackbar(restriction.message, restriction.action) : onPlay}
+      onLongPress={openMenu}
+      trailing={
+        trailing ?? (
+          <IconButton
+            icon={restriction?.isLocked ? Lock : EllipsisVertical}
+            size={19}
+            color="onSurfaceVariant"
+            label={`More for ${track.title}`}
+            onPress={openMenu}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ restricted: { opacity: 0.5 } });
