@@ -11,8 +11,7 @@ import { resetSessionStores, restoreStores } from './storage/createStore';
  * Work that runs while a user is signed in. Each task returns its stop
  * function, which receives { isSignOut } and runs before the stores reset.
  */
-const SESSION_TASKS = [
-startTokenRenewal, startPlayback, startPlayUploader];
+const SESSION_TASKS = [startTokenRenewal, startPlayback, startPlayUploader];
 
 /** Starts everything that runs outside React. Resolves to a stop function. */
 export async function startRuntime(services) {

@@ -3,7 +3,9 @@ import { runCommand } from '../../src/playback/commandQueue';
 import { services } from '../../src/services/registry';
 
 export function waitUntilAudible() {
-  return waitFor(() => expect(services.audioPlayer.isAudible()).toBe(true), { interval: 5 });
+  return waitFor(() => expect(services.audioPlayer.isAudible()).toBe(true), {
+    interval: 5,
+  });
 }
 
 /** Hears secondCount seconds of audio, waiting for each track to load. */

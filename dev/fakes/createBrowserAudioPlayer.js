@@ -33,7 +33,11 @@ export function createBrowserAudioPlayer() {
   }
 
   audio.addEventListener('timeupdate', () =>
-    emitEvent({ type: 'progress', itemId: activeItem?.id, positionSec: audio.currentTime }),
+    emitEvent({
+      type: 'progress',
+      itemId: activeItem?.id,
+      positionSec: audio.currentTime,
+    }),
   );
   audio.addEventListener('ended', () => {
     if (nextItem) {
@@ -42,7 +46,9 @@ export function createBrowserAudioPlayer() {
     }
     emitStatus();
   });
-  ['playing', 'waiting', 'canplay', 'error'].forEach(name => audio.addEventListener(name, emitStatus));
+  ['playing', 'waiting', 'canplay', 'error'].forEach(name =>
+    audio.addEventListener(name, emitStatus),
+  );
 
   return {
     load: async (item, positionSec) => loadItem(item, positionSec),

@@ -1,7 +1,13 @@
 /** The audio player interface of src/services/audioPlayer.js on a clock that tests advance. */
 export function createSimulatedAudioPlayer() {
   const listeners = new Set();
-  const player = { activeItem: null, nextItem: null, positionSec: 0, isPlaying: false, state: 'ready' };
+  const player = {
+    activeItem: null,
+    nextItem: null,
+    positionSec: 0,
+    isPlaying: false,
+    state: 'ready',
+  };
 
   const emitEvent = event => listeners.forEach(listener => listener(event));
 
@@ -10,11 +16,17 @@ export function createSimulatedAudioPlayer() {
     emitEvent({ type: 'status' });
   }
 
-  const isAudible = () => Boolean(player.activeItem) && player.isPlaying && player.state === 'ready';
+  const isAudible = () =>
+    Boolean(player.activeItem) && player.isPlaying && player.state === 'ready';
 
   return {
     load: async (item, positionSec) =>
-      updatePlayer({ activeItem: item, nextItem: null, positionSec, state: 'ready' }),
+      updatePlayer({
+        activeItem: item,
+        nextItem: null,
+        positionSec,
+        state: 'ready',
+      }),
     async setNext(item) {
       player.nextItem = item;
     },
@@ -27,7 +39,8 @@ export function createSimulatedAudioPlayer() {
     play: async () => updatePlayer({ isPlaying: true }),
     pause: async () => updatePlayer({ isPlaying: false }),
     seekTo: async positionSec => updatePlayer({ positionSec }),
-    reset: async () => updatePlayer({ activeItem: null, nextItem: null, isPlaying: false }),
+    reset: async () =>
+      updatePlayer({ activeItem: null, nextItem: null, isPlaying: false }),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -47,7 +60,11 @@ export function createSimulatedAudioPlayer() {
       const { activeItem, nextItem } = player;
       player.positionSec += 1;
       if (player.positionSec < activeItem.durationSec) {
-        emitEvent({ type: 'progress', itemId: activeItem.id, positionSec: player.positionSec });
+        emitEvent({
+          type: 'progress',
+          itemId: activeItem.id,
+          positionSec: player.positionSec,
+        });
       } else if (nextItem) {
         updatePlayer({ activeItem: nextItem, nextItem: null, positionSec: 0 });
       } else {

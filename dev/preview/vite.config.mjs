@@ -60,7 +60,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       input: [resolvePath('index.html'), resolvePath('app.html')],
       moduleTypes: MODULE_TYPES,
- checks: { moduleLevelDirective: false },
+      checks: { moduleLevelDirective: false },
     },
   },
   server: {

@@ -8,7 +8,9 @@ export function usePlayTracks({ tracks, sourceName }) {
 
   return function startPlaying({ startTrack, isShuffled } = {}) {
     const playableTracks = tracks.filter(track => !getRestriction(track));
-    const restriction = getRestriction(startTrack ?? playableTracks[0] ?? tracks[0]);
+    const restriction = getRestriction(
+      startTrack ?? playableTracks[0] ?? tracks[0],
+    );
     if (restriction) {
       showSnackbar(restriction.message, restriction.action);
       return;
@@ -17,7 +19,9 @@ export function usePlayTracks({ tracks, sourceName }) {
       tracks: playableTracks,
       sourceName,
       isShuffled,
-      startIndex: startTrack && playableTracks.findIndex(({ id }) => id === startTrack.id),
+      startIndex:
+        startTrack &&
+        playableTracks.findIndex(({ id }) => id === startTrack.id),
     });
   };
 }

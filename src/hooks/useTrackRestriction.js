@@ -11,14 +11,18 @@ export function useTrackRestriction() {
   const { crewArtistIds } = useMe();
 
   return function getRestriction({ earlyCrewUntil, artist }) {
-    const isEarly = earlyCrewUntil && Date.parse(earlyCrewUntil) > getServerTime();
+    const isEarly =
+      earlyCrewUntil && Date.parse(earlyCrewUntil) > getServerTime();
     if (isEarly && !crewArtistIds.includes(artist.id)) {
       const date = format(earlyCrewUntil, 'MMM d');
       return {
         isLocked: true,
         label: `Early for Crew until ${date}`,
         message: `Only ${artist.name}'s Crew can play this before ${date}.`,
-        action: { label: 'See Crew', onPress: () => openScreen('CrewBoard', { artistId: artist.id }) },
+        action: {
+          label: 'See Crew',
+          onPress: () => openScreen('CrewBoard', { artistId: artist.id }),
+        },
       };
     }
     return null;

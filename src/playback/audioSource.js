@@ -16,7 +16,10 @@ export async function resolveAudioSource(track) {
 }
 
 export function isSourceExpired({ expiresAt }) {
-  return expiresAt !== null && Date.parse(expiresAt) - getServerTime() < EXPIRY_MARGIN_MS;
+  return (
+    expiresAt !== null &&
+    Date.parse(expiresAt) - getServerTime() < EXPIRY_MARGIN_MS
+  );
 }
 
 /** Returns what the audio player loads. Each has a new id, so a repeat is a new item. */

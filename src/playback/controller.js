@@ -3,11 +3,23 @@ import { getServerTime } from '../api/serverClock';
 import { services } from '../services/registry';
 import { isSourceExpired } from './audioSource';
 import { runCommand } from './commandQueue';
-import { engine, loadCurrentEntry, pauseForAdGate, pausePlayer, preloadNextItem, switchToEntry } from './engine';
+import {
+  engine,
+  loadCurrentEntry,
+  pauseForAdGate,
+  pausePlayer,
+  preloadNextItem,
+  switchToEntry,
+} from './engine';
 import { isFreeTimeExhausted } from './freeTime';
 import { syncWithPlayer } from './playerSync';
 import { finishActivePlay, setPosition } from './playMeter';
-import { getAdjacentEntry, getCurrentEntry, replaceTracks, shuffleEntries } from './queue';
+import {
+  getAdjacentEntry,
+  getCurrentEntry,
+  replaceTracks,
+  shuffleEntries,
+} from './queue';
 import { usePlayerStore, useProgressStore, useQueueStore } from './stores';
 
 const RESTART_THRESHOLD_SEC = 3;
@@ -43,7 +55,11 @@ export function playTracks({
   startIndex = isShuffled ? Math.floor(Math.random() * tracks.length) : 0,
 }) {
   return runSyncedCommand(() => {
-    const queue = replaceTracks(useQueueStore.getState(), { tracks, startIndex, sourceName });
+    const queue = replaceTracks(useQueueStore.getState(), {
+      tracks,
+      startIndex,
+      sourceName,
+    });
     useQueueStore.setState(isShuffled ? shuffleEntries(queue) : queue);
     return startEntry(getCurrentEntry(queue));
   });
@@ -51,7 +67,9 @@ export function playTracks({
 
 export function playEntry(entryId) {
   return runSyncedCommand(() => {
-    const entry = useQueueStore.getState().entries.find(({ id }) => id === entryId);
+    const entry = useQueueStore
+      .getState()
+      .entries.find(({ id }) => id === entryId);
     return entry && startEntry(entry);
   });
 }
@@ -64,7 +82,10 @@ async function resumePlayer() {
     return pauseForAdGate();
   }
   const { activePlay } = useProgressStore.getState();
-  if (activePlay && getServerTime() - Date.parse(activePlay.startedAt) > MAX_PLAY_AGE_MS) {
+  if (
+    activePlay &&
+    getServerTime() - Date.parse(activePlay.startedAt) > MAX_PLAY_AGE_MS
+  ) {
     finishActivePlay();
   }
   usePlayerStore.setState(({ sleepTimer }) => ({
@@ -115,7 +136,10 @@ export function skipToNext() {
 export function skipToPrevious() {
   return runSyncedCommand(() => {
     const entry = getAdjacentEntry(useQueueStore.getState(), -1);
-    if (entry && useProgressStore.getState().positionSec <= RESTART_THRESHOLD_SEC) {
+    if (
+      entry &&
+      useProgressStore.getState().positionSec <= RESTART_THRESHOLD_SEC
+    ) {
       return startEntry(entry);
     }
     finishActivePlay();

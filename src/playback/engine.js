@@ -2,15 +2,28 @@
 import { openOverlay } from '../navigation/overlayStore';
 import { services } from '../services/registry';
 import { showSnackbar } from '../utils/snackbar';
-import { createPlayerItem, isSourceExpired, resolveAudioSource } from './audioSource';
+import {
+  createPlayerItem,
+  isSourceExpired,
+  resolveAudioSource,
+} from './audioSource';
 import { runCommand } from './commandQueue';
 import { isFreeTimeExhausted } from './freeTime';
-import { finishActivePlay, meterPosition, reportActivePlay, setPosition } from './playMeter';
+import {
+  finishActivePlay,
+  meterPosition,
+  reportActivePlay,
+  setPosition,
+} from './playMeter';
 import { getAdjacentEntry, getCurrentEntry, getFollowingEntry } from './queue';
 import { usePlayerStore, useProgressStore, useQueueStore } from './stores';
 
 const MAX_CONSECUTIVE_FAILURES = 3;
-const IDLE = { isPlaying: false, isBuffering: false, isWaitingForConnection: false };
+const IDLE = {
+  isPlaying: false,
+  isBuffering: false,
+  isWaitingForConnection: false,
+};
 
 /**
  * activeItem and nextItem are what the audio player holds. A request object
@@ -32,7 +45,12 @@ export function resetEngine() {
 /** Silences the audio player and forgets its items. The position stays. */
 export async function unloadItems() {
   const wasLoaded = engine.activeItem !== null;
-  Object.assign(engine, { activeItem: null, nextItem: null, activeRequest: null, nextRequest: null });
+  Object.assign(engine, {
+    activeItem: null,
+    nextItem: null,
+    activeRequest: null,
+    nextRequest: null,
+  });
   if (wasLoaded) {
     await services.audioPlayer.pause();
   }
@@ -54,7 +72,8 @@ export async function pauseForAdGate() {
 /** Makes entry current, from its start. It plays if isPlaying is set. */
 export async function switchToEntry(entry) {
   const { nextItem } = engine;
-  const isPreloaded = nextItem?.entryId === entry.id && !isSourceExpired(nextItem);
+  const isPreloaded =
+    nextItem?.entryId === entry.id && !isSourceExpired(nextItem);
   finishActivePlay();
   useQueueStore.setState({ currentId: entry.id });
   setPosition(0);
@@ -72,16 +91,22 @@ export async function loadCurrentEntry({ source, isRetry = false } = {}) {
   engine.activeRequest = request;
   usePlayerStore.setState({ isBuffering: true, isWaitingForConnection: false });
 
-  const runIfLatest = command => runCommand(() => engine.activeRequest === request && command());
+  const runIfLatest = command =>
+    runCommand(() => engine.activeRequest === request && command());
   Promise.resolve(source ?? resolveAudioSource(entry.track)).then(
     resolvedSource =>
-      runIfLatest(() => startItem({ ...createPlayerItem(entry, resolvedSource), isRetry })),
+      runIfLatest(() =>
+        startItem({ ...createPlayerItem(entry, resolvedSource), isRetry }),
+      ),
     error => runIfLatest(() => handleSourceError(error)),
   );
 }
 
 async function startItem(item) {
-  await services.audioPlayer.load(item, useProgressStore.getState().positionSec);
+  await services.audioPlayer.load(
+    item,
+    useProgressStore.getState().positionSec,
+  );
   engine.activeItem = item;
   if (usePlayerStore.getState().isPlaying) {
     await services.audioPlayer.play();
@@ -96,7 +121,10 @@ async function handleSourceError(error) {
   if (error.isTransient) {
     return usePlayerStore.setState({ isWaitingForConnection: true });
   }
-  const reason = error.status === 403 ? 'is for Crew members only' : 'is no longer available';
+  const reason =
+    error.status === 403
+      ? 'is for Crew members only'
+      : 'is no longer available';
   await skipFailedEntry(reason);
 }
 
@@ -121,8 +149,13 @@ export async function skipFailedEntry(reason) {
 /** Hands the following entry to the audio player, so that it starts without a gap. */
 export async function preloadNextItem() {
   const { sleepTimer } = usePlayerStore.getState();
-  const entry = sleepTimer?.isEndOfTrack ? null : getFollowingEntry(useQueueStore.getState());
-  if (!engine.activeItem || (entry && engine.nextRequest?.entryId === entry.id)) {
+  const entry = sleepTimer?.isEndOfTrack
+    ? null
+    : getFollowingEntry(useQueueStore.getState());
+  if (
+    !engine.activeItem ||
+    (entry && engine.nextRequest?.entryId === entry.id)
+  ) {
     return;
   }
   const request = entry && { entryId: entry.id };
@@ -135,7 +168,8 @@ export async function preloadNextItem() {
     return;
   }
 
-  const runIfLatest = command => runCommand(() => engine.nextRequest === request && command());
+  const runIfLatest = command =>
+    runCommand(() => engine.nextRequest === request && command());
   resolveAudioSource(entry.track).then(
     source =>
       runIfLatest(() => {

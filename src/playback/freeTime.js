@@ -9,8 +9,11 @@ export function getFreeSecondsLeft(me) {
   const endedPlays = listUnsentPlays(me.id).filter(
     play => !activePlay || !isSamePlay(play, activePlay),
   );
-  const unreportedSeconds = (activePlay ? [...endedPlays, activePlay] : endedPlays).reduce(
-    (sum, play) => sum + Math.round(play.secondsPlayed) - play.acknowledgedSeconds,
+  const unreportedSeconds = (
+    activePlay ? [...endedPlays, activePlay] : endedPlays
+  ).reduce(
+    (sum, play) =>
+      sum + Math.round(play.secondsPlayed) - play.acknowledgedSeconds,
     0,
   );
   return Math.max(me.freeSecondsLeft - unreportedSeconds, 0);

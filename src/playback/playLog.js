@@ -13,10 +13,15 @@ import { STORAGE_KEYS } from '../storage/keys';
  */
 
 /** The plays that the server has not acknowledged, of every user of this phone. */
-export const usePlayLogStore = createStore({ plays: [] }, { storageKey: STORAGE_KEYS.playLog });
+export const usePlayLogStore = createStore(
+  { plays: [] },
+  { storageKey: STORAGE_KEYS.playLog },
+);
 
 export function isSamePlay(first, second) {
-  return first.startedAt === second.startedAt && first.trackId === second.trackId;
+  return (
+    first.startedAt === second.startedAt && first.trackId === second.trackId
+  );
 }
 
 /** Stores play for upload, in place of an earlier report of the same play. */
@@ -24,19 +29,26 @@ export function logPlay(play) {
   const secondsPlayed = Math.round(play.secondsPlayed);
   if (secondsPlayed > play.acknowledgedSeconds) {
     usePlayLogStore.setState(({ plays }) => ({
-      plays: [...plays.filter(other => !isSamePlay(other, play)), { ...play, secondsPlayed }],
+      plays: [
+        ...plays.filter(other => !isSamePlay(other, play)),
+        { ...play, secondsPlayed },
+      ],
     }));
   }
 }
 
 export function listUnsentPlays(userId) {
-  return usePlayLogStore.getState().plays.filter(play => play.userId === userId);
+  return usePlayLogStore
+    .getState()
+    .plays.filter(play => play.userId === userId);
 }
 
 /** Returns play with the seconds that sentPlays holds for it marked as stored. */
 export function applyAcknowledgement(play, sentPlays) {
   const sentPlay = sentPlays.find(other => isSamePlay(other, play));
-  return sentPlay ? { ...play, acknowledgedSeconds: sentPlay.secondsPlayed } : play;
+  return sentPlay
+    ? { ...play, acknowledgedSeconds: sentPlay.secondsPlayed }
+    : play;
 }
 
 /** A play that grew while sentPlays was in flight stays in the log. */

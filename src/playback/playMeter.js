@@ -32,7 +32,10 @@ export function meterPosition(positionSec) {
     return false;
   }
   const previousPlay = progress.activePlay ?? createPlay();
-  const activePlay = { ...previousPlay, secondsPlayed: previousPlay.secondsPlayed + stepSec };
+  const activePlay = {
+    ...previousPlay,
+    secondsPlayed: previousPlay.secondsPlayed + stepSec,
+  };
   useProgressStore.setState({ positionSec, activePlay });
   if (countReports(activePlay) > countReports(previousPlay)) {
     logPlay(activePlay);

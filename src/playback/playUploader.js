@@ -5,22 +5,35 @@ import { meQuery } from '../api/me';
 import { queryClient } from '../api/queryClient';
 import { useSessionStore } from '../session/sessionStore';
 import { getBackoffDelay } from '../utils/backoff';
-import { applyAcknowledgement, listUnsentPlays, removeSentPlays, usePlayLogStore } from './playLog';
+import {
+  applyAcknowledgement,
+  listUnsentPlays,
+  removeSentPlays,
+  usePlayLogStore,
+} from './playLog';
 import { useProgressStore } from './stores';
 
 const BATCH_SIZE = 100;
-const QUERIES_DERIVED_FROM_PLAYS = ['home', 'ledgers', 'achievements', 'recentTracks', 'shows'];
+const QUERIES_DERIVED_FROM_PLAYS = [
+  'home',
+  'ledgers',
+  'achievements',
+  'recentTracks',
+  'shows',
+];
 
 function sendPlays(plays) {
   return api.post('/plays', {
     body: {
-      plays: plays.map(({ trackId, startedAt, secondsPlayed, offline, timeZone }) => ({
-        trackId,
-        startedAt,
-        secondsPlayed,
-        offline,
-        timeZone,
-      })),
+      plays: plays.map(
+        ({ trackId, startedAt, secondsPlayed, offline, timeZone }) => ({
+          trackId,
+          startedAt,
+          secondsPlayed,
+          offline,
+          timeZone,
+        }),
+      ),
     },
   });
 }
@@ -31,9 +44,13 @@ function acknowledgePlays(sentPlays, { freeSecondsLeft }) {
     activePlay: activePlay && applyAcknowledgement(activePlay, sentPlays),
   }));
   removeSentPlays(sentPlays);
-  queryClient.setQueryData(meQuery.queryKey, me => me && { ...me, freeSecondsLeft });
+  queryClient.setQueryData(
+    meQuery.queryKey,
+    me => me && { ...me, freeSecondsLeft },
+  );
   queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => QUERIES_DERIVED_FROM_PLAYS.includes(queryKey[0]),
+    predicate: ({ queryKey }) =>
+      QUERIES_DERIVED_FROM_PLAYS.includes(queryKey[0]),
     // Refetching for every report would use data while the phone is locked.
     refetchType: focusManager.isFocused() ? 'active' : 'none',
   });
@@ -74,11 +91,13 @@ export function startPlayUploader() {
   }
 
   const unsubscribeFromLog = usePlayLogStore.subscribe(uploadNextBatch);
-  const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
-    if (selectIsOnline(state) && !selectIsOnline(previousState)) {
-      retryUpload();
-    }
-  });
+  const unsubscribeFromConnection = useConnectionStore.subscribe(
+    (state, previousState) => {
+      if (selectIsOnline(state) && !selectIsOnline(previousState)) {
+        retryUpload();
+      }
+    },
+  );
   uploadNextBatch();
 
   return () => {

@@ -20,7 +20,11 @@ async function followNativeAdvance(itemId) {
   const { nextItem } = engine;
   if (nextItem && itemId === nextItem.id) {
     completeActiveItem();
-    Object.assign(engine, { activeItem: nextItem, nextItem: null, nextRequest: null });
+    Object.assign(engine, {
+      activeItem: nextItem,
+      nextItem: null,
+      nextRequest: null,
+    });
     useQueueStore.setState({ currentId: nextItem.entryId });
     await preloadNextItem();
   }

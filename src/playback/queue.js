@@ -36,12 +36,17 @@ export function getAdjacentEntry(queue, offset) {
 
 /** Returns the entry that plays when the current one ends. */
 export function getFollowingEntry(queue) {
-  return queue.repeatMode === 'one' ? getCurrentEntry(queue) : getAdjacentEntry(queue, 1);
+  return queue.repeatMode === 'one'
+    ? getCurrentEntry(queue)
+    : getAdjacentEntry(queue, 1);
 }
 
 function createEntries(queue, tracks) {
   return {
-    newEntries: tracks.map((track, index) => ({ id: queue.nextEntryId + index, track })),
+    newEntries: tracks.map((track, index) => ({
+      id: queue.nextEntryId + index,
+      track,
+    })),
     nextEntryId: queue.nextEntryId + tracks.length,
   };
 }
@@ -69,10 +74,18 @@ export function addTracks(queue, tracks, { isLast }) {
   const getIndex = ids => (isLast ? ids.length : ids.indexOf(currentId) + 1);
   return {
     ...queue,
-    entries: insertAt(entries, getIndex(entries.map(({ id }) => id)), newEntries),
+    entries: insertAt(
+      entries,
+      getIndex(entries.map(({ id }) => id)),
+      newEntries,
+    ),
     unshuffledIds:
       unshuffledIds &&
-      insertAt(unshuffledIds, getIndex(unshuffledIds), newEntries.map(({ id }) => id)),
+      insertAt(
+        unshuffledIds,
+        getIndex(unshuffledIds),
+        newEntries.map(({ id }) => id),
+      ),
     currentId: currentId ?? newEntries[0].id,
     nextEntryId,
   };
@@ -82,8 +95,9 @@ export function addTracks(queue, tracks, { isLast }) {
 export function removeEntries(queue, isRemoved) {
   const entries = queue.entries.filter(entry => !isRemoved(entry));
   const currentEntry =
-    queue.entries.slice(getCurrentIndex(queue)).find(entry => !isRemoved(entry)) ??
-    entries[entries.length - 1];
+    queue.entries
+      .slice(getCurrentIndex(queue))
+      .find(entry => !isRemoved(entry)) ?? entries[entries.length - 1];
   return { ...queue, entries, currentId: currentEntry?.id ?? null };
 }
 
@@ -112,11 +126,15 @@ export function shuffleEntries(queue) {
 }
 
 export function unshuffleEntries(queue) {
-  const indexById = new Map(queue.unshuffledIds.map((id, index) => [id, index]));
+  const indexById = new Map(
+    queue.unshuffledIds.map((id, index) => [id, index]),
+  );
   const getIndex = entry => indexById.get(entry.id) ?? indexById.size;
   return {
     ...queue,
-    entries: [...queue.entries].sort((first, second) => getIndex(first) - getIndex(second)),
+    entries: [...queue.entries].sort(
+      (first, second) => getIndex(first) - getIndex(second),
+    ),
     unshuffledIds: null,
   };
 }

@@ -37,11 +37,15 @@ export function moveQueueEntry(entry, index) {
 }
 
 export function toggleShuffle() {
-  return editQueue(queue => (queue.unshuffledIds ? unshuffleEntries(queue) : shuffleEntries(queue)));
+  return editQueue(queue =>
+    queue.unshuffledIds ? unshuffleEntries(queue) : shuffleEntries(queue),
+  );
 }
 
 export function cycleRepeatMode() {
-  return editQueue(queue => ({ repeatMode: NEXT_REPEAT_MODES[queue.repeatMode] }));
+  return editQueue(queue => ({
+    repeatMode: NEXT_REPEAT_MODES[queue.repeatMode],
+  }));
 }
 
 /** Removes the entries that isRemoved matches. Playback goes on if a later entry remains. */
@@ -54,7 +58,9 @@ export function removeQueueEntries(isRemoved) {
       return preloadNextItem();
     }
 
-    const hasLaterEntry = !queue.entries.slice(getCurrentIndex(queue)).every(isRemoved);
+    const hasLaterEntry = !queue.entries
+      .slice(getCurrentIndex(queue))
+      .every(isRemoved);
     if (hasLaterEntry && usePlayerStore.getState().isPlaying) {
       return startEntry(getCurrentEntry(remainingQueue));
     }

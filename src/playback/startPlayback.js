@@ -1,8 +1,20 @@
 import { selectIsOnline, useConnectionStore } from '../api/connectionStore';
 import { services } from '../services/registry';
 import { runCommand } from './commandQueue';
-import { pausePlayback, resumePlayback, seekTo, skipToNext, skipToPrevious, togglePlayback } from './controller';
-import { engine, loadCurrentEntry, preloadNextItem, resetEngine } from './engine';
+import {
+  pausePlayback,
+  resumePlayback,
+  seekTo,
+  skipToNext,
+  skipToPrevious,
+  togglePlayback,
+} from './controller';
+import {
+  engine,
+  loadCurrentEntry,
+  preloadNextItem,
+  resetEngine,
+} from './engine';
 import { applyProgress, syncWithPlayer } from './playerSync';
 import { reportActivePlay } from './playMeter';
 import { usePlayerStore } from './stores';
@@ -31,7 +43,9 @@ function handlePlayerEvent(event) {
 function handleConnectionChange(state, previousState) {
   if (selectIsOnline(state) && !selectIsOnline(previousState)) {
     runCommand(() =>
-      usePlayerStore.getState().isWaitingForConnection ? loadCurrentEntry() : preloadNextItem(),
+      usePlayerStore.getState().isWaitingForConnection
+        ? loadCurrentEntry()
+        : preloadNextItem(),
     );
   }
 }
@@ -42,7 +56,9 @@ export function startPlayback() {
   reportActivePlay();
   const { audioPlayer } = services;
   const unsubscribeFromPlayer = audioPlayer.subscribe(handlePlayerEvent);
-  const unsubscribeFromConnection = useConnectionStore.subscribe(handleConnectionChange);
+  const unsubscribeFromConnection = useConnectionStore.subscribe(
+    handleConnectionChange,
+  );
 
   return ({ isSignOut }) => {
     unsubscribeFromPlayer();

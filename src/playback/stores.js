@@ -2,7 +2,9 @@ import { createStore } from '../storage/createStore';
 import { STORAGE_KEYS } from '../storage/keys';
 import { EMPTY_QUEUE, getCurrentEntry } from './queue';
 
-export const useQueueStore = createStore(EMPTY_QUEUE, { storageKey: STORAGE_KEYS.queue });
+export const useQueueStore = createStore(EMPTY_QUEUE, {
+  storageKey: STORAGE_KEYS.queue,
+});
 
 /**
  * isPlaying is the listener's intent, and stays true while buffering.

@@ -67,7 +67,14 @@ async function setUpPlayer() {
   });
 }
 
-function createNativeTrack({ url, title, artist, album, artworkUrl, durationSec }) {
+function createNativeTrack({
+  url,
+  title,
+  artist,
+  album,
+  artworkUrl,
+  durationSec,
+}) {
   // Without artwork, the lock screen would keep the previous track's cover.
   const artwork = artworkUrl ?? placeholderArtwork;
   return { url, title, artist, album, artwork, duration: durationSec };
@@ -140,15 +147,27 @@ export function createAudioPlayer() {
 
     subscribe(listener) {
       const subscriptions = [
-        TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ track, position }) =>
-          listener({ type: 'progress', itemId: itemIds[track], positionSec: position }),
+        TrackPlayer.addEventListener(
+          Event.PlaybackProgressUpdated,
+          ({ track, position }) =>
+            listener({
+              type: 'progress',
+              itemId: itemIds[track],
+              positionSec: position,
+            }),
         ),
         ...STATUS_EVENTS.map(event =>
-          TrackPlayer.addEventListener(event, () => listener({ type: 'status' })),
+          TrackPlayer.addEventListener(event, () =>
+            listener({ type: 'status' }),
+          ),
         ),
         ...Object.entries(REMOTE_COMMANDS).map(([event, command]) =>
           TrackPlayer.addEventListener(event, payload =>
-            listener({ type: 'remote', command, positionSec: payload?.position }),
+            listener({
+              type: 'remote',
+              command,
+              positionSec: payload?.position,
+            }),
           ),
         ),
       ];

@@ -11,7 +11,13 @@ export function PlayButtons({ onPlay }) {
       <Button icon={Play} isIconFilled onPress={() => onPlay()}>
         Play
       </Button>
-      <IconButton icon={Shuffle} size={19} isOutlined label="Shuffle play" onPress={() => onPlay({ isShuffled: true })} />
+      <IconButton
+        icon={Shuffle}
+        size={19}
+        isOutlined
+        label="Shuffle play"
+        onPress={() => onPlay({ isShuffled: true })}
+      />
     </View>
   );
 }

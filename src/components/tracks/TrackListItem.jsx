@@ -14,22 +14,39 @@ import { ListItem } from '../ui/ListItem';
  * A track's row. A track that cannot be played now says why.
  * menuOptions are MenuItem props that this list adds to the track menu.
  */
-export function TrackListItem({ track, subtitle = track.artist.name, onPlay, menuOptions, leading, trailing, ...props }) {
+export function TrackListItem({
+  track,
+  subtitle = track.artist.name,
+  onPlay,
+  menuOptions,
+  leading,
+  trailing,
+  ...props
+}) {
   const isCurrent = useCurrentTrack()?.id === track.id;
   const restriction = useTrackRestriction()(track);
-  const openMenu = () => openOverlay('TrackMenu', { track, extraOptions: menuOptions });
+  const openMenu = () =>
+    openOverlay('TrackMenu', { track, extraOptions: menuOptions });
 
   return (
     <ListItem
       leading={
         leading ?? (
-          <Artwork artwork={track.artwork} size={sizes.rowArtwork} style={restriction && styles.restricted} />
+          <Artwork
+            artwork={track.artwork}
+            size={sizes.rowArtwork}
+            style={restriction && styles.restricted}
+          />
         )
       }
       title={track.title}
       titleColor={isCurrent ? 'primary' : 'onSurface'}
       subtitle={restriction?.label ?? subtitle}
-      onPress={restriction ? () => showSnackbar(restriction.message, restriction.action) : onPlay}
+      onPress={
+        restriction
+          ? () => showSnackbar(restriction.message, restriction.action)
+          : onPlay
+      }
       onLongPress={openMenu}
       trailing={
         trailing ?? (
