@@ -6,6 +6,10 @@ from typing import Any
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "requeue-uploads": {"task": "portside.uploads.tasks.requeue_uploads", "schedule": 60},
     "notify-early-tracks": {"task": "portside.streaming.tasks.notify_early_tracks", "schedule": 60},
+    "send-show-notifications": {
+        "task": "portside.shows.tasks.send_show_notifications",
+        "schedule": timedelta(minutes=1),
+    },
     "award-badges": {"task": "portside.achievements.tasks.award_badges", "schedule": 60},
     # Ranks each artist once a week. The other runs resume an interrupted or missed ranking.
     "rank-top-listeners": {

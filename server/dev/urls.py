@@ -2,13 +2,17 @@ from django.urls import include, path
 
 from dev.ads import AdFixtureView
 from dev.artist_fixture import ArtistFixtureView
+from dev.crew_fixture import CrewFixtureView
 from dev.mail import list_messages
 from dev.sessions import DevSessionView
+from dev.show_fixture import ShowFixtureView
 
 urlpatterns = [
     path("dev/session", DevSessionView.as_view()),
     path("dev/mail", list_messages),
     path("dev/ads", AdFixtureView.as_view()),
     path("dev/artists", ArtistFixtureView.as_view()),
+    path("dev/shows", ShowFixtureView.as_view()),
+    path("dev/crews", CrewFixtureView.as_view()),
     path("", include("config.urls")),
 ]

@@ -150,7 +150,7 @@ def build_log_entries(*, decisions: Sequence[Decision]) -> list[LogEntry]:
 def get_review_storage_path(*, key: TargetKey) -> str:
     """Return the audio of a track or the video of an ad that was reported or ruled on.
 
-    Other files are refused, so that the role gives no access to drafts and early tracks.
+    Other files are refused, so that every access to a Crew's early track follows a record.
     """
     filters = {"target_type": key.type, "target_id": key.id}
     if Report.objects.filter(**filters).exists() or Decision.objects.filter(**filters).exists():

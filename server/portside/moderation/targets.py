@@ -9,7 +9,7 @@ from django.db.models import QuerySet
 
 from portside.accounts.models import User
 from portside.ads.models import SponsorAd
-from portside.catalog.models import Artist, ArtistStatus, Track
+from portside.catalog.models import Artist, ArtistStatus, Track, TrackStatus
 from portside.common.errors import ServiceError
 from portside.discussions.models import Message, TalkPost
 from portside.moderation.models import TargetType
@@ -18,7 +18,7 @@ from portside.shows.models import Show
 TargetRow = Track | TalkPost | Message | Show | SponsorAd | Artist | User
 
 TARGET_QUERYSETS: dict[str, QuerySet[Any]] = {
-    TargetType.TRACK: Track.objects.select_related("artist__user", "album"),
+    TargetType.TRACK: Track.objects.exclude(status=TrackStatus.DRAFT).select_related("artist__user", "album"),
     TargetType.TALK_POST: TalkPost.objects.select_related("author").prefetch_related("tags"),
     TargetType.MESSAGE: Message.objects.select_related("author"),
     TargetType.SHOW: Show.objects.select_related("artist__user"),

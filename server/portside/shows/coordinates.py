@@ -1,16 +1,15 @@
 """Parsing of the coordinates and map links that people paste."""
 
-import math
 import re
 import unicodedata
 from urllib.parse import unquote_plus
 
 from portside.common.errors import ServiceError
+from portside.ports.geography import Coordinate, get_distance_km
 from portside.ports.models import Port
 
 TEXT_MAX_LENGTH = 2000
 MAX_VENUE_DISTANCE_KM = 150
-EARTH_RADIUS_KM = 6371
 
 DECIMAL = r"(-?\d{1,3}(?:\.\d+)?)"
 # In order of precedence: a link's pin is more exact than the centre of its viewport.
@@ -44,7 +43,7 @@ def resolve_venue_coordinates(*, text: str, port: Port) -> tuple[float, float]:
     if not text.strip():
         return port.lat, port.lng
     lat, lng = parse_coordinates(text)
-    distance_km = get_distance_km(lat=lat, lng=lng, port=port)
+    distance_km = get_distance_km(Coordinate(lat, lng), Coordinate(port.lat, port.lng))
     if distance_km > MAX_VENUE_DISTANCE_KM:
         raise ServiceError(
             code="coordinates_too_far",
@@ -100,11 +99,3 @@ def convert_angle(degrees: str, minutes: str, seconds: str, hemisphere: str) -> 
         for part, divisor in ((degrees, 1), (minutes, 60), (seconds, 3600))
     )
     return -magnitude if degrees.startswith("-") or hemisphere in ("S", "W") else magnitude
-
-
-def get_distance_km(*, lat: float, lng: float, port: Port) -> float:
-    """Return the great-circle distance, by the haversine formula."""
-    lat_term = math.sin(math.radians(lat - port.lat) / 2) ** 2
-    lng_term = math.sin(math.radians(lng - port.lng) / 2) ** 2
-    lng_scale = math.cos(math.radians(lat)) * math.cos(math.radians(port.lat))
-    return 2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(lat_term + lng_scale * lng_term)))

@@ -115,6 +115,11 @@ def cancel_show(*, artist: Artist, show_id: int) -> Show:
     return show
 
 
+def erase_artist_shows(*, artist: Artist) -> None:
+    """Erase the text of every show of artist, for account deletion. Others' comments stay."""
+    artist.shows.update(venue_name="", description="", ticket_url="")
+
+
 def check_artist_active(*, artist: Artist) -> None:
     if artist.status != ArtistStatus.ACTIVE:
         raise ServiceError(
