@@ -24,13 +24,13 @@ class PaymentCoverage(NamedTuple):
     will_renew: bool
 
 
-def add_one_month(instant: datetime) -> datetime:
-    """Return the same UTC day and time of the next month, or its last day if it is shorter."""
+def add_calendar_months(instant: datetime, month_count: int) -> datetime:
+    """Return the same UTC day and time month_count months later, or that month's last day."""
     instant = instant.astimezone(UTC)
-    next_month = get_month_start(add_months(format_month(instant), 1))
-    _, day_count = monthrange(next_month.year, next_month.month)
+    target_month = get_month_start(add_months(format_month(instant), month_count))
+    _, day_count = monthrange(target_month.year, target_month.month)
     return instant.replace(
-        year=next_month.year, month=next_month.month, day=min(instant.day, day_count)
+        year=target_month.year, month=target_month.month, day=min(instant.day, day_count)
     )
 
 

@@ -2,7 +2,7 @@ from django.db.models import Q, QuerySet, Sum
 from django.db.models.functions import Coalesce
 
 from portside.accounts.models import User
-from portside.billing.models import Payment, Subscription
+from portside.billing.models import Payment, Refund, Subscription
 from portside.billing.periods import Period, merge_periods
 from portside.billing.references import list_reference_forms
 from portside.catalog.models import Artist
@@ -41,6 +41,10 @@ def list_payments(*, user: User) -> QuerySet[Payment]:
 
 def find_payment(*, reference: str) -> Payment | None:
     return Payment.objects.filter(reference__in=list_reference_forms(reference)).first()
+
+
+def find_refund(*, reference: str) -> Refund | None:
+    return Refund.objects.filter(reference__in=list_reference_forms(reference)).first()
 
 
 def get_refundable_cents(*, payment: Payment) -> int:

@@ -11,9 +11,14 @@ from portside.billing.booking import get_booking_month, get_last_closed_month
 from portside.billing.cancellations import record_cancellation
 from portside.billing.gateway import get_payment_gateway
 from portside.billing.models import Payment, PendingRefund, Refund, Subscription
-from portside.billing.periods import add_one_month
-from portside.billing.references import ERASED_PREFIX, hash_reference, list_reference_forms
-from portside.billing.selectors import find_payment, find_subscription, get_refundable_cents
+from portside.billing.periods import add_calendar_months
+from portside.billing.references import ERASED_PREFIX, hash_reference
+from portside.billing.selectors import (
+    find_payment,
+    find_refund,
+    find_subscription,
+    get_refundable_cents,
+)
 from portside.catalog.models import Artist, ArtistStatus
 from portside.common.errors import ServiceError
 from portside.common.money import format_cents
@@ -31,13 +36,14 @@ def record_payment(
     received_at: datetime | None = None,
     period_start: datetime | None = None,
     period_end: datetime | None = None,
+    month_count: int = 1,
     crew_artist: Artist | None = None,
     will_renew: bool = False,
 ) -> Payment:
     """Book a payment for the paid tier, or for the Crew of crew_artist, once per reference.
 
-    By default the period lasts one month from received_at, or from the end of the time that
-    is already paid for.
+    By default the period lasts month_count months from received_at, or from the end of the
+    time that is already paid for.
     """
     if payment := find_payment(reference=reference):
         if (payment.user_id, payment.amount_cents) != (user.id, amount_cents):
@@ -49,7 +55,7 @@ def record_payment(
         subscription = find_subscription(user=user, crew_artist=crew_artist)
         paid_through = subscription.paid_through if subscription else None
         period_start = max(received_at, paid_through or received_at)
-    period_end = period_end or add_one_month(period_start)
+    period_end = period_end or add_calendar_months(period_start, month_count)
     if period_end <= period_start:
         raise ServiceError(code="invalid_period", message="The period must end after it starts.")
 
@@ -74,7 +80,7 @@ def record_refund(
     *, payment: Payment, reference: str, amount_cents: int, refunded_at: datetime | None = None
 ) -> Refund:
     """Book a refund once per reference. A full refund ends the payment's access."""
-    if refund := Refund.objects.filter(reference__in=list_reference_forms(reference)).first():
+    if refund := find_refund(reference=reference):
         if (refund.payment_id, refund.amount_cents) != (payment.id, amount_cents):
             raise create_reference_conflict()
         return refund

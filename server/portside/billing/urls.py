@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from portside.billing import views
+
+urlpatterns = [path("billing/webhook", views.WebhookView.as_view())]

@@ -3,6 +3,9 @@ from django.utils import timezone
 
 from portside.common.immutable import ImmutableModel
 
+ACCOUNT_HOLDER_MAX_LENGTH = 140
+TRANSFER_REFERENCE_PREFIX = "PORTSIDE-"
+
 
 class LedgerStatus(models.TextChoices):
     OPEN = "open"
@@ -89,7 +92,7 @@ class PayoutDetails(models.Model):
     artist = models.OneToOneField(
         "catalog.Artist", models.CASCADE, primary_key=True, related_name="payout_details"
     )
-    account_holder = models.CharField(max_length=140)
+    account_holder = models.CharField(max_length=ACCOUNT_HOLDER_MAX_LENGTH)
     account_number = models.CharField("account number or IBAN", max_length=34)
     bank_code = models.CharField("routing number or BIC", max_length=11)
     # Set by a failed transfer. No new transfer is created until the details are saved again.
@@ -118,7 +121,7 @@ class Transfer(models.Model):
 
     @property
     def reference(self) -> str:
-        return f"PORTSIDE-{self.pk}"
+        return f"{TRANSFER_REFERENCE_PREFIX}{self.pk}"
 
 
 class ArtistEarnings(models.Model):

@@ -1,6 +1,7 @@
 from portside.payouts.close import close_due_months
 from portside.payouts.deletion import anonymise_listener, erase_settled_records
-from portside.payouts.transfers import create_due_transfers, save_payout_details
+from portside.payouts.payout_details import save_payout_details
+from portside.payouts.transfers import create_due_transfers
 
 __all__ = ["anonymise_listener", "close_ledgers", "save_payout_details"]
 

@@ -1,6 +1,5 @@
 """Turns artists' balances into bank transfers."""
 
-import re
 from io import StringIO
 
 from defusedcsv import csv
@@ -9,9 +8,8 @@ from django.db import transaction
 from django.db.models import F, Q, QuerySet, Sum
 from django.utils import timezone
 
-from portside.catalog.models import Artist, ArtistStatus
+from portside.catalog.models import ArtistStatus
 from portside.common.batching import batch_transaction
-from portside.common.errors import ServiceError
 from portside.common.money import format_decimal
 from portside.payouts.chunks import iterate_chunks
 from portside.payouts.models import PayoutDetails, Statement, Transfer, TransferStatus
@@ -28,44 +26,6 @@ BANK_CSV_HEADER = [
     "Amount",
     "Currency",
 ]
-
-
-def save_payout_details(
-    *, artist: Artist, account_holder: str, account_number: str, bank_code: str
-) -> PayoutDetails:
-    account_holder = " ".join(account_holder.split())
-    if not 0 < len(account_holder) <= 140:
-        raise ServiceError(
-            code="invalid_account_holder",
-            message="Enter the name on the account, in up to 140 characters.",
-        )
-    account_number = normalize_bank_identifier(account_number)
-    if not re.fullmatch(r"[A-Z0-9]{4,34}", account_number):
-        raise ServiceError(
-            code="invalid_account_number",
-            message="An account number or IBAN has 4 to 34 letters and digits.",
-        )
-    bank_code = normalize_bank_identifier(bank_code)
-    if not re.fullmatch(r"[A-Z0-9]{6,11}", bank_code):
-        raise ServiceError(
-            code="invalid_bank_code",
-            message="A routing number or BIC has 6 to 11 letters and digits.",
-        )
-    details, _ = PayoutDetails.objects.update_or_create(
-        artist=artist,
-        defaults={
-            "account_holder": account_holder,
-            "account_number": account_number,
-            "bank_code": bank_code,
-            "needs_review": False,
-            "updated_at": timezone.now(),
-        },
-    )
-    return details
-
-
-def normalize_bank_identifier(text: str) -> str:
-    return re.sub(r"[\s.-]", "", text).upper()
 
 
 def create_due_transfers() -> None:

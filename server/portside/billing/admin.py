@@ -1,0 +1,82 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+from django.utils import timezone
+
+from portside.billing.admin_mixins import AppendOnlyMixin, ProcessActionsMixin, ReadOnlyMixin
+from portside.billing.forms import PaymentForm, RefundForm
+from portside.billing.models import ClosedMonth, Payment, PendingRefund, Refund, Subscription
+from portside.billing.services import cancel_subscription, record_payment, record_refund
+from portside.common.money import format_cents
+
+
+@admin.display(description="Amount", ordering="amount_cents")
+def format_amount(row: Any) -> str:
+    return format_cents(row.amount_cents)
+
+
+@admin.register(Payment)
+class PaymentAdmin(AppendOnlyMixin, admin.ModelAdmin[Payment]):
+    form = PaymentForm
+    list_display = ["reference", "user", "crew_artist", format_amount, "received_at", "month"]
+    list_filter = ["month", ("crew_artist", admin.EmptyFieldListFilter)]
+    list_select_related = ["user", "crew_artist"]
+    raw_id_fields = ["user", "crew_artist"]
+    search_fields = ["reference", "user__email"]
+
+    def get_fields(self, request: HttpRequest, obj: Payment | None = None) -> Any:
+        derived_fields = ["period_start", "period_end", "access_ends_at", "will_renew", "month"]
+        return [*PaymentForm.Meta.fields, *(derived_fields if obj else ["month_count"])]
+
+    def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
+        return {"received_at": timezone.now(), **super().get_changeform_initial_data(request)}
+
+    def save_model(self, request: HttpRequest, obj: Payment, form: Any, change: bool) -> None:
+        obj.pk = record_payment(**form.cleaned_data).pk
+
+
+@admin.register(Refund)
+class RefundAdmin(AppendOnlyMixin, admin.ModelAdmin[Refund]):
+    form = RefundForm
+    list_display = ["reference", "payment", format_amount, "refunded_at", "month", "is_late"]
+    list_filter = ["is_late", "month"]
+    list_select_related = ["payment"]
+    raw_id_fields = ["payment"]
+    search_fields = ["reference", "payment__reference", "payment__user__email"]
+
+    def save_model(self, request: HttpRequest, obj: Refund, form: Any, change: bool) -> None:
+        obj.pk = record_refund(**form.cleaned_data).pk
+
+
+@admin.register(PendingRefund)
+class PendingRefundAdmin(admin.ModelAdmin[PendingRefund]):
+    list_display = ["reference", "payment_reference", format_amount, "refunded_at"]
+    readonly_fields = ["reference", "payment_reference", "amount_cents", "refunded_at"]
+    search_fields = ["reference", "payment_reference"]
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+
+@admin.register(Subscription)
+class SubscriptionAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Subscription]):
+    actions = ["cancel_renewals"]
+    list_display = ["user", "crew_artist", "paid_through", "access_ends_at", "will_renew"]
+    list_filter = ["will_renew", ("crew_artist", admin.EmptyFieldListFilter)]
+    list_select_related = ["user", "crew_artist"]
+    search_fields = ["user__email", "crew_artist__name"]
+
+    @admin.action(description="Cancel renewal", permissions=["process"])
+    def cancel_renewals(self, request: HttpRequest, queryset: QuerySet[Subscription]) -> None:
+        for subscription in queryset:
+            cancel_subscription(user=subscription.user, crew_artist=subscription.crew_artist)
+        self.message_user(request, "The selected subscriptions will not renew.")
+
+
+@admin.register(ClosedMonth)
+class ClosedMonthAdmin(ReadOnlyMixin, admin.ModelAdmin[ClosedMonth]):
+    list_display = ["month", "started_at", "finished_at"]
+    ordering = ["-month"]
+    search_fields = ["month"]

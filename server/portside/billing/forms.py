@@ -1,0 +1,68 @@
+"""Admin forms. They validate only; the admin saves through the billing services."""
+
+from typing import Any
+
+from django import forms
+from django.core.validators import MaxValueValidator, MinValueValidator
+
+from portside.billing.models import Payment, Refund
+from portside.billing.selectors import find_payment, find_refund
+from portside.billing.services import validate_refund_amount
+from portside.billing.validators import MAX_AMOUNT_CENTS, validate_event_time
+from portside.common.errors import ServiceError
+
+AMOUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(MAX_AMOUNT_CENTS)]
+
+
+class PaymentForm(forms.ModelForm[Payment]):
+    amount_cents = forms.IntegerField(
+        validators=AMOUNT_VALIDATORS, help_text="Net of tax. $15.99 is 1599."
+    )
+    month_count = forms.IntegerField(
+        label="Months paid for",
+        initial=1,
+        min_value=1,
+        max_value=24,
+        help_text="They start when the payment was received, or after time already paid for.",
+    )
+
+    class Meta:
+        model = Payment
+        fields = ["user", "crew_artist", "reference", "amount_cents", "received_at"]
+        help_texts = {
+            "crew_artist": "Leave empty for the paid tier.",
+            "reference": "The bank's or provider's ID of this payment.",
+        }
+
+    def clean_reference(self) -> str:
+        reference: str = self.cleaned_data["reference"]
+        if find_payment(reference=reference):
+            raise forms.ValidationError("This payment is already recorded.")
+        return reference
+
+    def clean_received_at(self) -> Any:
+        validate_event_time(self.cleaned_data["received_at"])
+        return self.cleaned_data["received_at"]
+
+
+class RefundForm(forms.ModelForm[Refund]):
+    amount_cents = forms.IntegerField(validators=AMOUNT_VALIDATORS, help_text="$8.00 is 800.")
+
+    class Meta:
+        model = Refund
+        fields = ["payment", "reference", "amount_cents"]
+
+    def clean_reference(self) -> str:
+        reference: str = self.cleaned_data["reference"]
+        if find_refund(reference=reference):
+            raise forms.ValidationError("This refund is already recorded.")
+        return reference
+
+    def clean_amount_cents(self) -> int:
+        amount_cents: int = self.cleaned_data["amount_cents"]
+        if payment := self.cleaned_data.get("payment"):
+            try:
+                validate_refund_amount(payment=payment, amount_cents=amount_cents)
+            except ServiceError as error:
+                raise forms.ValidationError(error.message) from error
+        return amount_cents

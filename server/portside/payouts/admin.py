@@ -1,0 +1,147 @@
+from typing import Any
+
+from django.contrib import admin, messages
+from django.db.models import QuerySet
+from django.http import HttpRequest, HttpResponse
+from django.utils import timezone
+from django.utils.http import content_disposition_header
+
+from portside.billing.admin import format_amount
+from portside.billing.admin_mixins import ProcessActionsMixin, ReadOnlyMixin
+from portside.common.money import format_cents
+from portside.payouts import transfers
+from portside.payouts.forms import PayoutDetailsForm
+from portside.payouts.models import (
+    TRANSFER_REFERENCE_PREFIX,
+    CrewFeeLine,
+    DueRefund,
+    MonthlyLedger,
+    PayoutDetails,
+    PayoutLine,
+    Statement,
+    Transfer,
+)
+from portside.payouts.payout_details import save_payout_details
+
+
+class LineInline(ReadOnlyMixin, admin.TabularInline[Any, MonthlyLedger]):
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
+        return super().get_queryset(request).select_related("artist")
+
+
+class PayoutLineInline(LineInline):
+    model = PayoutLine
+
+
+class CrewFeeLineInline(LineInline):
+    model = CrewFeeLine
+
+
+@admin.register(MonthlyLedger)
+class MonthlyLedgerAdmin(ReadOnlyMixin, admin.ModelAdmin[MonthlyLedger]):
+    inlines = [PayoutLineInline, CrewFeeLineInline]
+    list_display = ["month", "user", "revenue_cents", "artist_pool_cents", "carry_out_cents"]
+    list_filter = ["month"]
+    list_select_related = ["user"]
+    search_fields = ["=user__email", "=user__id"]
+    show_full_result_count = False
+
+
+@admin.register(Statement)
+class StatementAdmin(ReadOnlyMixin, admin.ModelAdmin[Statement]):
+    list_display = ["month", "artist", "streaming_cents", "crew_cents", "transfer"]
+    list_filter = ["month", "transfer__status"]
+    list_select_related = ["artist", "transfer"]
+    search_fields = ["artist__name"]
+
+
+@admin.register(Transfer)
+class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfer]):
+    actions = ["export_bank_csv", "mark_paid", "mark_failed"]
+    list_display = ["reference", "artist", format_amount, "status", "created_at", "exported_at"]
+    list_filter = [
+        "status",
+        ("exported_at", admin.EmptyFieldListFilter),
+        "artist__status",
+        ("artist__payout_details", admin.EmptyFieldListFilter),
+    ]
+    list_select_related = ["artist"]
+    search_fields = ["=id", "artist__name"]
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[Transfer], search_term: str
+    ) -> tuple[QuerySet[Transfer], bool]:
+        search_term = search_term.strip().removeprefix(TRANSFER_REFERENCE_PREFIX)
+        return super().get_search_results(request, queryset, search_term)
+
+    @admin.action(description="Export for the bank (CSV)", permissions=["process"])
+    def export_bank_csv(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> HttpResponse:
+        filename = f"portside-transfers-{timezone.now():%Y-%m-%d}.csv"
+        return HttpResponse(
+            transfers.export_transfers(transfers=queryset),
+            content_type="text/csv; charset=utf-8",
+            headers={"Content-Disposition": content_disposition_header(True, filename)},
+        )
+
+    @admin.action(description="Mark as paid", permissions=["process"])
+    def mark_paid(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> None:
+        """Skip unexported transfers, so that "select all" cannot mark a waiting one as paid."""
+        selected = list(queryset)
+        paid_count = sum(
+            transfers.mark_transfer_paid(transfer=row) for row in selected if row.exported_at
+        )
+        self.message_user(request, f"Marked {paid_count} of {len(selected)} as paid.")
+        if paid_count < len(selected):
+            self.message_user(
+                request, "Only pending transfers that were exported can be paid.", messages.WARNING
+            )
+
+    @admin.action(description="Mark as failed", permissions=["process"])
+    def mark_failed(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> None:
+        failed_count = sum(transfers.mark_transfer_failed(transfer=row) for row in queryset)
+        self.message_user(request, f"Marked {failed_count} as failed and restored the balances.")
+
+
+@admin.register(PayoutDetails)
+class PayoutDetailsAdmin(admin.ModelAdmin[PayoutDetails]):
+    form = PayoutDetailsForm
+    list_display = ["artist", "needs_review", "updated_at"]
+    list_filter = ["needs_review"]
+    list_select_related = ["artist"]
+    raw_id_fields = ["artist"]
+    search_fields = ["artist__name"]
+
+    def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
+        return ["artist"] if obj else []
+
+    def save_model(self, request: HttpRequest, obj: PayoutDetails, form: Any, change: bool) -> None:
+        save_payout_details(
+            artist=obj.artist,
+            account_holder=obj.account_holder,
+            account_number=obj.account_number,
+            bank_code=obj.bank_code,
+        )
+
+
+@admin.register(DueRefund)
+class DueRefundAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[DueRefund]):
+    actions = ["mark_refunded"]
+    list_display = ["ledger", "format_due_amount", "list_payment_references", "refunded_at"]
+    list_filter = [("refunded_at", admin.EmptyFieldListFilter)]
+    search_fields = ["=ledger__user__id"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[DueRefund]:
+        return super().get_queryset(request).prefetch_related("ledger__user__payments")
+
+    @admin.display(description="Amount")
+    def format_due_amount(self, due_refund: DueRefund) -> str:
+        return format_cents(due_refund.ledger.refund_due_cents)
+
+    @admin.display(description="Payments")
+    def list_payment_references(self, due_refund: DueRefund) -> str:
+        return ", ".join(payment.reference for payment in due_refund.ledger.user.payments.all())
+
+    @admin.action(description="Mark as refunded", permissions=["process"])
+    def mark_refunded(self, request: HttpRequest, queryset: QuerySet[DueRefund]) -> None:
+        refunded_count = queryset.filter(refunded_at=None).update(refunded_at=timezone.now())
+        self.message_user(request, f"Marked {refunded_count} as refunded.")
