@@ -3,6 +3,8 @@
 from datetime import timedelta
 from typing import Any
 
+from celery.schedules import crontab
+
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "requeue-uploads": {"task": "portside.uploads.tasks.requeue_uploads", "schedule": 60},
     "notify-early-tracks": {"task": "portside.streaming.tasks.notify_early_tracks", "schedule": 60},
@@ -23,5 +25,17 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "delete-expired-rows": {
         "task": "portside.operations.tasks.delete_expired_rows",
         "schedule": timedelta(hours=1),
+    },
+    "maintain-subscriptions": {
+        "task": "portside.billing.tasks.maintain_subscriptions",
+        "schedule": crontab(minute="*/5"),
+    },
+    "close-ledgers": {
+        "task": "portside.payouts.tasks.close_ledgers",
+        "schedule": crontab(minute="0"),
+    },
+    "refresh-artist-earnings": {
+        "task": "portside.payouts.tasks.refresh_artist_earnings",
+        "schedule": crontab(minute="10,25,40,55"),
     },
 }
