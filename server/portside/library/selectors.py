@@ -60,10 +60,10 @@ def summarize_playlists(*, playlists: Sequence[Playlist]) -> list[PlaylistSummar
         list_visible_tracks()
         .filter(playlist_entries__playlist__in=playlists)
         .values_list("playlist_entries__playlist", "album__artwork_key")
-        .annotate(track_count=Count("id"))
-        .order_by(Min("playlist_entries__position"))
+        .annotate(track_count=Count("id"), first_position=Min("playlist_entries__position"))
+        .order_by("first_position")
     )
-    for playlist_id, artwork_key, track_count in cover_groups:
+    for playlist_id, artwork_key, track_count, _ in cover_groups:
         summary = summaries[playlist_id]
         summary.track_count += track_count
         if artwork_key and len(summary.artwork_keys) < PLAYLIST_ARTWORK_COUNT:
