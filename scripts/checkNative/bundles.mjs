@@ -25,6 +25,7 @@ function createBundle({ platform, entryFile, isDev, bundlePath }) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${bundlePath}.assets`,
     ],
     { env: { ...process.env, PORTSIDE_SERVER_URL: SERVER_URL } },
   );

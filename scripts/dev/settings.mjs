@@ -27,7 +27,7 @@ const reachableHost = ['127.0.0.1', '0.0.0.0'].includes(SERVER_HOST)
 
 export const SERVER_URL = `http://${reachableHost}:${PORTS.SERVER_PORT}`;
 export const METRO_URL = `http://${reachableHost}:${PORTS.METRO_PORT}`;
-export const PREVIEW_URL = `http://localhost:${PORTS.PREVIEW_PORT}`;
+export const PREVIEW_URL = `http://localhost:${PORTS.PREVIEW_PORT}/preview/`;
 export const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379/0';
 
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
