@@ -129,8 +129,8 @@ if S3_BUCKET_NAME := env.str("S3_BUCKET_NAME", default=""):
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET_NAME,
-            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
-            "region_name": env.str("S3_REGION_NAME", default=None),
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default="") or None,
+            "region_name": env.str("S3_REGION_NAME", default="") or None,
             "signature_version": "s3v4",
             # Spools files above 10 MB to disk; the default keeps a whole original in memory.
             "max_memory_size": 10_000_000,

@@ -36,8 +36,8 @@ class ArtistAdmin(CatalogAdmin):
 class AlbumAdmin(CatalogAdmin):
     list_display = ["title", "artist", "release_date"]
     search_fields = ["title", "artist__name"]
-    fields = ["title", "artist", "release_date", "human_certified_at", "created_at"]
-    readonly_fields = fields[1:]
+    readonly_fields = ["artist", "release_date", "human_certified_at", "created_at"]
+    fields = ["title", *readonly_fields]
 
 
 @admin.register(Track)
@@ -45,5 +45,5 @@ class TrackAdmin(CatalogAdmin):
     list_display = ["title", "artist", "album", "status", "release_at", "hidden"]
     list_filter = ["status", "hidden"]
     search_fields = ["title", "artist__name", "album__title"]
-    fields = [*list_display, "duration_sec", "early_crew_until"]
-    readonly_fields = fields[1:]
+    readonly_fields = ["artist", "album", "status", "release_at", "early_crew_until", "hidden"]
+    fields = ["title", *readonly_fields]
