@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
 
+import playwrightConfig from '../e2e/support/baseConfig.js';
 import { ROOT_DIRECTORY } from './command.mjs';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -82,9 +82,7 @@ async function renderImage(
   });
 }
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-});
+const browser = await chromium.launch(playwrightConfig.use.launchOptions);
 const page = await browser.newPage();
 for (const image of IMAGES) {
   await renderImage(page, image);
