@@ -57,7 +57,8 @@ def send_sign_in_code(*, email: str, client_address: str) -> None:
         raise ServiceError(
             code="mail_unavailable",
             message="We couldn't send the email. Check the address and try again.",
-            status_code=503,
+            # The mail server also refuses bad addresses, and clients treat a 5xx as offline.
+            status_code=424,
         ) from None
 
 

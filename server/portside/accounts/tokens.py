@@ -32,7 +32,7 @@ def find_token_session(*, token: Token) -> DeviceSession | None:
 def find_raw_token_session(*, raw_token: str) -> DeviceSession | None:
     try:
         token = AccessToken(raw_token)  # type: ignore[arg-type]
-    except TokenError:
+    except (TokenError, UnicodeEncodeError):
         return None
     return find_token_session(token=token)
 
