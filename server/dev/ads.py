@@ -67,6 +67,7 @@ class AdFixtureSerializer(Serializer):
 class AdFixtureView(APIView):
     authentication_classes = ()
     permission_classes = (AllowAny,)
+    schema = None
 
     def post(self, request: Request) -> Response:
         serializer = AdFixtureSerializer(data=request.data)
