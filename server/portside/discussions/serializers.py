@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.core.validators import MaxLengthValidator, MinLengthValidator
 from rest_framework import serializers
 
 from portside.catalog.serializers import ArtistSummarySerializer
@@ -13,6 +14,10 @@ from portside.discussions.models import (
     ParentType,
 )
 from portside.discussions.tags import normalize_tags
+
+# Bounds the list before duplicates are removed.
+MAX_RAW_TAG_COUNT = 20
+TOO_MANY_TAGS_MESSAGE = f"Use at most {MAX_TAG_COUNT} tags."
 
 
 class AuthorSerializer(Serializer):
@@ -74,12 +79,12 @@ class NewTalkPostSerializer(Serializer):
     title = serializers.CharField(max_length=POST_TITLE_MAX_LENGTH)
     body = serializers.CharField(max_length=POST_BODY_MAX_LENGTH)
     tags = TagListField(
-        min_length=1,
-        max_length=MAX_TAG_COUNT,
-        error_messages={
-            "min_length": "Add at least one tag.",
-            "max_length": "Use at most {max_length} tags.",
-        },
+        max_length=MAX_RAW_TAG_COUNT,
+        error_messages={"max_length": TOO_MANY_TAGS_MESSAGE},
+        validators=[
+            MinLengthValidator(1, "Add at least one tag."),
+            MaxLengthValidator(MAX_TAG_COUNT, TOO_MANY_TAGS_MESSAGE),
+        ],
     )
     client_id = serializers.CharField(max_length=CLIENT_ID_MAX_LENGTH, required=False)
 

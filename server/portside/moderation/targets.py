@@ -18,7 +18,9 @@ from portside.shows.models import Show
 TargetRow = Track | TalkPost | Message | Show | SponsorAd | Artist | User
 
 TARGET_QUERYSETS: dict[str, QuerySet[Any]] = {
-    TargetType.TRACK: Track.objects.exclude(status=TrackStatus.DRAFT).select_related("artist__user", "album"),
+    TargetType.TRACK: Track.objects.exclude(status=TrackStatus.DRAFT).select_related(
+        "artist__user", "album"
+    ),
     TargetType.TALK_POST: TalkPost.objects.select_related("author").prefetch_related("tags"),
     TargetType.MESSAGE: Message.objects.select_related("author"),
     TargetType.SHOW: Show.objects.select_related("artist__user"),

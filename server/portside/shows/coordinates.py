@@ -29,7 +29,7 @@ LINK_PATTERNS = [
 SYMBOLS = str.maketrans("−–º˚′’´″”", "--°°'''\"\"")
 LABEL_PATTERN = re.compile(r"\b(?:LATITUDE|LONGITUDE|LAT|LONG|LON|LNG)\b\s*[:=]?|[()\[\]]")
 NUMBER = r"\d{1,3}(?:[.,]\d+)?"
-ANGLE = rf"""([-+]?{NUMBER})(?: ?°(?: ?({NUMBER}) ?'(?: ?({NUMBER}) ?(?:"|''))?)?)?"""
+ANGLE = rf"""([-+]?{NUMBER})(?: ?°(?: ?({NUMBER}) ?(?:'(?: ?({NUMBER}) ?(?:"|'')?)?)?)?)?"""
 SEPARATOR = r"(?: ?[,;/] ?| )"
 PAIR_PATTERNS = [
     re.compile(rf"{ANGLE} ?([NSEW]?){SEPARATOR}{ANGLE} ?([NSEW]?)"),

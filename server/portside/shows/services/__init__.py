@@ -5,7 +5,12 @@ from portside.shows.services.attendance import (
     remove_user_attendance,
     set_rsvp,
 )
-from portside.shows.services.listings import cancel_show, create_show, erase_artist_shows, update_show
+from portside.shows.services.listings import (
+    cancel_show,
+    create_show,
+    erase_artist_shows,
+    update_show,
+)
 
 __all__ = [
     "add_hot_vote",

@@ -58,7 +58,7 @@ def deliver_next_chunk() -> None:
         return
     kind = NotificationKind(announcement.kind)
     show = list_upcoming_shows().filter(id=announcement.show_id).first()
-    content = show and compose_content(show=show, kind=kind)
+    content = compose_content(show=show, kind=kind) if show else None
     if show is None or content is None:
         announcement.delete()
         return
