@@ -119,10 +119,9 @@ def annotate_viewer_state(*, shows: QuerySet[Show], user: User) -> QuerySet[Show
 def find_hottest_show(*, shows: QuerySet[Show]) -> Show | None:
     """Return the one of shows that has the most hot votes and starts within the window."""
     now = timezone.now()
-    return (
-        shows.filter(
-            cancelled_at=None, hot_votes__gt=0, starts_at__range=(now, now + HOTTEST_SHOW_WINDOW)
-        )
-        .order_by("-hot_votes", "starts_at", "id")
-        .first()
+    candidates = shows.filter(
+        cancelled_at=None, hot_votes__gt=0, starts_at__range=(now, now + HOTTEST_SHOW_WINDOW)
     )
+    # Sorting IDs alone spares SQLite the joined columns and annotations of every candidate.
+    hottest_ids = candidates.order_by("-hot_votes", "starts_at", "id").values("id")[:1]
+    return shows.filter(id=Subquery(hottest_ids)).first()
