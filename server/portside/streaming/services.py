@@ -4,10 +4,10 @@ from typing import NamedTuple
 from django.core.files.storage import default_storage
 from django.http import HttpRequest
 
-from portside.accounts.models import Role, User
+from portside.accounts.models import User
 from portside.ads.free_time import authorize_free_stream
 from portside.catalog.audio_files import get_audio_storage_path
-from portside.catalog.models import AudioQuality, Track, TrackStatus
+from portside.catalog.models import AudioQuality, Track
 from portside.common.errors import ServiceError
 from portside.library.access import get_downloadable_track, get_playable_track
 from portside.media.signing import FILE_URL_LIFETIME, SignedUrl, create_file_url
@@ -35,21 +35,10 @@ def create_download_url(
     try:
         byte_count = default_storage.size(storage_path)
     except FileNotFoundError as error:
-        raise create_missing_audio_error() from error
-    return DownloadUrl(*sign_audio_url(request=request, track=track, quality=quality), byte_count)
-
-
-def create_review_url(*, request: HttpRequest, moderator: User, track_id: int) -> SignedUrl:
-    """Let a moderator hear any track that was published, at no cost in free time."""
-    if moderator.role != Role.MODERATOR:
         raise ServiceError(
-            code="permission_denied", message="Only moderators can do this.", status_code=403
-        )
-    tracks = Track.objects.exclude(status=TrackStatus.DRAFT).exclude(audio_path="")
-    track = tracks.filter(id=track_id).first()
-    if track is None:
-        raise create_missing_audio_error()
-    return sign_audio_url(request=request, track=track, quality=AudioQuality.NORMAL)
+            code="not_found", message="This track’s audio isn’t available.", status_code=404
+        ) from error
+    return DownloadUrl(*sign_audio_url(request=request, track=track, quality=quality), byte_count)
 
 
 def sign_audio_url(*, request: HttpRequest, track: Track, quality: str) -> SignedUrl:
@@ -58,10 +47,4 @@ def sign_audio_url(*, request: HttpRequest, track: Track, quality: str) -> Signe
         request=request,
         storage_path=get_audio_storage_path(audio_path=track.audio_path, quality=quality),
         lifetime=FILE_URL_LIFETIME + timedelta(seconds=track.duration_sec),
-    )
-
-
-def create_missing_audio_error() -> ServiceError:
-    return ServiceError(
-        code="not_found", message="This track’s audio isn’t available.", status_code=404
     )
