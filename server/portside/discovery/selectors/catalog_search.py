@@ -15,6 +15,17 @@ from portside.shows.selectors import list_touring_shows
 ARTIST_RESULT_COUNT = 10
 ALBUM_RESULT_COUNT = 10
 TRACK_RESULT_COUNT = 20
+# The columns that results display. Loading the others costs more than the full-text query.
+ARTIST_FIELDS = ["name", "artwork_key"]
+ALBUM_FIELDS = ["title", "artwork_key", "release_date", "artist__name"]
+TRACK_FIELDS = [
+    "title",
+    "duration_sec",
+    "early_crew_until",
+    "artist__name",
+    "album__title",
+    "album__artwork_key",
+]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -42,12 +53,18 @@ def search_catalog(*, query: str, port: Port | None, port_only: bool = False) ->
         search = partial(search_documents, query=query, boost=boost)
     return SearchResults(
         artists=search(
-            kind=DocumentKind.ARTIST, queryset=list_visible_artists(), limit=ARTIST_RESULT_COUNT
+            kind=DocumentKind.ARTIST,
+            queryset=list_visible_artists().only(*ARTIST_FIELDS),
+            limit=ARTIST_RESULT_COUNT,
         ),
         albums=search(
-            kind=DocumentKind.ALBUM, queryset=list_visible_albums(), limit=ALBUM_RESULT_COUNT
+            kind=DocumentKind.ALBUM,
+            queryset=list_visible_albums().only(*ALBUM_FIELDS),
+            limit=ALBUM_RESULT_COUNT,
         ),
         tracks=search(
-            kind=DocumentKind.TRACK, queryset=list_visible_tracks(), limit=TRACK_RESULT_COUNT
+            kind=DocumentKind.TRACK,
+            queryset=list_visible_tracks().only(*TRACK_FIELDS),
+            limit=TRACK_RESULT_COUNT,
         ),
     )

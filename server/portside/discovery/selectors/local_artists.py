@@ -14,6 +14,8 @@ from portside.ports.selectors import list_nearest_ports
 
 ROTATION_SIZE = 12
 NEW_ARTIST_COUNT = 3
+# Bounds the search for new artists in a large port that has none.
+NEW_ARTIST_SCAN_COUNT = 50
 NEW_ARTIST_DURATION = timedelta(days=14)
 NEARBY_PORT_COUNT = 3
 NEARBY_PORT_ARTIST_COUNT = 6
@@ -31,8 +33,10 @@ def list_local_artists(*, port: Port) -> QuerySet[Artist]:
 
 def list_featured_artists(*, port: Port) -> list[Artist]:
     """Return the newest artists of port who have music, then today's part of the rotation."""
-    new_artists = list_local_artists(port=port).filter(
+    latest_ids = list_local_artists(port=port).order_by("-id").values("id")[:NEW_ARTIST_SCAN_COUNT]
+    new_artists = Artist.objects.filter(
         Exists(list_visible_tracks().filter(artist=OuterRef("pk"))),
+        id__in=latest_ids,
         created_at__gt=timezone.now() - NEW_ARTIST_DURATION,
     )
     today = timezone.localdate(timezone=ZoneInfo(port.time_zone))
