@@ -34,6 +34,7 @@ class DevSessionSerializer(Serializer):
 class DevSessionView(APIView):
     authentication_classes = []
     permission_classes = [AllowAny]
+    schema = None
 
     def post(self, request: Request) -> Response:
         body = DevSessionSerializer(data=request.data)

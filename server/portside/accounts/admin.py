@@ -29,7 +29,7 @@ class UserAdmin(BaseUserAdmin[User]):
     ]
     fieldsets = [
         (None, {"fields": ["email", "display_name", "role", "port", "is_active"]}),
-        ("Status", {"fields": readonly_fields}),
+        ("Status", {"fields": [*readonly_fields]}),
         ("Staff access", {"fields": ["password", "is_staff", "is_superuser", "groups"]}),
     ]
     actions = ["sign_out_users"]

@@ -4,7 +4,7 @@ from djangorestframework_camel_case.parser import CamelCaseJSONParser
 from rest_framework.exceptions import ParseError
 
 
-class JsonParser(CamelCaseJSONParser):  # type: ignore[misc]
+class JsonParser(CamelCaseJSONParser):
     """Refuses deeply nested JSON with a 400, where the base class fails with a 500."""
 
     def parse(self, *args: Any, **kwargs: Any) -> Any:
