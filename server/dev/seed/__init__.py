@@ -1,0 +1,1 @@
+"""Demo data for development. Every name, text, picture and sound in it is synthetic."""

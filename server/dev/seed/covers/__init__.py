@@ -1,0 +1,1 @@
+"""Deterministic geometric pictures: synthetic fixtures for covers and artist pictures."""

@@ -1,0 +1,1 @@
+"""Deterministic synthesized music: synthetic fixtures for the demo tracks."""
