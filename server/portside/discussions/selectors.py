@@ -83,7 +83,7 @@ def list_posts(*, user: User, port: Port | None, tag: str = "") -> QuerySet[Talk
     """Return the posts of port that user sees, newest first."""
     posts = list_unblocked_posts(user=user).filter(port=port, deleted_at=None)
     if tag_name := normalize_tag(tag):
-        posts = posts.filter(tags__name=tag_name)
+        posts = posts.filter(id__in=TalkTag.objects.filter(name=tag_name).values("post"))
     return posts.prefetch_related("tags").order_by("-created_at", "id")
 
 
