@@ -71,10 +71,14 @@ def load_activities(
 
 def load_final_seconds(month: str, user_ids: list[int]) -> dict[int, dict[int, int]]:
     """For those of user_ids who were deleted by the end of month, load their last played month."""
+    if not user_ids:
+        return {}
     deleted_users = User.objects.filter(id__in=user_ids, deleted_at__lt=get_month_end(month))
     seconds_by_user: dict[int, dict[int, int]] = {
         user_id: {} for user_id in deleted_users.values_list("id", flat=True)
     }
+    if not seconds_by_user:
+        return {}
     earlier_totals = MonthlyArtistTotal.objects.filter(month__lt=month, seconds__gt=0)
     last_month = earlier_totals.filter(user=OuterRef("user")).order_by("-month").values("month")[:1]
     rows = earlier_totals.filter(user__in=list(seconds_by_user), month=Subquery(last_month))
@@ -122,6 +126,8 @@ def load_stored_ledgers(*, month: str, user_ids: list[int]) -> dict[int, Ledger]
     for ledger_id, user_id, *amounts in rows.values_list("id", "user_id", *LedgerTotals._fields):
         ledger = Ledger(LedgerTotals(*amounts), lines=[], crew_fees=[])
         ledgers_by_id[ledger_id] = ledgers_by_user[user_id] = ledger
+    if not ledgers_by_id:
+        return {}
 
     lines = PayoutLine.objects.filter(ledger__in=ledgers_by_id).order_by("ledger_id", "artist_id")
     for ledger_id, *values in lines.values_list("ledger_id", *Line._fields):

@@ -67,11 +67,12 @@ class LedgerDetail(LedgerSummary):
 def list_ledger_summaries(*, user: User) -> list[LedgerSummary]:
     """Return the current month and every month with money or plays, newest first."""
     current_month = format_month(timezone.now())
+    open_months = list_unfinished_months(last_month=current_month, user_id=user.id)
     summaries = {
         month: LedgerSummary(
             month, LedgerStatus.OPEN, ledger.totals.revenue_cents, ledger.totals.artist_pool_cents
         )
-        for month, ledger in estimate_ledgers(user=user, last_month=current_month).items()
+        for month, ledger in estimate_ledgers(user=user, months=open_months).items()
         if month == current_month or not ledger.is_empty
     }
     rows = MonthlyLedger.objects.filter(user=user)
@@ -84,22 +85,19 @@ def list_ledger_summaries(*, user: User) -> list[LedgerSummary]:
 
 def get_ledger_detail(*, user: User, month: str) -> LedgerDetail:
     """Return the estimate of an open month or the final figures of a closed one."""
-    # The estimate comes first, so that a close that finishes between the reads is seen as stored.
-    estimate = estimate_ledgers(user=user, last_month=month).get(month)
+    # Read first, so that a month whose close finishes between the two reads is found as stored.
+    open_months = list_unfinished_months(last_month=month, user_id=user.id)
     if stored := load_stored_ledgers(month=month, user_ids=[user.id]).get(user.id):
         is_paid = filter_paid_ledgers(MonthlyLedger.objects.filter(user=user, month=month)).exists()
         ledger, status = stored, LedgerStatus.PAID if is_paid else LedgerStatus.CLOSED
-    elif estimate:
-        ledger, status = estimate, LedgerStatus.OPEN
+    elif open_months:
+        ledger, status = estimate_ledgers(user=user, months=open_months)[month], LedgerStatus.OPEN
     else:
         ledger, status = compute_ledger(activity=Activity(), carry_in=Carry()), LedgerStatus.CLOSED
     return create_ledger_detail(month=month, status=status, ledger=ledger)
 
 
-def estimate_ledgers(*, user: User, last_month: str) -> dict[str, Ledger]:
-    months = list_unfinished_months(last_month=last_month, user_id=user.id)
-    if not months:
-        return {}
+def estimate_ledgers(*, user: User, months: list[str]) -> dict[str, Ledger]:
     ledgers_by_month = compute_ledgers(months=months, user_ids=[user.id])
     return {month: ledgers[user.id] for month, ledgers in ledgers_by_month.items()}
 
