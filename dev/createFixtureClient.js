@@ -67,7 +67,7 @@ export function createFixtureClient(serverUrl) {
 
     async getSignInCode(email) {
       const [message] = await listMail(email);
-      return message.body.match(/\b\d{6}\b/)[0];
+      return message.text.match(/\b\d{6}\b/)[0];
     },
   };
 }
