@@ -1,5 +1,6 @@
 """The weekly Top 1% job."""
 
+import math
 from collections.abc import Collection, Sequence, Set
 from datetime import date, datetime, timedelta
 
@@ -39,9 +40,11 @@ def rank_top_listeners(*, include_ranked: bool = False) -> int:
         due_artists = due_artists.exclude(ranking__week_start=week_start)
     artists = list(due_artists)
     inactive_user_ids = set(User.objects.filter(is_active=False).values_list("id", flat=True))
-    for index in range(0, len(artists), ARTIST_CHUNK_SIZE):
+    chunk_count = math.ceil(len(artists) / ARTIST_CHUNK_SIZE)
+    # The oldest artists tend to have the most listeners. Interleaving evens out memory use.
+    for index in range(chunk_count):
         rank_artist_chunk(
-            artists=artists[index : index + ARTIST_CHUNK_SIZE],
+            artists=artists[index::chunk_count],
             week_start=week_start,
             excluded_user_ids=inactive_user_ids,
         )

@@ -1,6 +1,8 @@
 from django.db import models
 from django.utils import timezone
 
+from portside.common.immutable import ImmutableModel
+
 
 class SponsorAd(models.Model):
     sponsor_name = models.CharField(max_length=120)
@@ -55,7 +57,7 @@ class RewardUsage(models.Model):
     tolerance_seconds_left = models.PositiveIntegerField(default=0)
 
 
-class AdReward(models.Model):
+class AdReward(ImmutableModel):
     """One verified ad view. A micro is a millionth of a dollar."""
 
     user = models.ForeignKey("accounts.User", models.PROTECT, related_name="ad_rewards")

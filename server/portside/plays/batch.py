@@ -2,17 +2,13 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import replace
 from datetime import date, datetime, timedelta
-from functools import cache
+from functools import cache, cached_property
 from zoneinfo import ZoneInfo, available_timezones
 
-from django.db.models import Max
-
 from portside.accounts.models import User
-from portside.ads.free_time import get_free_time, save_free_time
+from portside.ads.free_time import FreeTime, get_free_time, save_free_time
 from portside.billing.booking import get_booking_month, get_last_closed_month
-from portside.billing.selectors import list_paid_tier_periods
 from portside.plays.models import MIN_COUNTED_SECONDS, DailyTotal, PlayEvent, PlayExtension
 from portside.plays.reports import PlayReport
 from portside.plays.selectors import get_port_time_zone
@@ -35,17 +31,26 @@ def get_counted_seconds(seconds_played: int) -> int:
 class PlayBatch:
     """Create, fill and save an instance within one transaction."""
 
-    def __init__(self, *, user: User, start_times: Sequence[datetime]) -> None:
+    def __init__(
+        self,
+        *,
+        user: User,
+        paid_periods: Sequence[tuple[datetime, datetime]],
+        start_times: Sequence[datetime],
+    ) -> None:
         self.user = user
         self.last_closed_month = get_last_closed_month()
-        self.paid_periods = list_paid_tier_periods(user=user)
-        self.stored_free_time = get_free_time(user=user)
-        self.free_time = replace(self.stored_free_time)
+        self.paid_periods = paid_periods
+        self.spent_free_seconds = 0
         self.daily_seconds = self.load_daily_seconds(start_times)
         self.plays = self.load_plays(start_times)
         self.changed_plays: dict[PlayKey, PlayEvent] = {}
         self.extensions: list[PlayExtension] = []
         self.credits: list[Credit] = []
+
+    @cached_property
+    def free_time(self) -> FreeTime:
+        return get_free_time(user=self.user)
 
     def load_daily_seconds(self, start_times: Sequence[datetime]) -> Counter[date]:
         # A local date is within a day of the UTC date, and so within two of any other.
@@ -57,11 +62,12 @@ class PlayBatch:
     def load_plays(self, start_times: Sequence[datetime]) -> dict[PlayKey, PlayEvent]:
         """Return stored plays, with their extensions included in the in-memory seconds_played."""
         stored_plays = PlayEvent.objects.filter(user=self.user, started_at__in=start_times)
-        plays: dict[PlayKey, PlayEvent] = {}
-        for play in stored_plays.annotate(extended_seconds=Max("extensions__seconds_played")):
-            play.seconds_played = play.extended_seconds or play.seconds_played
-            plays[play.track_id, play.started_at] = play
-        return plays
+        closed_plays = {play.id: play for play in stored_plays if self.is_closed(play.month)}
+        if closed_plays:
+            extensions = PlayExtension.objects.filter(play__in=closed_plays)
+            for extension in extensions.order_by("seconds_played"):
+                closed_plays[extension.play_id].seconds_played = extension.seconds_played
+        return {(play.track_id, play.started_at): play for play in stored_plays}
 
     def add_report(self, *, report: PlayReport, artist_id: int, duration_sec: int) -> None:
         key = (report.track_id, report.started_at)
@@ -74,6 +80,7 @@ class PlayBatch:
         added_seconds = min(report.seconds_played, duration_sec, daily_limit) - play.seconds_played
         if added_seconds > 0 and not self.is_paid_at(play.started_at):
             added_seconds = self.free_time.spend_seconds(added_seconds)
+            self.spent_free_seconds += added_seconds
         if added_seconds <= 0:
             return
 
@@ -101,7 +108,7 @@ class PlayBatch:
 
     def book_growth(self, *, play: PlayEvent, counted_seconds: int) -> str:
         """Record play's new length without changing a closed month. Return the month credited."""
-        if self.last_closed_month is None or play.month > self.last_closed_month:
+        if not self.is_closed(play.month):
             self.changed_plays[play.track_id, play.started_at] = play
             return play.month
         month = self.get_month(play.started_at)
@@ -118,6 +125,9 @@ class PlayBatch:
     def get_month(self, started_at: datetime) -> str:
         return get_booking_month(occurred_at=started_at, last_closed_month=self.last_closed_month)
 
+    def is_closed(self, month: str) -> bool:
+        return self.last_closed_month is not None and month <= self.last_closed_month
+
     def is_paid_at(self, instant: datetime) -> bool:
         return any(start <= instant < end for start, end in self.paid_periods)
 
@@ -130,6 +140,5 @@ class PlayBatch:
         )
         PlayExtension.objects.bulk_create(self.extensions)
         update_running_totals(user=self.user, credits=self.credits)
-        if self.free_time != self.stored_free_time:
+        if self.spent_free_seconds:
             save_free_time(user=self.user, free_time=self.free_time)
-        self.user.free_seconds_left = self.free_time.seconds_left

@@ -83,7 +83,7 @@ class WeeklyListenerTotal(models.Model):
 
     port = models.ForeignKey("ports.Port", models.PROTECT, db_index=False)
     week_start = models.DateField()
-    user = models.ForeignKey("accounts.User", models.CASCADE)
+    user = models.ForeignKey("accounts.User", models.CASCADE, db_index=False)
     seconds = models.PositiveIntegerField()
 
     class Meta:
@@ -92,7 +92,11 @@ class WeeklyListenerTotal(models.Model):
                 fields=["port", "week_start", "user"], name="unique_weekly_listener_total"
             )
         ]
-        indexes = [models.Index(fields=["port", "week_start", "-seconds", "user"])]
+        indexes = [
+            models.Index(fields=["port", "week_start", "-seconds", "user"]),
+            # Without this covering index, SQLite reads one user's weeks by scanning the one above.
+            models.Index(fields=["user", "week_start", "port", "seconds"]),
+        ]
 
 
 class WeeklyArtistTotal(models.Model):

@@ -5,6 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from portside.accounts.models import User
+from portside.billing.selectors import list_paid_tier_periods
 from portside.catalog.models import Track
 from portside.plays.batch import PlayBatch
 from portside.plays.reports import PlayReport, RejectionCode
@@ -35,8 +36,10 @@ def record_plays(*, user: User, plays: Sequence[PlayReport]) -> list[RejectionCo
 
     # Limits are spent on the earliest plays, in whatever order the client sent them.
     accepted_plays.sort(key=lambda play: play.started_at)
+    start_times = [play.started_at for play in accepted_plays]
+    paid_periods = list_paid_tier_periods(user=user)
     with transaction.atomic():
-        batch = PlayBatch(user=user, start_times=[play.started_at for play in accepted_plays])
+        batch = PlayBatch(user=user, paid_periods=paid_periods, start_times=start_times)
         for play in accepted_plays:
             track = tracks[play.track_id]
             batch.add_report(

@@ -75,6 +75,16 @@ def test_the_weekly_artist_total_sums_the_ports_listeners(user, track):
     assert WeeklyArtistTotal.objects.get().seconds == 90
 
 
+def test_reading_a_listeners_weeks_does_not_scan_the_ports_leaderboard(user):
+    totals = WeeklyListenerTotal.objects.filter(
+        port=user.port, user=user, week_start__in=[date(2027, 1, 11), date(2027, 1, 18)]
+    )
+
+    query_plan = totals.values_list("week_start", "seconds").explain()
+
+    assert "user_id=?" in query_plan
+
+
 def test_a_listener_without_a_port_still_funds_the_artist(track):
     record_play(create_paid_user(port=None), track, 60, time_zone="")
 
