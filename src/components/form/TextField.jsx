@@ -62,8 +62,8 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   input: { fontSize: 16 },
   outline: { borderRadius: radii.input },
-  afterIcon: { paddingLeft: 46 },
-  beforeTrailing: { paddingRight: sizes.touchTarget },
+  afterIcon: { marginLeft: 30 },
+  beforeTrailing: { marginRight: sizes.touchTarget - 16 },
   adornment: {
     position: 'absolute',
     top: 0,

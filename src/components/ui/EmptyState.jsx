@@ -27,7 +27,9 @@ function HarborIllustration({ icon }) {
           opacity={0.55}
         />
       </Svg>
-      <Icon source={icon} size={32} color="primary" />
+      <View>
+        <Icon source={icon} size={32} color="primary" />
+      </View>
     </View>
   );
 }
