@@ -23,7 +23,6 @@ DRF_STANDARDIZED_ERRORS = {
 SPECTACULAR_SETTINGS = {
     "TITLE": "Portside API",
     "VERSION": "1",
-    "SERVE_URLCONF": "config.api_urls",
     "SERVERS": [{"url": "/api/v1"}],
     "SCHEMA_PATH_PREFIX": "",
     "CAMELIZE_NAMES": True,

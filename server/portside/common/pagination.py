@@ -1,7 +1,9 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
 from rest_framework import pagination
+from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
 
 
@@ -10,6 +12,13 @@ class CursorPagination(pagination.CursorPagination):
 
     page_size = 30
     ordering: Any = "-id"
+
+    def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(*args, **kwargs)
+        except (OverflowError, ValidationError, ValueError) as error:
+            # The cursor's position is not a value of the ordering field.
+            raise NotFound(self.invalid_cursor_message) from error
 
     def get_next_cursor(self) -> str | None:
         next_link = self.get_next_link()

@@ -2,8 +2,8 @@ import unicodedata
 from collections.abc import Iterable
 
 from portside.common.errors import ServiceError
+from portside.common.text import clean_line
 from portside.discussions.models import MAX_TAG_COUNT, TAG_MAX_LENGTH
-from portside.shows.text import clean_line
 
 
 def normalize_tag(tag: str) -> str:

@@ -6,9 +6,9 @@ from django.db import transaction
 from portside.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
 from portside.billing.access import broadcast_account_change
 from portside.common.errors import ServiceError
+from portside.common.text import clean_line
 from portside.notifications.models import MUTABLE_KINDS
 from portside.ports.models import Port
-from portside.shows.text import clean_line
 
 
 @transaction.atomic

@@ -5,8 +5,8 @@ from django.core.exceptions import ValidationError
 from django.core.validators import URLValidator
 
 from portside.common.errors import ServiceError
+from portside.common.text import clean_text
 from portside.shows.models import TICKET_URL_MAX_LENGTH
-from portside.shows.text import clean_text
 
 SCHEME_PATTERN = re.compile(r"[a-z][a-z0-9+-]*:", re.IGNORECASE)
 

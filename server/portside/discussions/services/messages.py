@@ -8,6 +8,7 @@ from portside.accounts.models import User
 from portside.catalog.models import Artist
 from portside.common.broadcast import broadcast_event
 from portside.common.errors import ServiceError
+from portside.common.text import clean_text
 from portside.discussions.models import (
     CLIENT_ID_MAX_LENGTH,
     MESSAGE_BODY_MAX_LENGTH,
@@ -24,7 +25,6 @@ from portside.discussions.selectors import (
 from portside.discussions.serializers import MessageSerializer
 from portside.discussions.services import guards, replies
 from portside.shows.models import Show
-from portside.shows.text import clean_text
 
 MAX_MESSAGES_PER_MINUTE = 20
 LIVE_PARENT_TYPES = (ParentType.SHOW_CHAT, ParentType.CREW)

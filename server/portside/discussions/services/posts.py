@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from portside.accounts.models import User
 from portside.common.errors import ServiceError
+from portside.common.text import clean_line, clean_text
 from portside.discussions.models import (
     POST_BODY_MAX_LENGTH,
     POST_TITLE_MAX_LENGTH,
@@ -15,7 +16,6 @@ from portside.discussions.models import (
 from portside.discussions.selectors import create_not_found_error
 from portside.discussions.services import guards
 from portside.discussions.tags import clean_tags
-from portside.shows.text import clean_line, clean_text
 
 MAX_POSTS_PER_HOUR = 10
 

@@ -2,6 +2,7 @@ from django.db import transaction
 
 from portside.accounts.models import User
 from portside.common.errors import ServiceError
+from portside.common.text import clean_text
 from portside.moderation.models import (
     DECISION_REASON_MAX_LENGTH,
     Action,
@@ -13,7 +14,6 @@ from portside.moderation.selectors import list_available_actions, list_open_repo
 from portside.moderation.services.notices import notify_owner
 from portside.moderation.services.restrictions import set_flag, set_restriction
 from portside.moderation.targets import Target, TargetKey, get_target
-from portside.shows.text import clean_text
 
 # The state that each restricting action gives to open reports. Other actions lift restrictions.
 UPHELD_REPORT_STATES: dict[str, ReportState] = {

@@ -8,6 +8,7 @@ from portside.accounts.models import User
 from portside.catalog.models import Track
 from portside.catalog.selectors import list_visible_tracks
 from portside.common.errors import ServiceError
+from portside.common.text import clean_text
 from portside.discussions.models import Message
 from portside.discussions.selectors import get_readable_parent
 from portside.moderation.models import (
@@ -24,7 +25,6 @@ from portside.moderation.services.restrictions import set_flag, set_restriction
 from portside.moderation.targets import Target, TargetKey, create_not_found_error, get_target
 from portside.shows.models import Show
 from portside.shows.selectors import get_visible_show
-from portside.shows.text import clean_text
 
 AUTO_HIDE_REPORT_COUNT = 5
 MAX_REPORTS_PER_DAY = 10

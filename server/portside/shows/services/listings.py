@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from portside.catalog.models import Artist, ArtistStatus
 from portside.common.errors import ServiceError
+from portside.common.text import clean_line, clean_text
 from portside.notifications.models import NotificationKind
 from portside.ports.models import Port
 from portside.shows.coordinates import resolve_venue_coordinates
@@ -15,7 +16,6 @@ from portside.shows.models import DESCRIPTION_MAX_LENGTH, VENUE_NAME_MAX_LENGTH,
 from portside.shows.selectors import ChatState, get_chat_state, get_own_show, get_venue_time
 from portside.shows.services.announcements import queue_announcement
 from portside.shows.services.attendance import check_show_active
-from portside.shows.text import clean_line, clean_text
 from portside.shows.ticket_links import clean_ticket_url
 
 MAX_YEARS_AHEAD = 3

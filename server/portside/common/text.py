@@ -1,4 +1,4 @@
-"""Validation of the free text that users write about shows and in discussions."""
+"""Validation of the free text that users write."""
 
 import unicodedata
 
