@@ -1,0 +1,40 @@
+import { useHome } from '../api/home';
+import { Greeting } from '../components/home/Greeting';
+import { HomeSkeleton } from '../components/home/HomeSkeleton';
+import { LocalArtistsSection } from '../components/home/LocalArtistsSection';
+import { NearbyPortsSection } from '../components/home/NearbyPortsSection';
+import { PortReportSection } from '../components/home/PortReportSection';
+import { RecentTracksSection } from '../components/home/RecentTracksSection';
+import { QueryView } from '../components/ui/QueryView';
+import { ScreenScrollView } from '../components/ui/ScreenScrollView';
+
+function HomeSections({ home }) {
+  const { port, localArtists, recentTracks } = home;
+  return (
+    <>
+      {localArtists.length > 0 ? (
+        <LocalArtistsSection
+          port={port}
+          artists={localArtists}
+          featuredAlbum={home.featuredAlbum}
+        />
+      ) : (
+        <NearbyPortsSection port={port} nearbyPorts={home.nearbyPorts} />
+      )}
+      {recentTracks.length > 0 && <RecentTracksSection tracks={recentTracks} />}
+      <PortReportSection port={port} teaser={home.portReport} />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const query = useHome();
+  return (
+    <ScreenScrollView onRefresh={query.refetch}>
+      <Greeting />
+      <QueryView query={query} subject="Home" skeleton={<HomeSkeleton />}>
+        {home => <HomeSections home={home} />}
+      </QueryView>
+    </ScreenScrollView>
+  );
+}
