@@ -1,7 +1,10 @@
 import { ChangePortScreen } from '../screens/ChangePortScreen';
+import { HomeScreen } from '../screens/HomeScreen';
 
 /** Screens by route name. Metro evaluates a module when getComponent is first called. */
-export const TAB_ROUTES = {};
+export const TAB_ROUTES = {
+  Home: { getComponent: () => HomeScreen },
+};
 
 /**
  * path is the screen's portside:// link. hidesBottomBars leaves the bottom
