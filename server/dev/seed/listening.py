@@ -15,7 +15,6 @@ from portside.ads.selectors import get_unavailable_reason
 from portside.ads.services import issue_ad_view, verify_ad_view
 from portside.catalog.models import Track
 from portside.common.months import get_month_start
-from portside.plays.models import MIN_COUNTED_SECONDS
 from portside.plays.reports import PlayReport
 from portside.plays.services import record_plays
 
@@ -88,7 +87,7 @@ class SimulatedListener:
         titles = iter(session.track_titles)
         max_play_seconds = session.seconds // max(len(session.track_titles), 1)
         elapsed_seconds = 0
-        while session.seconds - elapsed_seconds >= MIN_COUNTED_SECONDS:
+        while elapsed_seconds < session.seconds:
             started_at = session.started_at + timedelta(seconds=elapsed_seconds)
             if started_at > timezone.now():
                 return

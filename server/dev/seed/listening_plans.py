@@ -60,7 +60,7 @@ class ListeningPlanner:
         yield Session(self._get_latest_start(seconds), seconds)
 
     def _choose_paid_minutes(self, *, offset: int, started_at: datetime) -> int:
-        """The current month stays under four hours, so that a 30-second play moves a cent."""
+        """The current month stays near three hours, so that a 30-second play moves a cent."""
         if offset in SILENT_DAY_OFFSETS:
             return 0
         if offset in CURRENT_STREAK_OFFSETS:
