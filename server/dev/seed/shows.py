@@ -41,7 +41,7 @@ def build_listing(context: SeedContext, definition: Definition, days_ahead: int)
 
 
 def announce_show(context: SeedContext, definition: Definition) -> None:
-    days_ahead = definition.get("original_days_ahead", definition["days_ahead"])
+    days_ahead = definition.get("original_days_ahead") or definition["days_ahead"]
     show = create_show(**build_listing(context, definition, days_ahead))
     send_show_notifications()
     add_attendance(context, definition, show)

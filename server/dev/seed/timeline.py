@@ -31,8 +31,8 @@ class Timeline:
     ) -> None:
         """Queue action, unless instant is after the end. An action may schedule further ones."""
         if instant <= self.end:
-            entry = (instant, next(self._sequence), partial(action, *args, **kwargs))
-            heapq.heappush(self._queue, entry)
+            call: Callable[[], object] = partial(action, *args, **kwargs)
+            heapq.heappush(self._queue, (instant, next(self._sequence), call))
 
     def run(self) -> None:
         with time_machine.travel(self.end.timestamp(), tick=False) as clock:

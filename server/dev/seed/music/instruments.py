@@ -31,7 +31,7 @@ BASS = Timbre(((1, 1), (2, 0.45), (3, 0.16)), 0.008, 1.2)
 
 
 def create_time_axis(duration_seconds: float) -> Samples:
-    return np.arange(int(duration_seconds * SAMPLE_RATE), dtype=np.float32) / SAMPLE_RATE
+    return (np.arange(int(duration_seconds * SAMPLE_RATE)) / SAMPLE_RATE).astype(np.float32)
 
 
 @lru_cache(maxsize=256)

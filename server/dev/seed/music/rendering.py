@@ -1,8 +1,7 @@
+import math
 import subprocess
 from pathlib import Path
 from random import Random
-
-from mutagen.mp4 import MP4
 
 from dev.seed.music.composition import synthesize_section
 from dev.seed.music.genres import GENRES
@@ -11,10 +10,13 @@ from dev.seed.music.instruments import SAMPLE_RATE
 FFMPEG_COMMAND = ["ffmpeg", "-loglevel", "error", "-y"]
 PCM_INPUT_OPTIONS = ["-f", "f32le", "-ar", str(SAMPLE_RATE), "-ac", "1"]
 DURATION_SECONDS_RANGE = range(130, 250)
+AAC_FRAME_SAMPLE_COUNT = 1024
 
 
-def count_repetitions(*, section_seconds: float, seed: str) -> int:
-    return round(Random(seed).choice(DURATION_SECONDS_RANGE) / section_seconds)
+def get_encoded_seconds(sample_count: int) -> float:
+    """The AAC encoder pads the last frame and prepends one priming frame."""
+    frame_count = math.ceil(sample_count / AAC_FRAME_SAMPLE_COUNT) + 1
+    return frame_count * AAC_FRAME_SAMPLE_COUNT / SAMPLE_RATE
 
 
 def render_track(*, genre_name: str, seed: str, output_path: Path) -> int:
@@ -30,11 +32,12 @@ def render_track(*, genre_name: str, seed: str, output_path: Path) -> int:
         stdout=subprocess.PIPE,
         check=True,
     ).stdout
-    repetition_count = count_repetitions(section_seconds=section.size / SAMPLE_RATE, seed=seed)
+    section_seconds = get_encoded_seconds(section.size)
+    repetition_count = round(Random(seed).choice(DURATION_SECONDS_RANGE) / section_seconds)
     muxer_options = ["-c:a", "copy", "-movflags", "+faststart"]
     subprocess.run(
         [*FFMPEG_COMMAND, "-f", "aac", "-i", "-", *muxer_options, str(output_path)],
         input=frames * repetition_count,
         check=True,
     )
-    return round(MP4(output_path).info.length)
+    return round(section_seconds * repetition_count)
