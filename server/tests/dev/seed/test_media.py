@@ -78,7 +78,9 @@ def test_track_is_stored_in_every_quality_with_its_real_duration():
     assert audio.duration_sec >= 45
     for quality in AudioQuality:
         storage_path = get_audio_storage_path(audio_path=audio.audio_path, quality=quality)
-        assert round(probe_duration_seconds(default_storage.path(storage_path))) == audio.duration_sec
+        assert (
+            round(probe_duration_seconds(default_storage.path(storage_path))) == audio.duration_sec
+        )
 
 
 def test_sponsor_video_has_the_declared_duration(tmp_path):
