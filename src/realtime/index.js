@@ -1,0 +1,3 @@
+export { subscribeToChannel } from './channels';
+export { sendFrame } from './socket';
+export { useChannel } from './useChannel';
