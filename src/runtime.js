@@ -2,6 +2,9 @@ import { startConnectionMonitor } from './api/connectionMonitor';
 import { queryClient, restoreQueryCache } from './api/queryClient';
 import { startPlayUploader } from './playback/playUploader';
 import { startPlayback } from './playback/startPlayback';
+import { startAccountSync } from './realtime/accountSync';
+import { startCatalogSync } from './realtime/catalogSync';
+import { startSocket } from './realtime/socket';
 import { installServices } from './services/registry';
 import { startTokenRenewal } from './session/authentication';
 import { restoreSession, useSessionStore } from './session/sessionStore';
@@ -11,7 +14,14 @@ import { resetSessionStores, restoreStores } from './storage/createStore';
  * Work that runs while a user is signed in. Each task returns its stop
  * function, which receives { isSignOut } and runs before the stores reset.
  */
-const SESSION_TASKS = [startTokenRenewal, startPlayback, startPlayUploader];
+const SESSION_TASKS = [
+  startTokenRenewal,
+  startPlayback,
+  startPlayUploader,
+  startSocket,
+  startAccountSync,
+  startCatalogSync,
+];
 
 /** Starts everything that runs outside React. Resolves to a stop function. */
 export async function startRuntime(services) {

@@ -20,10 +20,20 @@ export function useMe() {
   return useQuery(meQuery).data;
 }
 
+/** Refetches the user, also while no UI is mounted. */
+export function refreshMe() {
+  queryClient.invalidateQueries({ queryKey: meQuery.queryKey });
+  return queryClient.prefetchQuery(meQuery);
+}
+
 export function useUpdateMe(options) {
   return useMutation({
     mutationFn: changes => api.patch('/me', { body: changes }),
-    onSuccess: me => queryClient.setQueryData(meQuery.queryKey, me),
+    onSuccess: async me => {
+      // A GET that started before the PATCH would restore the old values.
+      await queryClient.cancelQueries({ queryKey: meQuery.queryKey });
+      queryClient.setQueryData(meQuery.queryKey, me);
+    },
     ...options,
   });
 }

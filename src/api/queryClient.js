@@ -32,6 +32,13 @@ export const queryClient = new QueryClient({
   }),
 });
 
+/** Marks stale every query whose key starts with one of resources, and refetches the active ones. */
+export function invalidateResources(resources) {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => resources.includes(queryKey[0]),
+  });
+}
+
 /** Loads the stored queries and keeps storing them. Resolves to a stop function. */
 export async function restoreQueryCache() {
   const [stopPersistence, restoration] = persistQueryClient({
