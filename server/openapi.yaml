@@ -629,6 +629,17 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+    delete:
+      operationId: meDestroy
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/achievements:
     get:
       operationId: meAchievementsRetrieve
@@ -1658,7 +1669,6 @@ components:
   schemas:
     Achievements:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         streak:
           $ref: '#/components/schemas/Streak'
@@ -1682,7 +1692,6 @@ components:
       - streak
     ActionableTarget:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         target:
           $ref: '#/components/schemas/Target'
@@ -1706,7 +1715,6 @@ components:
       - target
     AdAvailability:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         available:
           type: boolean
@@ -1725,7 +1733,6 @@ components:
       - reason
     AdVerificationRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         networkTxnId:
           type: string
@@ -1735,7 +1742,6 @@ components:
       - networkTxnId
     AdView:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         networkTxnId:
           type: string
@@ -1792,7 +1798,6 @@ components:
       - tracks
     AlbumReference:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -1804,7 +1809,6 @@ components:
       - title
     AlbumSummary:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -1830,7 +1834,6 @@ components:
       - title
     ArtistProfile:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -1890,7 +1893,6 @@ components:
       - tracks
     ArtistReference:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -1902,7 +1904,6 @@ components:
       - name
     ArtistSummary:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -1934,7 +1935,6 @@ components:
       - small
     Author:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -1951,7 +1951,6 @@ components:
       - id
     Badge:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           enum:
@@ -1989,7 +1988,6 @@ components:
       - name
     BadgeAward:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -2018,7 +2016,6 @@ components:
       - isSeen
     BadgesSeenRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         awardIds:
           type: array
@@ -2041,7 +2038,6 @@ components:
       - id
     ChallengeProgress:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -2094,7 +2090,6 @@ components:
       - weekStart
     CrewBoard:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         artist:
           $ref: '#/components/schemas/ArtistSummary'
@@ -2110,7 +2105,6 @@ components:
       - memberCount
     CrewCard:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         isMember:
           type: boolean
@@ -2123,7 +2117,6 @@ components:
       - webPriceLabel
     CrewFee:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         artist:
           $ref: '#/components/schemas/ArtistSummary'
@@ -2138,7 +2131,6 @@ components:
       - feeCents
     Decision:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -2181,7 +2173,6 @@ components:
       - target
     DeviceRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         name:
           type: string
@@ -2197,7 +2188,6 @@ components:
           maxLength: 40
     Download:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         trackId:
           type: string
@@ -2250,7 +2240,6 @@ components:
       - results
     DownloadUpdateRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         quality:
           enum:
@@ -2276,7 +2265,6 @@ components:
           default: 0
     DownloadUrl:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         url:
           type: string
@@ -2291,7 +2279,6 @@ components:
       - url
     FeaturedAlbum:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -2321,7 +2308,6 @@ components:
       - title
     FreeTime:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         adMinutesLeft:
           type: integer
@@ -2332,7 +2318,6 @@ components:
       - freeSecondsLeft
     Home:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         port:
           allOf:
@@ -2381,7 +2366,6 @@ components:
       - touringArtists
     LeaderboardEntry:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         rank:
           type: integer
@@ -2399,7 +2383,6 @@ components:
       - userId
     Ledger:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         month:
           type: string
@@ -2471,7 +2454,6 @@ components:
       - totalSeconds
     LedgerList:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         results:
           type: array
@@ -2486,7 +2468,6 @@ components:
       - results
     LedgerSummary:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         month:
           type: string
@@ -2516,7 +2497,6 @@ components:
       - status
     LikeIds:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         trackIds:
           type: array
@@ -2527,7 +2507,6 @@ components:
       - trackIds
     ListeningDay:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         date:
           type: string
@@ -2590,7 +2569,6 @@ components:
       - threadId
     NearbyPort:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         port:
           $ref: '#/components/schemas/Port'
@@ -2606,7 +2584,6 @@ components:
       - port
     NewDecisionRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         targetType:
           enum:
@@ -2644,7 +2621,6 @@ components:
       - targetType
     NewMessageRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         parentType:
           enum:
@@ -2676,7 +2652,6 @@ components:
       - parentType
     NewReportRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         reason:
           type: string
@@ -2700,7 +2675,6 @@ components:
       - targetType
     NewTalkPostRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         title:
           type: string
@@ -2726,7 +2700,6 @@ components:
       - title
     NewTrackReportRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         reason:
           type: string
@@ -2736,7 +2709,6 @@ components:
       - reason
     Notification:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -2775,7 +2747,6 @@ components:
       - title
     NotificationsReadRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         upToId:
           type: string
@@ -2914,7 +2885,6 @@ components:
           nullable: true
     PatchedPlaylistNameRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         name:
           type: string
@@ -2922,7 +2892,6 @@ components:
           maxLength: 100
     PatchedUserChangeRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         displayName:
           type: string
@@ -2947,7 +2916,6 @@ components:
             x-spec-enum-id: f3c6110d6df2dd65
     PayoutLine:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         artist:
           $ref: '#/components/schemas/ArtistSummary'
@@ -2965,7 +2933,6 @@ components:
       - shareRatio
     PlayReportRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         trackId:
           type: string
@@ -2990,7 +2957,6 @@ components:
       - trackId
     PlayResult:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         trackId:
           type: string
@@ -3021,7 +2987,6 @@ components:
       - trackId
     PlayUploadRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         plays:
           type: array
@@ -3032,7 +2997,6 @@ components:
       - plays
     PlayUploadResult:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         results:
           type: array
@@ -3047,7 +3011,6 @@ components:
       - results
     Playlist:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -3073,7 +3036,6 @@ components:
       - tracks
     PlaylistMoveRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         trackId:
           type: string
@@ -3087,7 +3049,6 @@ components:
       - trackId
     PlaylistNameRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         name:
           type: string
@@ -3097,7 +3058,6 @@ components:
       - name
     PlaylistSummary:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -3118,7 +3078,6 @@ components:
       - trackCount
     PopularTag:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         name:
           type: string
@@ -3129,7 +3088,6 @@ components:
       - postCount
     PopularTagList:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         results:
           type: array
@@ -3143,7 +3101,6 @@ components:
       - results
     Port:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -3164,7 +3121,6 @@ components:
       - timeZone
     PortPage:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         results:
           type: array
@@ -3179,7 +3135,6 @@ components:
       - results
     PortReport:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         port:
           $ref: '#/components/schemas/Port'
@@ -3248,7 +3203,6 @@ components:
       - weekStart
     QueueItem:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         target:
           $ref: '#/components/schemas/Target'
@@ -3284,7 +3238,6 @@ components:
       - target
     RecentTracks:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         results:
           type: array
@@ -3298,7 +3251,6 @@ components:
       - results
     Report:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -3316,7 +3268,6 @@ components:
       - state
     ReportTeaser:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         weekStart:
           type: string
@@ -3328,7 +3279,6 @@ components:
       - weekStart
     ReviewMedia:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         url:
           type: string
@@ -3340,7 +3290,6 @@ components:
       - url
     RsvpRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         kind:
           enum:
@@ -3352,7 +3301,6 @@ components:
       - kind
     SearchResults:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         artists:
           type: array
@@ -3372,7 +3320,6 @@ components:
       - tracks
     Session:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         token:
           type: string
@@ -3539,7 +3486,6 @@ components:
       - venueName
     ShowPage:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         results:
           type: array
@@ -3612,7 +3558,6 @@ components:
       - venueName
     SignInCodeRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         email:
           type: string
@@ -3623,7 +3568,6 @@ components:
       - email
     SignInRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         email:
           type: string
@@ -3641,7 +3585,6 @@ components:
       - email
     Streak:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         currentDays:
           type: integer
@@ -3664,7 +3607,6 @@ components:
       - todaySeconds
     StreamUrl:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         url:
           type: string
@@ -3762,7 +3704,6 @@ components:
       - type
     Token:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         token:
           type: string
@@ -3770,7 +3711,6 @@ components:
       - token
     TopArtist:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         rank:
           type: integer
@@ -3808,7 +3748,6 @@ components:
       - show
     Track:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -3945,7 +3884,6 @@ components:
       - unreadNotificationCount
     UserReference:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         id:
           type: string
@@ -3957,7 +3895,6 @@ components:
       - id
     WebLink:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         url:
           type: string
@@ -3965,7 +3902,6 @@ components:
       - url
     WebPathRequest:
       type: object
-      description: The base of request and response serializers. Services do the saving.
       properties:
         path:
           type: string

@@ -1,7 +1,7 @@
 from django.contrib import admin
 
 from portside.achievements.models import BadgeAward, Challenge
-from portside.billing.admin_mixins import ReadOnlyMixin
+from portside.common.admin_mixins import ReadOnlyMixin
 
 
 @admin.register(Challenge)

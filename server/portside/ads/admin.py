@@ -7,7 +7,7 @@ from django.core.exceptions import ValidationError
 from portside.ads.models import AdReward, SponsorAd
 from portside.ads.selectors import get_reserved_micros
 from portside.ads.video import read_video_duration
-from portside.billing.admin_mixins import ReadOnlyMixin
+from portside.common.admin_mixins import ReadOnlyMixin
 
 
 class SponsorAdForm(forms.ModelForm[SponsorAd]):

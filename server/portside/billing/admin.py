@@ -5,10 +5,10 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 
-from portside.billing.admin_mixins import AppendOnlyMixin, ProcessActionsMixin, ReadOnlyMixin
 from portside.billing.forms import PaymentForm, RefundForm
 from portside.billing.models import ClosedMonth, Payment, PendingRefund, Refund, Subscription
 from portside.billing.services import cancel_subscription, record_payment, record_refund
+from portside.common.admin_mixins import AppendOnlyMixin, ProcessActionsMixin, ReadOnlyMixin
 from portside.common.money import format_cents
 
 

@@ -7,8 +7,9 @@ from rest_framework import serializers
 ID_PATTERN = "[0-9]{1,18}"
 
 
+# The base of request and response serializers. A docstring would be inherited into the schema.
 class Serializer(serializers.Serializer[Any]):
-    """The base of request and response serializers. Services do the saving."""
+    pass
 
 
 @extend_schema_field({"type": "string", "pattern": f"^{ID_PATTERN}$"})

@@ -2,7 +2,7 @@
 
 from django.contrib import admin
 
-from portside.billing.admin_mixins import ReadOnlyMixin
+from portside.common.admin_mixins import ReadOnlyMixin
 from portside.discussions.models import Message, TalkPost
 
 

@@ -2,7 +2,7 @@
 
 from django.contrib import admin
 
-from portside.billing.admin_mixins import ReadOnlyMixin
+from portside.common.admin_mixins import ReadOnlyMixin
 from portside.moderation.models import Decision, Report
 
 

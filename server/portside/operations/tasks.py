@@ -10,6 +10,7 @@ from portside.accounts.models import DeviceSession, SignInCode, WebLink
 from portside.accounts.sign_in import LONGEST_THROTTLE_WINDOW
 from portside.common.batching import batch_transaction
 from portside.notifications.models import Notification
+from portside.search.compaction import compact_index
 
 NOTIFICATION_RETENTION = timedelta(days=180)
 DELETE_CHUNK_SIZE = 500
@@ -23,6 +24,7 @@ def delete_expired_rows() -> None:
     delete_in_chunks(DeviceSession.objects.filter(expires_at__lte=now))
     delete_in_chunks(Session.objects.filter(expire_date__lte=now))
     delete_in_chunks(Notification.objects.filter(created_at__lte=now - NOTIFICATION_RETENTION))
+    compact_index()
 
 
 def delete_in_chunks(rows: QuerySet[Any]) -> None:

@@ -7,7 +7,7 @@ from django.utils import timezone
 from django.utils.http import content_disposition_header
 
 from portside.billing.admin import format_amount
-from portside.billing.admin_mixins import ProcessActionsMixin, ReadOnlyMixin
+from portside.common.admin_mixins import ProcessActionsMixin, ReadOnlyMixin
 from portside.common.money import format_cents
 from portside.payouts import transfers
 from portside.payouts.forms import PayoutDetailsForm

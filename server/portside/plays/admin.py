@@ -1,6 +1,6 @@
 from django.contrib import admin
 
-from portside.billing.admin_mixins import ReadOnlyMixin
+from portside.common.admin_mixins import ReadOnlyMixin
 from portside.plays.models import PlayEvent
 
 

@@ -13,6 +13,7 @@ from portside.accounts.serializers import SignInSerializer
 from portside.accounts.services import create_device_session, revoke_session
 from portside.accounts.sign_in import verify_sign_in_code
 from portside.accounts.tokens import create_session_token
+from portside.profiles.deletion import delete_account
 from portside.profiles.selectors import get_profile
 from portside.profiles.serializers import SessionSerializer, UserChangeSerializer, UserSerializer
 from portside.profiles.services import update_profile
@@ -55,3 +56,8 @@ class MeView(APIView):
         body.is_valid(raise_exception=True)
         update_profile(user=get_user(request), **body.validated_data)
         return self.get(request)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request) -> Response:
+        delete_account(user=get_user(request))
+        return Response(status=204)

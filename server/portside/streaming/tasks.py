@@ -40,6 +40,7 @@ def notify_crew(*, tracks: list[Track]) -> None:
                 body=f"Hear “{first_track.title if is_single else first_track.album.title}” first.",
                 link_path=f"crews/{artist.id}",
                 dedupe_key=f"earlyTrack:{first_track.id}",
+                actor=artist.user,
             )
     Track.objects.filter(id__in=[track.id for track in tracks]).update(
         crew_notified_at=timezone.now()
