@@ -1,0 +1,41 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { getCurrentMonth } from '../../api/ledgers';
+import { formatCents } from '../../utils/format';
+
+const MICROS_PER_CENT = 10000;
+
+/** "2027-01" becomes "January", or "January 2027" in another year. */
+export function formatMonth(month) {
+  const isCurrentYear = month.slice(0, 4) === getCurrentMonth().slice(0, 4);
+  return format(parseISO(month), isCurrentYear ? 'MMMM' : 'MMMM yyyy');
+}
+
+/** 4000 becomes "0.4¢". It rounds down, so that 9999 is not shown as a whole cent. */
+export function formatMicros(amountMicros) {
+  const cents = Math.floor((amountMicros * 100) / MICROS_PER_CENT) / 100;
+  return cents === 0 && amountMicros > 0 ? 'under 0.01¢' : `${cents}¢`;
+}
+
+export function formatShare(shareRatio) {
+  return shareRatio < 0.01 ? '<1%' : `${Math.round(shareRatio * 100)}%`;
+}
+
+/** True if ads have earned money for artists, but not yet a whole cent. */
+export function isPoolBelowOneCent(ledger) {
+  return ledger.artistPoolCents === 0 && ledger.carryOutMicros > 0;
+}
+
+export function formatPool(ledger) {
+  return isPoolBelowOneCent(ledger)
+    ? '<1¢'
+    : formatCents(ledger.artistPoolCents);
+}
+
+export function formatStatus({ status, closesAt }) {
+  if (status === 'open') {
+    return `Estimate until ${format(closesAt, 'MMM d', { in: tz('UTC') })}`;
+  }
+  return status === 'paid' ? 'Final, paid out' : 'Final';
+}
