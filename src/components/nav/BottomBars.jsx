@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomBarsStore } from '../../hooks/useBottomInset';
+import { MiniPlayer } from '../player/MiniPlayer';
 import { TabBar } from './TabBar';
 
 const MIN_BOTTOM_MARGIN = 12;
@@ -18,6 +19,7 @@ export function BottomBars({ activeTabName }) {
       }
       style={[styles.bars, { paddingBottom }]}
     >
+      <MiniPlayer />
       <TabBar activeTabName={activeTabName} />
     </View>
   );

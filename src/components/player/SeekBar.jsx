@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { seekTo } from '../../playback/controller';
+import { useProgressStore } from '../../playback/stores';
+import { sizes } from '../../theme/tokens';
+import { formatClockTime } from '../../utils/format';
+import { Text } from '../ui/Text';
+import { SeekWave, WAVE_INSET } from './SeekWave';
+
+const STEP_SEC = 10;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function Time({ children }) {
+  return (
+    <Text aria-hidden variant="caption" color="onSurfaceVariant" isTabular>
+      {children}
+    </Text>
+  );
+}
+
+/** children lie between the elapsed and the remaining time. */
+export function SeekBar({ durationSec, children }) {
+  const playerPositionSec = useProgressStore(state => state.positionSec);
+  const [dragPositionSec, setDragPositionSec] = useState(null);
+  const [width, setWidth] = useState(0);
+  const positionSec = clamp(
+    dragPositionSec ?? playerPositionSec,
+    0,
+    durationSec,
+  );
+  const wholeSeconds = Math.floor(positionSec);
+
+  function getPositionAt(x) {
+    const progress = (x - WAVE_INSET) / (width - 2 * WAVE_INSET);
+    return clamp(progress, 0, 1) * durationSec;
+  }
+
+  async function handleRelease({ x }, isCompleted) {
+    if (isCompleted) {
+      await seekTo(getPositionAt(x));
+    }
+    setDragPositionSec(null);
+  }
+
+  function handleAction({ nativeEvent }) {
+    const stepSec =
+      nativeEvent.actionName === 'increment' ? STEP_SEC : -STEP_SEC;
+    seekTo(positionSec + stepSec);
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-4, 4])
+      .onUpdate(({ x }) => setDragPositionSec(getPositionAt(x)))
+      .onEnd(handleRelease),
+    Gesture.Tap().runOnJS(true).onEnd(handleRelease),
+  );
+
+  return (
+    <View>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          collapsable={false}
+          // role="slider" does not give iOS the adjustable trait.
+          accessibilityRole="adjustable"
+          aria-label="Position"
+          aria-valuemin={0}
+          aria-valuemax={durationSec}
+          aria-valuenow={wholeSeconds}
+          aria-valuetext={[positionSec, durationSec]
+            .map(formatClockTime)
+            .join(' of ')}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={handleAction}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.wave}
+        >
+          <SeekWave
+            progress={positionSec / durationSec}
+            width={width}
+            isDragging={dragPositionSec !== null}
+          />
+        </View>
+      </GestureDetector>
+      <View style={styles.times}>
+        <Time>{formatClockTime(positionSec)}</Time>
+        <View style={styles.center}>{children}</View>
+        <Time>-{formatClockTime(durationSec - wholeSeconds)}</Time>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wave: { height: sizes.touchTarget },
+  times: { flexDirection: 'row', gap: 8, paddingHorizontal: WAVE_INSET - 2 },
+  center: { flex: 1 },
+});

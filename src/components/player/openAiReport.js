@@ -1,0 +1,9 @@
+import { openOverlay } from '../../navigation/overlayStore';
+
+export function openAiReport(track) {
+  openOverlay('Report', {
+    targetType: 'track',
+    targetId: track.id,
+    title: track.title,
+  });
+}
