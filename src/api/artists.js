@@ -12,14 +12,15 @@ export function useArtist(artistId) {
   });
 }
 
-export function useArtistTracks(artistId) {
-  return useInfiniteQuery(
-    createPagedQuery({
+export function useArtistTracks(artistId, options) {
+  return useInfiniteQuery({
+    ...createPagedQuery({
       queryKey: ['artists', artistId, 'tracks'],
       route: '/artists/{artistId}/tracks',
       path: { artistId },
     }),
-  );
+    ...options,
+  });
 }
 
 export function usePortArtists(portId) {

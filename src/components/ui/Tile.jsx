@@ -5,7 +5,7 @@ import { Touchable } from './Touchable';
 
 export const TILE_SIZES = { round: 76, square: 112 };
 
-/** Artwork above a title, for a Carousel. It widens with the system text size. */
+/** Artwork above a title, for a Carousel or a grid. The default size grows with the text size. */
 export function Tile({
   artwork,
   title,
@@ -13,10 +13,11 @@ export function Tile({
   subtitle,
   isRound,
   isDimmed,
+  size: fixedSize,
   ...props
 }) {
   const { fontScale } = useWindowDimensions();
-  const size =
+  const size = fixedSize ??
     TILE_SIZES[isRound ? 'round' : 'square'] * Math.max(1, fontScale ** 0.5);
 
   return (

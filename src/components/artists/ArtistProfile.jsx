@@ -1,0 +1,60 @@
+import Music from 'lucide-react-native/icons/music';
+import { useArtistTracks } from '../../api/artists';
+import { usePlayTracks } from '../../hooks/usePlayTracks';
+import { openScreen } from '../../navigation/actions';
+import { AlbumCarousel } from '../albums/AlbumCarousel';
+import { EmptyState } from '../ui/EmptyState';
+import { SectionHeader } from '../ui/SectionHeader';
+import { ArtistBio } from './ArtistBio';
+import { ArtistHeader } from './ArtistHeader';
+import { ArtistTrackListItem } from './ArtistTrackListItem';
+
+const LISTED_TRACK_COUNT = 4;
+
+/** Returns the tracks to queue: the profile's first ones, then further ones once loaded. */
+function useQueueableTracks({ id, tracks, trackCount }) {
+  const query = useArtistTracks(id, { enabled: trackCount > tracks.length });
+  return [...tracks, ...(query.data ?? [])].filter(
+    (track, index, allTracks) =>
+      allTracks.findIndex(other => other.id === track.id) === index,
+  );
+}
+
+export function ArtistProfile({ artist }) {
+  const tracks = useQueueableTracks(artist);
+  const startPlaying = usePlayTracks({ tracks, sourceName: artist.name });
+  const hasTracks = artist.trackCount > 0;
+  const openTracks = () => openScreen('ArtistTracks', { artistId: artist.id });
+
+  return (
+    <>
+      <ArtistHeader artist={artist} onPlay={hasTracks && startPlaying} />
+      {hasTracks ? (
+        <SectionHeader
+          title="Tracks"
+          onAction={artist.trackCount > LISTED_TRACK_COUNT && openTracks}
+        />
+      ) : (
+        <EmptyState
+          icon={Music}
+          title="No tracks yet"
+          message="Their first release will appear here."
+        />
+      )}
+      {artist.tracks.slice(0, LISTED_TRACK_COUNT).map(track => (
+        <ArtistTrackListItem
+          key={track.id}
+          track={track}
+          onPlay={() => startPlaying({ startTrack: track })}
+        />
+      ))}
+      {artist.albums.length > 0 && (
+        <>
+          <SectionHeader title="Albums" />
+          <AlbumCarousel albums={artist.albums} />
+        </>
+      )}
+      <ArtistBio artist={artist} />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function CertificationMark() {
+  return (
+    <View style={styles.mark}>
+      <Icon source={BadgeCheck} size={16} color="secondary" />
+      <Text variant="label" color="secondary" style={styles.text}>
+        Certified human-made
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { formatNumber } from '../../utils/format';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+const SECONDS_PER_HOUR = 3600;
+
+function Total({ label, value }) {
+  return (
+    <View accessible style={styles.total}>
+      <Text variant="headline" weight="regular" isTabular>
+        {formatNumber(value)}
+      </Text>
+      <Text variant="caption" color="onSurfaceVariant">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ReportTotals({ report }) {
+  const hourCount = Math.floor(report.totalSeconds / SECONDS_PER_HOUR);
+  return (
+    <Card style={styles.card}>
+      {hourCount >= 2 ? (
+        <Total label="Hours played" value={hourCount} />
+      ) : (
+        <Total
+          label="Minutes played"
+          value={Math.ceil(report.totalSeconds / 60)}
+        />
+      )}
+      <Total label="Shows" value={report.showCount} />
+      <Total label="New posts" value={report.newPostCount} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 10,
+    marginTop: 14,
+    marginHorizontal: spacing.page,
+    paddingVertical: 12,
+  },
+  total: { flexGrow: 1, alignItems: 'center' },
+});

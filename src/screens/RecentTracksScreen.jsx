@@ -1,0 +1,47 @@
+import History from 'lucide-react-native/icons/history';
+import { useRecentTracks } from '../api/recentTracks';
+import { DetailScreen } from '../components/nav/DetailScreen';
+import { PlayButtons } from '../components/tracks/PlayButtons';
+import { TrackListItem } from '../components/tracks/TrackListItem';
+import { EmptyState } from '../components/ui/EmptyState';
+import { PageTitle } from '../components/ui/PageTitle';
+import { QueryList } from '../components/ui/QueryList';
+import { usePlayTracks } from '../hooks/usePlayTracks';
+import { openTab } from '../navigation/actions';
+
+export function RecentTracksScreen() {
+  const query = useRecentTracks();
+  const tracks = query.data ?? [];
+  const startPlaying = usePlayTracks({ tracks, sourceName: 'Recently played' });
+
+  return (
+    <DetailScreen>
+      <QueryList
+        query={query}
+        subject="your recent plays"
+        ListHeaderComponent={
+          <PageTitle
+            title="Recently played"
+            subtitle="Tracks you heard for 30 seconds or more."
+            action={tracks.length > 0 && <PlayButtons onPlay={startPlaying} />}
+          />
+        }
+        renderItem={({ item }) => (
+          <TrackListItem
+            track={item}
+            onPlay={() => startPlaying({ startTrack: item })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={History}
+            title="Nothing played yet"
+            message="Start with an artist from your port."
+            actionText="Find music"
+            onAction={() => openTab('Search')}
+          />
+        }
+      />
+    </DetailScreen>
+  );
+}

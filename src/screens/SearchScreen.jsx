@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { SearchField } from '../components/form/SearchField';
+import { ArtistSuggestions } from '../components/search/ArtistSuggestions';
+import { CatalogResults } from '../components/search/CatalogResults';
+import { RecentSearches } from '../components/search/RecentSearches';
+import { NO_FILTERS, SearchFilters } from '../components/search/SearchFilters';
+import { PageTitle } from '../components/ui/PageTitle';
+import { ScreenScrollView } from '../components/ui/ScreenScrollView';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { addRecentSearch } from '../storage/recentSearchStore';
+import { spacing } from '../theme/tokens';
+
+export function SearchScreen() {
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const searchText = useDebouncedValue(text.trim());
+
+  function finishSearch() {
+    Keyboard.dismiss();
+    addRecentSearch(text.trim());
+  }
+
+  return (
+    <View style={styles.screen}>
+      <PageTitle title="Search" />
+      <SearchField
+        label="Search music"
+        placeholder="Artists, albums and tracks"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={finishSearch}
+        style={styles.field}
+      />
+      <SearchFilters filters={filters} onChange={setFilters} />
+      {/* The key returns each new list to its top. */}
+      <ScreenScrollView
+        key={`${filters.kind}-${searchText === ''}`}
+        keyboardDismissMode="on-drag"
+      >
+        {searchText === '' ? (
+          <>
+            <RecentSearches onSelect={setText} />
+            <ArtistSuggestions />
+          </>
+        ) : (
+          <CatalogResults
+            searchText={searchText}
+            filters={filters}
+            onChangeFilters={setFilters}
+            onSelect={finishSearch}
+          />
+        )}
+      </ScreenScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  field: { marginHorizontal: spacing.page, marginBottom: 6 },
+});
