@@ -1,9 +1,17 @@
+import { AlbumScreen } from '../screens/AlbumScreen';
+import { ArtistScreen } from '../screens/ArtistScreen';
+import { ArtistTracksScreen } from '../screens/ArtistTracksScreen';
 import { ChangePortScreen } from '../screens/ChangePortScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { PortArtistsScreen } from '../screens/PortArtistsScreen';
+import { PortReportScreen } from '../screens/PortReportScreen';
+import { RecentTracksScreen } from '../screens/RecentTracksScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 
 /** Screens by route name. Metro evaluates a module when getComponent is first called. */
 export const TAB_ROUTES = {
   Home: { getComponent: () => HomeScreen },
+  Search: { getComponent: () => SearchScreen },
 };
 
 /**
@@ -11,5 +19,11 @@ export const TAB_ROUTES = {
  * edge to a composer or a form.
  */
 export const DETAIL_ROUTES = {
+  Album: { getComponent: () => AlbumScreen, path: 'albums/:albumId' },
+  Artist: { getComponent: () => ArtistScreen, path: 'artists/:artistId' },
+  ArtistTracks: { getComponent: () => ArtistTracksScreen },
   ChangePort: { getComponent: () => ChangePortScreen, hidesBottomBars: true },
+  PortArtists: { getComponent: () => PortArtistsScreen },
+  PortReport: { getComponent: () => PortReportScreen },
+  RecentTracks: { getComponent: () => RecentTracksScreen },
 };

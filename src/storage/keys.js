@@ -4,6 +4,7 @@ export const STORAGE_KEYS = {
   progress: 'portside.progress',
   queue: 'portside.queue',
   queryCache: 'portside.queryCache',
+  recentSearches: 'portside.recentSearches',
   serverClock: 'portside.serverClock',
   session: 'portside.session',
   settings: 'portside.settings',

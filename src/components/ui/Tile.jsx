@@ -17,7 +17,8 @@ export function Tile({
   ...props
 }) {
   const { fontScale } = useWindowDimensions();
-  const size = fixedSize ??
+  const size =
+    fixedSize ??
     TILE_SIZES[isRound ? 'round' : 'square'] * Math.max(1, fontScale ** 0.5);
 
   return (
