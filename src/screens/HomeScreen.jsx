@@ -1,12 +1,16 @@
 import { useHome } from '../api/home';
+import { invalidateResources } from '../api/queryClient';
 import { Greeting } from '../components/home/Greeting';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { LocalArtistsSection } from '../components/home/LocalArtistsSection';
 import { NearbyPortsSection } from '../components/home/NearbyPortsSection';
 import { PortReportSection } from '../components/home/PortReportSection';
+import { ProgressCards } from '../components/home/ProgressCards';
 import { RecentTracksSection } from '../components/home/RecentTracksSection';
 import { QueryView } from '../components/ui/QueryView';
 import { ScreenScrollView } from '../components/ui/ScreenScrollView';
+
+const DISPLAYED_RESOURCES = ['home', 'ledgers', 'me'];
 
 function HomeSections({ home }) {
   const { port, localArtists, recentTracks } = home;
@@ -22,6 +26,7 @@ function HomeSections({ home }) {
         <NearbyPortsSection port={port} nearbyPorts={home.nearbyPorts} />
       )}
       {recentTracks.length > 0 && <RecentTracksSection tracks={recentTracks} />}
+      <ProgressCards streak={home.streak} challenges={home.challenges} />
       <PortReportSection port={port} teaser={home.portReport} />
     </>
   );
@@ -30,7 +35,9 @@ function HomeSections({ home }) {
 export function HomeScreen() {
   const query = useHome();
   return (
-    <ScreenScrollView onRefresh={query.refetch}>
+    <ScreenScrollView
+      onRefresh={() => invalidateResources(DISPLAYED_RESOURCES)}
+    >
       <Greeting />
       <QueryView query={query} subject="Home" skeleton={<HomeSkeleton />}>
         {home => <HomeSections home={home} />}
