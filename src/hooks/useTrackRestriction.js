@@ -1,30 +1,51 @@
 import { format } from 'date-fns/format';
-import { useMe } from '../api/me';
-import { getServerTime } from '../api/serverClock';
+import { useIsOnline } from '../api/connectionStore';
+import { getLockRestriction } from '../downloads/getLockRestriction';
+import { hasTrackAccess } from '../downloads/rules';
+import { useDownloadStore } from '../downloads/stores';
 import { openScreen } from '../navigation/actions';
+import { useEntitlements } from './useEntitlements';
+
+const NOT_DOWNLOADED = {
+  isLocked: false,
+  message: "You're offline, so only your downloads can play.",
+};
+
+function createCrewRestriction({ earlyCrewUntil, artist }) {
+  const date = format(earlyCrewUntil, 'MMM d');
+  return {
+    isLocked: true,
+    label: `Early for Crew until ${date}`,
+    message: `Only ${artist.name}'s Crew can play this before ${date}.`,
+    action: {
+      label: 'See Crew',
+      onPress: () => openScreen('CrewBoard', { artistId: artist.id }),
+    },
+  };
+}
 
 /**
  * Returns a function that gives null for a playable track, or else
- * { label, message, action, isLocked }. The server has the last word.
+ * { label?, message, action?, isLocked }. The server has the last word.
  */
 export function useTrackRestriction() {
-  const { crewArtistIds } = useMe();
+  useEntitlements();
+  const isOnline = useIsOnline();
+  // Online, a track streams whatever the state of its download.
+  const downloads = useDownloadStore(state =>
+    isOnline ? null : state.downloads,
+  );
 
-  return function getRestriction({ earlyCrewUntil, artist }) {
-    const isEarly =
-      earlyCrewUntil && Date.parse(earlyCrewUntil) > getServerTime();
-    if (isEarly && !crewArtistIds.includes(artist.id)) {
-      const date = format(earlyCrewUntil, 'MMM d');
-      return {
-        isLocked: true,
-        label: `Early for Crew until ${date}`,
-        message: `Only ${artist.name}'s Crew can play this before ${date}.`,
-        action: {
-          label: 'See Crew',
-          onPress: () => openScreen('CrewBoard', { artistId: artist.id }),
-        },
-      };
+  return function getRestriction(track) {
+    if (!hasTrackAccess(track)) {
+      return createCrewRestriction(track);
     }
-    return null;
+    if (isOnline) {
+      return null;
+    }
+    const download = downloads[track.id];
+    return download?.state === 'done'
+      ? getLockRestriction(download)
+      : NOT_DOWNLOADED;
   };
 }
