@@ -1,5 +1,8 @@
 import { startConnectionMonitor } from './api/connectionMonitor';
 import { queryClient, restoreQueryCache } from './api/queryClient';
+import { startDownloads } from './downloads/startDownloads';
+import { startLibrarySync } from './library/librarySync';
+import { startLikeUploader } from './library/likeUploader';
 import { startPlayUploader } from './playback/playUploader';
 import { startPlayback } from './playback/startPlayback';
 import { startAccountSync } from './realtime/accountSync';
@@ -21,6 +24,9 @@ const SESSION_TASKS = [
   startSocket,
   startAccountSync,
   startCatalogSync,
+  startLibrarySync,
+  startLikeUploader,
+  startDownloads,
 ];
 
 /** Starts everything that runs outside React. Resolves to a stop function. */

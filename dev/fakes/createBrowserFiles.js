@@ -21,15 +21,20 @@ function readBlob(response, onProgress) {
 }
 
 /** The interface of src/services/files.js on Cache Storage, which outlasts a reload. */
-export async function createBrowserFiles(network) {
-  const cache = await openTabCache();
+export function createBrowserFiles(network) {
   const objectUrls = new Map();
-  for (const request of await cache.keys()) {
-    const blob = await (await cache.match(request)).blob();
-    objectUrls.set(request.url.split('/').pop(), URL.createObjectURL(blob));
-  }
+  let cache = null;
 
   return {
+    /** Must resolve before the app starts, because getUri is synchronous. */
+    async restoreFiles() {
+      cache = await openTabCache();
+      for (const request of await cache.keys()) {
+        const blob = await (await cache.match(request)).blob();
+        objectUrls.set(request.url.split('/').pop(), URL.createObjectURL(blob));
+      }
+    },
+
     getUri: fileName => objectUrls.get(fileName),
     hasFile: async fileName => objectUrls.has(fileName),
     listFileNames: async () => [...objectUrls.keys()],

@@ -1,5 +1,7 @@
+import { createFakeEntitlementService } from './createFakeEntitlementService';
 import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeLocation } from './createFakeLocation';
+import { createMemoryFiles } from './createMemoryFiles';
 
 /** The stand-ins that the browser preview and Jest share. */
 export function createFakeServices({
@@ -17,6 +19,8 @@ export function createFakeServices({
         appVersion: '1.0.0',
       }),
     },
+    entitlements: createFakeEntitlementService(),
+    files: createMemoryFiles(network),
     keychain: createFakeKeychain(secureStorage),
     location: createFakeLocation(),
     network,

@@ -1,4 +1,5 @@
 import { createBrowserAudioPlayer } from '../fakes/createBrowserAudioPlayer';
+import { createBrowserFiles } from '../fakes/createBrowserFiles';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeServices } from '../fakes/createFakeServices';
 
@@ -24,5 +25,6 @@ export function createPreviewServices() {
       secureStorage: sessionStorage,
     }),
     audioPlayer: createBrowserAudioPlayer(),
+    files: createBrowserFiles(network),
   };
 }

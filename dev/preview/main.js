@@ -8,9 +8,11 @@ import { useSessionStore } from '../../src/session/sessionStore';
 import { createPreviewServices } from './createPreviewServices';
 
 const services = createPreviewServices();
-registerApp(services);
-AppRegistry.runApplication(appManifest.name, {
-  rootTag: document.getElementById('root'),
+services.files.restoreFiles().finally(() => {
+  registerApp(services);
+  AppRegistry.runApplication(appManifest.name, {
+    rootTag: document.getElementById('root'),
+  });
 });
 
 /** What the control panel and the Chromium tests can do from outside the app. */

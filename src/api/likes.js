@@ -83,7 +83,8 @@ export function useLikedTracks() {
     [query.data, changes],
   );
   // likeIds also holds hidden tracks, so a complete list gives the better count.
-  const trackCount = query.hasNextPage && likeIds ? likeIds.length : tracks.length;
+  const trackCount =
+    query.hasNextPage && likeIds ? likeIds.length : tracks.length;
   return { query, tracks, trackCount };
 }
 

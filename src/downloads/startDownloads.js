@@ -1,8 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { selectIsOnline, useConnectionStore } from '../api/connectionStore';
+import { subscribeToChannel } from '../realtime';
 import { createSerialTask } from '../utils/createSerialTask';
 import { reconcileFiles, removeAllFiles } from './storedFiles';
-import { useDownloadStore } from './stores';
+import { getDownload, useDownloadStore } from './stores';
 import { syncDownloads } from './syncDownloads';
 import { runTransferQueue } from './transferQueue';
 
@@ -29,6 +30,16 @@ export function startDownloads() {
         hasStateChange(state, previousState) && requestSync(),
     ),
     useConnectionStore.subscribe(requestSync),
+    subscribeToChannel('library', {
+      onSubscribed: requestSync,
+      onEvent: ({ data }) => data.resource === 'downloads' && requestSync(),
+    }),
+    subscribeToChannel('catalog', {
+      onEvent: ({ data }) => data.trackIds.some(getDownload) && requestSync(),
+    }),
+    subscribeToChannel('account', {
+      onEvent: ({ type }) => type === 'account.changed' && requestSync(),
+    }),
     focusManager.subscribe(isFocused => isFocused && requestSync()),
   ];
 

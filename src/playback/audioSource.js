@@ -1,6 +1,7 @@
 import { getArtworkUrl } from '../api/artwork';
 import { api } from '../api/client';
 import { getServerTime } from '../api/serverClock';
+import { findDownloadSource } from '../downloads/downloadSource';
 import { useSettingsStore } from '../storage/settingsStore';
 
 const EXPIRY_MARGIN_MS = 60 * 1000;
@@ -9,6 +10,10 @@ let nextItemId = 1;
 
 /** @returns {Promise<{ url: string, expiresAt: string | null }>} */
 export async function resolveAudioSource(track) {
+  const downloadSource = await findDownloadSource(track);
+  if (downloadSource) {
+    return downloadSource;
+  }
   return api.get('/tracks/{trackId}/stream', {
     path: { trackId: track.id },
     query: { quality: useSettingsStore.getState().streamQuality },

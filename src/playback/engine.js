@@ -1,4 +1,5 @@
 // Keeps the audio player and the stores in step. Call these inside runCommand.
+import { hasPlayableDownload } from '../downloads/downloadSource';
 import { openOverlay } from '../navigation/overlayStore';
 import { services } from '../services/registry';
 import { showSnackbar } from '../utils/snackbar';
@@ -15,7 +16,12 @@ import {
   reportActivePlay,
   setPosition,
 } from './playMeter';
-import { getAdjacentEntry, getCurrentEntry, getFollowingEntry } from './queue';
+import {
+  getAdjacentEntry,
+  getCurrentEntry,
+  getFollowingEntry,
+  listUpcomingEntries,
+} from './queue';
 import { usePlayerStore, useProgressStore, useQueueStore } from './stores';
 
 const MAX_CONSECUTIVE_FAILURES = 3;
@@ -114,12 +120,25 @@ async function startItem(item) {
   await preloadNextItem();
 }
 
+/** With no connection, a track that has not begun gives way to the next download. */
+async function skipToDownloadOrWait() {
+  const downloadedEntry =
+    useProgressStore.getState().positionSec === 0 &&
+    listUpcomingEntries(useQueueStore.getState()).find(({ track }) =>
+      hasPlayableDownload(track),
+    );
+  if (downloadedEntry) {
+    return switchToEntry(downloadedEntry);
+  }
+  usePlayerStore.setState({ isWaitingForConnection: true });
+}
+
 async function handleSourceError(error) {
   if (error.status === 402) {
     return pauseForAdGate();
   }
   if (error.isTransient) {
-    return usePlayerStore.setState({ isWaitingForConnection: true });
+    return skipToDownloadOrWait();
   }
   const reason =
     error.status === 403

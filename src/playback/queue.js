@@ -41,6 +41,14 @@ export function getFollowingEntry(queue) {
     : getAdjacentEntry(queue, 1);
 }
 
+/** Returns the entries after the current one. With repeat, the earlier ones follow. */
+export function listUpcomingEntries(queue) {
+  const { entries, repeatMode } = queue;
+  const index = getCurrentIndex(queue);
+  const earlierEntries = repeatMode === 'off' ? [] : entries.slice(0, index);
+  return [...entries.slice(index + 1), ...earlierEntries];
+}
+
 function createEntries(queue, tracks) {
   return {
     newEntries: tracks.map((track, index) => ({

@@ -1,5 +1,7 @@
 import { createAudioPlayer } from './audioPlayer';
 import { device } from './device';
+import { entitlementService } from './entitlementService';
+import { files } from './files';
 import { keychain } from './keychain';
 import { location } from './location';
 import { createNetwork } from './network';
@@ -10,6 +12,8 @@ export function createNativeServices({ serverUrl }) {
     serverUrl,
     audioPlayer: createAudioPlayer(),
     device,
+    entitlements: entitlementService,
+    files,
     keychain,
     location,
     network: createNetwork({ serverUrl }),

@@ -1,5 +1,7 @@
 /** Every storage key. Renaming one, or changing its value, needs a migration. */
 export const STORAGE_KEYS = {
+  downloads: 'portside.downloads',
+  pendingLikes: 'portside.pendingLikes',
   playLog: 'portside.playLog',
   progress: 'portside.progress',
   queue: 'portside.queue',

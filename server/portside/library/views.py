@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 
 from portside.accounts.authentication import get_device_session, get_user
 from portside.catalog.serializers import TrackSerializer
+from portside.common.pagination import CursorPagination
 from portside.library import selectors, serializers
 from portside.library.models import Like, Playlist
 from portside.library.services import downloads, likes, playlists
@@ -25,7 +26,16 @@ def read_playlist_name(request: Request) -> str:
     return str(serializer.validated_data["name"])
 
 
+class LikePagination(CursorPagination):
+    """The app raises limit to fill the play queue in one request."""
+
+    page_size_query_param = "limit"
+    max_page_size = 500
+
+
 class LikeListView(GenericAPIView[Like]):
+    pagination_class = LikePagination
+
     @extend_schema(operation_id="list_likes", responses=TrackSerializer(many=True))
     def get(self, request: Request) -> Response:
         page = self.paginate_queryset(selectors.list_likes(user=get_user(request))) or []
