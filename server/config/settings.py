@@ -7,6 +7,7 @@ import django_stubs_ext
 import environ
 
 from config.beat_schedule import BEAT_SCHEDULE
+from config.content_security_policy import create_policy, list_s3_origins
 from config.log_settings import LOGGING as LOGGING
 from config.rest_framework import *  # noqa: F403
 from config.rest_framework import REST_FRAMEWORK
@@ -64,6 +65,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "csp.middleware.CSPMiddleware",
     "portside.operations.middleware.ApiErrorMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -72,6 +74,7 @@ MIDDLEWARE = [
     "portside.accounts.browser.DeviceSessionMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "portside.website.middleware.ServiceErrorMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
 
@@ -93,10 +96,12 @@ TEMPLATES = [
                 "django.template.context_processors.request",
                 "django.contrib.auth.context_processors.auth",
                 "django.contrib.messages.context_processors.messages",
+                "portside.website.context_processors.get_site_context",
             ]
         },
     }
 ]
+FORM_RENDERER = "portside.website.form_renderer.FormRenderer"
 
 DATABASES = {
     "default": {
@@ -118,18 +123,21 @@ BATCH_PAUSE_SECONDS = 0.05
 PORT_MIN_POPULATION = 0
 
 STATIC_URL = "/static/"
+# The website shares the app's fonts and icon.
+STATICFILES_DIRS = [("assets", SERVER_DIRECTORY.parent / "assets")]
 MEDIA_ROOT = DATA_DIRECTORY / "media"
 STORAGES: dict[str, dict[str, object]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 # The bucket must be private. boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
+S3_ENDPOINT_URL = env.str("S3_ENDPOINT_URL", default="")
 if S3_BUCKET_NAME := env.str("S3_BUCKET_NAME", default=""):
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET_NAME,
-            "endpoint_url": env.str("S3_ENDPOINT_URL", default="") or None,
+            "endpoint_url": S3_ENDPOINT_URL or None,
             "region_name": env.str("S3_REGION_NAME", default="") or None,
             "signature_version": "s3v4",
             # Spools files above 10 MB to disk; the default keeps a whole original in memory.
@@ -185,3 +193,6 @@ SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = True
 CSRF_COOKIE_SECURE = True
+CONTENT_SECURITY_POLICY = create_policy(
+    media_origins=list_s3_origins(bucket_name=S3_BUCKET_NAME, endpoint_url=S3_ENDPOINT_URL)
+)

@@ -6,7 +6,7 @@ os.environ.setdefault("SECRET_KEY", "development-only-secret-key-of-at-least-32-
 os.environ.setdefault("PUBLIC_URL", "http://localhost:8000")
 
 from config.settings import *  # noqa: F403
-from config.settings import INSTALLED_APPS
+from config.settings import CONTENT_SECURITY_POLICY, INSTALLED_APPS
 
 DEBUG = True
 ALLOWED_HOSTS = ["*"]
@@ -22,3 +22,6 @@ SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
+# The preview draws the app's web view as an iframe.
+CONTENT_SECURITY_POLICY["DIRECTIVES"]["frame-ancestors"] = ["'self'"]
+X_FRAME_OPTIONS = "SAMEORIGIN"

@@ -3,7 +3,7 @@ import json
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import create_api_client
+from tests.helpers import create_api_client, create_browser_client
 
 
 @pytest.fixture(autouse=True)
@@ -19,6 +19,11 @@ def user():
 @pytest.fixture
 def api_client(user):
     return create_api_client(user)
+
+
+@pytest.fixture
+def browser_client(user):
+    return create_browser_client(user)
 
 
 @pytest.fixture

@@ -2,8 +2,10 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
 from django.db import connection
+from django.test import Client
 from rest_framework.test import APIClient
 
+from portside.accounts.browser import DEVICE_SESSION_KEY
 from portside.accounts.tokens import create_session_token
 from tests.factories import DeviceSessionFactory
 
@@ -12,6 +14,16 @@ def create_api_client(user):
     token = create_session_token(session=DeviceSessionFactory(user=user))
     client = APIClient()
     client.credentials(HTTP_AUTHORIZATION=f"Bearer {token}")
+    return client
+
+
+def create_browser_client(user, **client_options):
+    """Return a client that is signed in to the website."""
+    client = Client(**client_options)
+    client.force_login(user)
+    session = client.session
+    session[DEVICE_SESSION_KEY] = str(DeviceSessionFactory(user=user, platform="web").id)
+    session.save()
     return client
 
 

@@ -1,0 +1,44 @@
+"""{% load website %}: icons, artwork and the formats that every page shares."""
+
+from typing import Any
+
+from django import template
+from lucide.templatetags.lucide import lucide
+
+from portside.common.money import format_cents
+from portside.common.months import get_month_start
+from portside.media.signing import get_artwork_paths
+
+register = template.Library()
+register.filter("format_cents", format_cents)
+
+
+@register.simple_tag(name="icon")
+def render_icon(name: str, size: int = 20) -> str:
+    """Draw a decorative Lucide icon in the current text colour."""
+    return lucide(name, size=size, stroke_width=1.8, aria_hidden="true", **{"class": "icon"})
+
+
+@register.inclusion_tag("website/includes/artwork.html", name="artwork")
+def render_artwork(artwork_key: str, size: str = "small", is_round: bool = False) -> dict[str, Any]:
+    """Draw a cover or its placeholder: small is 48 px, medium 160 px, large the full width."""
+    return {"url": get_artwork_url(artwork_key, size), "size": size, "is_round": is_round}
+
+
+@register.filter
+def get_artwork_url(artwork_key: str, size: str) -> str:
+    return get_artwork_paths(artwork_key)[size] if artwork_key else ""
+
+
+@register.filter
+def format_duration(total_seconds: int) -> str:
+    """Format 221 as 3:41 and 3725 as 1:02:05."""
+    total_minutes, seconds = divmod(total_seconds, 60)
+    hours, minutes = divmod(total_minutes, 60)
+    return f"{hours}:{minutes:02d}:{seconds:02d}" if hours else f"{minutes}:{seconds:02d}"
+
+
+@register.filter
+def format_month_name(month: str) -> str:
+    """Format 2027-01 as January 2027."""
+    return get_month_start(month).strftime("%B %Y")
