@@ -3,6 +3,7 @@ import { ArtistScreen } from '../screens/ArtistScreen';
 import { ArtistTracksScreen } from '../screens/ArtistTracksScreen';
 import { ChangePortScreen } from '../screens/ChangePortScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { MyMoneyScreen } from '../screens/MyMoneyScreen';
 import { PortArtistsScreen } from '../screens/PortArtistsScreen';
 import { PortReportScreen } from '../screens/PortReportScreen';
 import { RecentTracksScreen } from '../screens/RecentTracksScreen';
@@ -23,6 +24,7 @@ export const DETAIL_ROUTES = {
   Artist: { getComponent: () => ArtistScreen, path: 'artists/:artistId' },
   ArtistTracks: { getComponent: () => ArtistTracksScreen },
   ChangePort: { getComponent: () => ChangePortScreen, hidesBottomBars: true },
+  MyMoney: { getComponent: () => MyMoneyScreen, path: 'money' },
   PortArtists: { getComponent: () => PortArtistsScreen },
   PortReport: { getComponent: () => PortReportScreen },
   RecentTracks: { getComponent: () => RecentTracksScreen },

@@ -1,4 +1,5 @@
 import { tz } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCurrentMonth } from '../../api/ledgers';
@@ -12,6 +13,14 @@ export function formatMonth(month) {
   return format(parseISO(month), isCurrentYear ? 'MMMM' : 'MMMM yyyy');
 }
 
+export function formatFollowingMonth(month) {
+  return format(addMonths(parseISO(month), 1), 'MMMM');
+}
+
+export function formatCloseDate({ closesAt }) {
+  return format(closesAt, 'MMM d', { in: tz('UTC') });
+}
+
 /** 4000 becomes "0.4¢". It rounds down, so that 9999 is not shown as a whole cent. */
 export function formatMicros(amountMicros) {
   const cents = Math.floor((amountMicros * 100) / MICROS_PER_CENT) / 100;
@@ -23,7 +32,7 @@ export function formatShare(shareRatio) {
 }
 
 /** True if ads have earned money for artists, but not yet a whole cent. */
-export function isPoolBelowOneCent(ledger) {
+function isPoolBelowOneCent(ledger) {
   return ledger.artistPoolCents === 0 && ledger.carryOutMicros > 0;
 }
 
@@ -33,9 +42,9 @@ export function formatPool(ledger) {
     : formatCents(ledger.artistPoolCents);
 }
 
-export function formatStatus({ status, closesAt }) {
-  if (status === 'open') {
-    return `Estimate until ${format(closesAt, 'MMM d', { in: tz('UTC') })}`;
+export function formatStatus(ledger) {
+  if (ledger.status === 'open') {
+    return `Estimate until ${formatCloseDate(ledger)}`;
   }
-  return status === 'paid' ? 'Final, paid out' : 'Final';
+  return ledger.status === 'paid' ? 'Final, paid out' : 'Final';
 }

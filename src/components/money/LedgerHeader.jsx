@@ -1,0 +1,100 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../api/me';
+import { spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { formatCount } from '../../utils/format';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { createChartSegments } from './chartSegments';
+import { DonutChart } from './DonutChart';
+import { formatPool, formatShare, formatStatus } from './formatLedger';
+import { listLedgerNotes } from './ledgerNotes';
+import { RevenueSummary } from './RevenueSummary';
+
+// A longer amount would touch the ring at the display size.
+const MAX_DISPLAY_AMOUNT_LENGTH = 6;
+
+function getPoolTitle({ lines, status, carryOutCents }) {
+  if (lines.length > 0) {
+    return 'To your artists';
+  }
+  return status !== 'open' && carryOutCents > 0
+    ? 'Carried over'
+    : 'For your artists';
+}
+
+function describeChart(ledger, seriesCount) {
+  const shares = ledger.lines
+    .slice(0, seriesCount)
+    .map(line => `${line.artist.name} ${formatShare(line.shareRatio)}`);
+  if (ledger.lines.length > seriesCount) {
+    shares.push(formatCount(ledger.lines.length - seriesCount, 'other artist'));
+  }
+  return [
+    `${getPoolTitle(ledger)}: ${formatPool(ledger)}`,
+    formatStatus(ledger),
+    shares.join(', ') || 'No plays',
+  ].join('. ');
+}
+
+function PoolChart({ ledger }) {
+  const colors = useColors();
+  const amount = formatPool(ledger);
+  return (
+    <DonutChart
+      segments={createChartSegments(ledger.lines, colors)}
+      label={describeChart(ledger, colors.chartSeries.length)}
+    >
+      <Text variant="overline" color="onSurfaceVariant" isFixedSize>
+        {getPoolTitle(ledger)}
+      </Text>
+      <Text
+        variant={
+          amount.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'pageTitle' : 'display'
+        }
+        isFixedSize
+      >
+        {amount}
+      </Text>
+      <Text
+        variant="caption"
+        color={ledger.status === 'open' ? 'onSurfaceVariant' : 'secondary'}
+        isFixedSize
+      >
+        {formatStatus(ledger)}
+      </Text>
+    </DonutChart>
+  );
+}
+
+export function LedgerHeader({ ledger }) {
+  const { tier } = useMe();
+  return (
+    <View style={styles.header}>
+      <PoolChart ledger={ledger} />
+      <RevenueSummary ledger={ledger} tier={tier} style={styles.summary} />
+      {listLedgerNotes(ledger, tier).map(note => (
+        <Card key={note} color="secondaryContainer" style={styles.note}>
+          <Icon source={Info} size={17} color="secondary" />
+          <Text variant="caption" style={styles.noteText}>
+            {note}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: 10,
+    paddingHorizontal: spacing.page,
+    paddingTop: 4,
+    paddingBottom: 10,
+  },
+  summary: { marginTop: 6 },
+  note: { flexDirection: 'row', gap: 10, paddingVertical: 11 },
+  noteText: { flex: 1 },
+});
