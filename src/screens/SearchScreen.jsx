@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../api/connectionStore';
 import { SearchField } from '../components/form/SearchField';
 import { ArtistSuggestions } from '../components/search/ArtistSuggestions';
 import { CatalogResults } from '../components/search/CatalogResults';
+import { DownloadResults } from '../components/search/DownloadResults';
 import { RecentSearches } from '../components/search/RecentSearches';
 import { NO_FILTERS, SearchFilters } from '../components/search/SearchFilters';
 import { PageTitle } from '../components/ui/PageTitle';
@@ -12,6 +14,7 @@ import { addRecentSearch } from '../storage/recentSearchStore';
 import { spacing } from '../theme/tokens';
 
 export function SearchScreen() {
+  const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const searchText = useDebouncedValue(text.trim());
@@ -21,36 +24,48 @@ export function SearchScreen() {
     addRecentSearch(text.trim());
   }
 
+  function renderContent() {
+    if (!isOnline) {
+      return (
+        <DownloadResults searchText={searchText} onSelect={finishSearch} />
+      );
+    }
+    if (searchText === '') {
+      return (
+        <>
+          <RecentSearches onSelect={setText} />
+          <ArtistSuggestions />
+        </>
+      );
+    }
+    return (
+      <CatalogResults
+        searchText={searchText}
+        filters={filters}
+        onChangeFilters={setFilters}
+        onSelect={finishSearch}
+      />
+    );
+  }
+
   return (
     <View style={styles.screen}>
       <PageTitle title="Search" />
       <SearchField
         label="Search music"
-        placeholder="Artists, albums and tracks"
+        placeholder={isOnline ? 'Artists, albums and tracks' : 'Your downloads'}
         value={text}
         onChangeText={setText}
         onSubmitEditing={finishSearch}
         style={styles.field}
       />
-      <SearchFilters filters={filters} onChange={setFilters} />
+      {isOnline && <SearchFilters filters={filters} onChange={setFilters} />}
       {/* The key returns each new list to its top. */}
       <ScreenScrollView
         key={`${filters.kind}-${searchText === ''}`}
         keyboardDismissMode="on-drag"
       >
-        {searchText === '' ? (
-          <>
-            <RecentSearches onSelect={setText} />
-            <ArtistSuggestions />
-          </>
-        ) : (
-          <CatalogResults
-            searchText={searchText}
-            filters={filters}
-            onChangeFilters={setFilters}
-            onSelect={finishSearch}
-          />
-        )}
+        {renderContent()}
       </ScreenScrollView>
     </View>
   );

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { sizes } from '../../theme/tokens';
 import { formatCount, formatDuration } from '../../utils/format';
+import { DownloadButton } from '../downloads/DownloadButton';
 import { CollectionHeader } from '../tracks/CollectionHeader';
 import { Artwork } from '../ui/Artwork';
 import { Text } from '../ui/Text';
@@ -22,6 +23,7 @@ export function AlbumHeader({ album, onPlay }) {
       title={album.title}
       caption={caption}
       onPlay={onPlay}
+      actions={<DownloadButton tracks={tracks} isOutlined />}
     >
       <Touchable
         label={`Artist: ${artist.name}`}

@@ -13,7 +13,7 @@ import { CertificationMark } from './CertificationMark';
 const PORTRAIT_SIZE = 104;
 const LONG_NAME_LENGTH = 24;
 
-/** percentile runs from 0 to 99. */
+/** percentile runs from 0 to 99. At 0, "top 100%" would say nothing. */
 function PercentileLabel({ percentile }) {
   const backgroundColor = useColors().primaryContainer;
   return (
@@ -25,7 +25,9 @@ function PercentileLabel({ percentile }) {
         color="primary"
         style={styles.percentileText}
       >
-        You're in the top {100 - percentile}%
+        {percentile > 0
+          ? `You're in the top ${100 - percentile}%`
+          : "You're a listener"}
       </Text>
     </View>
   );

@@ -1,8 +1,13 @@
 import Music from 'lucide-react-native/icons/music';
+import { StyleSheet } from 'react-native';
 import { useArtistTracks } from '../../api/artists';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
 import { openScreen } from '../../navigation/actions';
+import { spacing } from '../../theme/tokens';
 import { AlbumCarousel } from '../albums/AlbumCarousel';
+import { CrewCard } from '../crews/CrewCard';
+import { ArtistEarningsLine } from '../money/ArtistEarningsLine';
+import { ShowListItem } from '../shows/ShowListItem';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ArtistBio } from './ArtistBio';
@@ -14,10 +19,11 @@ const LISTED_TRACK_COUNT = 4;
 /** Returns the tracks to queue: the profile's first ones, then further ones once loaded. */
 function useQueueableTracks({ id, tracks, trackCount }) {
   const query = useArtistTracks(id, { enabled: trackCount > tracks.length });
-  return [...tracks, ...(query.data ?? [])].filter(
-    (track, index, allTracks) =>
-      allTracks.findIndex(other => other.id === track.id) === index,
+  const profileTrackIds = new Set(tracks.map(track => track.id));
+  const furtherTracks = (query.data ?? []).filter(
+    track => !profileTrackIds.has(track.id),
   );
+  return [...tracks, ...furtherTracks];
 }
 
 export function ArtistProfile({ artist }) {
@@ -48,6 +54,13 @@ export function ArtistProfile({ artist }) {
           onPlay={() => startPlaying({ startTrack: track })}
         />
       ))}
+      {artist.shows.length > 0 && <SectionHeader title="Upcoming shows" />}
+      {artist.shows.map(show => (
+        <ShowListItem key={show.id} show={show} isArtistHidden />
+      ))}
+      {artist.crew && (
+        <CrewCard artist={artist} crew={artist.crew} style={styles.crew} />
+      )}
       {artist.albums.length > 0 && (
         <>
           <SectionHeader title="Albums" />
@@ -55,6 +68,14 @@ export function ArtistProfile({ artist }) {
         </>
       )}
       <ArtistBio artist={artist} />
+      {hasTracks && (
+        <ArtistEarningsLine artist={artist} style={styles.earnings} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  crew: { marginTop: 8 },
+  earnings: { marginTop: 12, marginHorizontal: spacing.page },
+});

@@ -2,6 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { openScreen, openTab } from '../../navigation/actions';
 import { formatCount } from '../../utils/format';
+import { ShowListItem } from '../shows/ShowListItem';
 import { EmptyState } from '../ui/EmptyState';
 import { MenuItem } from '../ui/MenuItem';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -46,6 +47,12 @@ export function ReportSummary({ report }) {
           onAction={isCurrentWeek && (() => openTab('Search'))}
         />
       )}
+      {report.shows.length > 0 && (
+        <SectionHeader title="Shows" subtitle="The week's hottest" />
+      )}
+      {report.shows.map(show => (
+        <ShowListItem key={show.id} show={show} />
+      ))}
       {report.newPosts.length > 0 && (
         <SectionHeader
           title="New in Local Talk"
