@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import { StyleSheet, View } from 'react-native';
-import { useDownloadedTracks } from '../../downloads/stores';
+import { useDownloadedTracks } from '../../downloads/useDownload';
 import { openTab } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';

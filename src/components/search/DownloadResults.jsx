@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { searchDownloads } from '../../downloads/searchDownloads';
-import { useDownloadedTracks } from '../../downloads/stores';
+import { useDownloadedTracks } from '../../downloads/useDownload';
 import { formatCount } from '../../utils/format';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
