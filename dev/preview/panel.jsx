@@ -28,6 +28,22 @@ function Switch({ label, defaultChecked, onChange }) {
   );
 }
 
+function TierSelect({ entitlements }) {
+  return (
+    <label>
+      Tier in the app{' '}
+      <select
+        onChange={event => entitlements.setTier(event.target.value || null)}
+      >
+        <option value="">As on the server</option>
+        <option value="free">Free</option>
+        <option value="paid">Paid</option>
+        <option value="lapsed">Lapsed</option>
+      </select>
+    </label>
+  );
+}
+
 function RecentMail() {
   const [messages, setMessages] = useState([]);
   useEffect(() => {
@@ -69,6 +85,8 @@ function Panel() {
         label="Mobile data"
         onChange={isCellular => network.setStatus({ isWifi: !isCellular })}
       />
+      <h2>Entitlements</h2>
+      <TierSelect entitlements={phoneWindow.preview.services.entitlements} />
       <h2>Mail</h2>
       <RecentMail />
     </>

@@ -73,14 +73,26 @@ export function applyLikeChanges(tracks, changes) {
   return [...addedTracks, ...tracks.filter(({ id }) => !changedIds.has(id))];
 }
 
-/** Returns the paged query, the loaded tracks, and the count of all liked tracks. */
-export function useLikedTracks() {
+function filterLikedTracks(tracks = [], likeIds = []) {
+  const likeIdSet = new Set(likeIds);
+  return tracks.filter(({ id }) => likeIdSet.has(id));
+}
+
+/**
+ * Returns the paged query, the loaded tracks, and the count of all liked tracks.
+ * Until a page has loaded, tracks holds those of fallbackTracks that are liked.
+ */
+export function useLikedTracks({ fallbackTracks }) {
   const query = useInfiniteQuery(likedTracksQuery);
   const likeIds = useQuery(likeIdsQuery).data;
   const changes = usePendingLikeStore(state => state.changes);
   const tracks = useMemo(
-    () => applyLikeChanges(query.data ?? [], changes),
-    [query.data, changes],
+    () =>
+      applyLikeChanges(
+        query.data ?? filterLikedTracks(fallbackTracks, likeIds),
+        changes,
+      ),
+    [query.data, fallbackTracks, likeIds, changes],
   );
   // likeIds also holds hidden tracks, so a complete list gives the better count.
   const trackCount =

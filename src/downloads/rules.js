@@ -6,6 +6,12 @@ import { useSettingsStore } from '../storage/settingsStore';
 
 const RETENTION_AFTER_LAPSE_MS = 30 * 24 * 60 * 60 * 1000;
 
+export const WAIT_REASONS = {
+  tier: 'Waiting for the paid tier',
+  connection: 'Waiting for a connection',
+  wifi: 'Waiting for Wi-Fi',
+};
+
 /** Returns false for an early track of an artist whose Crew the listener is not in. */
 export function hasTrackAccess({ earlyCrewUntil, artist }) {
   const isEarly =
@@ -17,13 +23,13 @@ export function hasTrackAccess({ earlyCrewUntil, artist }) {
 export function getWaitReason() {
   const connection = useConnectionStore.getState();
   if (services.entitlements.getTier() !== 'paid') {
-    return 'Waiting for the paid tier';
+    return WAIT_REASONS.tier;
   }
   if (!selectIsOnline(connection)) {
-    return 'Waiting for a connection';
+    return WAIT_REASONS.connection;
   }
   if (useSettingsStore.getState().isDownloadWifiOnly && !connection.isWifi) {
-    return 'Waiting for Wi-Fi';
+    return WAIT_REASONS.wifi;
   }
   return null;
 }

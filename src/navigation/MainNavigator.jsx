@@ -1,9 +1,11 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomBars } from '../components/nav/BottomBars';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { OverlayHost } from '../overlays/OverlayHost';
+import { getInitialTabParams } from './getInitialTabParams';
 import { usePendingLink } from './links';
 import { useOverlayStore } from './overlayStore';
 import { DETAIL_ROUTES } from './routes';
@@ -34,12 +36,17 @@ function MainLayout({ state, children }) {
 
 export function MainNavigator() {
   usePendingLink();
+  const [initialTabParams] = useState(getInitialTabParams);
   return (
     <Stack.Navigator
       layout={props => <MainLayout {...props} />}
       screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
     >
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        initialParams={initialTabParams}
+      />
       {Object.entries(DETAIL_ROUTES).map(([name, { getComponent }]) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}

@@ -3,7 +3,9 @@ import { ArtistScreen } from '../screens/ArtistScreen';
 import { ArtistTracksScreen } from '../screens/ArtistTracksScreen';
 import { ChangePortScreen } from '../screens/ChangePortScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
 import { MyMoneyScreen } from '../screens/MyMoneyScreen';
+import { PlaylistScreen } from '../screens/PlaylistScreen';
 import { PortArtistsScreen } from '../screens/PortArtistsScreen';
 import { PortReportScreen } from '../screens/PortReportScreen';
 import { RecentTracksScreen } from '../screens/RecentTracksScreen';
@@ -13,6 +15,7 @@ import { SearchScreen } from '../screens/SearchScreen';
 export const TAB_ROUTES = {
   Home: { getComponent: () => HomeScreen },
   Search: { getComponent: () => SearchScreen },
+  Library: { getComponent: () => LibraryScreen },
 };
 
 /**
@@ -25,6 +28,7 @@ export const DETAIL_ROUTES = {
   ArtistTracks: { getComponent: () => ArtistTracksScreen },
   ChangePort: { getComponent: () => ChangePortScreen, hidesBottomBars: true },
   MyMoney: { getComponent: () => MyMoneyScreen, path: 'money' },
+  Playlist: { getComponent: () => PlaylistScreen },
   PortArtists: { getComponent: () => PortArtistsScreen },
   PortReport: { getComponent: () => PortReportScreen },
   RecentTracks: { getComponent: () => RecentTracksScreen },

@@ -1,12 +1,16 @@
+import { AddToPlaylist } from './AddToPlaylist';
 import { ConfirmDialog } from './ConfirmDialog';
 import { OptionSheet } from './OptionSheet';
 import { PaidTierPrompt } from './PaidTierPrompt';
+import { PlaylistName } from './PlaylistName';
 import { Queue } from './Queue';
 
 /** Overlays by name. Metro evaluates each module when its function is first called. */
 export const OVERLAYS = {
+  AddToPlaylist: () => AddToPlaylist,
   ConfirmDialog: () => ConfirmDialog,
   OptionSheet: () => OptionSheet,
   PaidTierPrompt: () => PaidTierPrompt,
+  PlaylistName: () => PlaylistName,
   Queue: () => Queue,
 };

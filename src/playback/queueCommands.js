@@ -31,6 +31,21 @@ export function addTracksToQueue(tracks) {
   return editQueue(queue => addTracks(queue, tracks, { isLast: true }));
 }
 
+/** Appends the tracks that the queue lacks, if it still plays from sourceName. */
+export function extendQueue({ tracks, sourceName }) {
+  return editQueue(queue => {
+    const queuedIds = new Set(queue.entries.map(entry => entry.track.id));
+    const newTracks = tracks.filter(({ id }) => !queuedIds.has(id));
+    if (queue.sourceName !== sourceName || newTracks.length === 0) {
+      return queue;
+    }
+    const extendedQueue = addTracks(queue, newTracks, { isLast: true });
+    return queue.unshuffledIds
+      ? shuffleEntries(unshuffleEntries(extendedQueue))
+      : extendedQueue;
+  });
+}
+
 /** Moves entry to index. It also undoes the removal of entry. */
 export function moveQueueEntry(entry, index) {
   return editQueue(queue => moveEntry(queue, entry, index));

@@ -43,3 +43,12 @@ export function formatDuration(totalSeconds) {
 export function formatPortName(port) {
   return `${port.city}, ${port.region || port.country}`;
 }
+
+/** 7100000 becomes "7.1 MB", in the decimal units that phones show for storage. */
+export function formatBytes(byteCount) {
+  const megabytes = byteCount / 1e6;
+  if (megabytes >= 1000) {
+    return `${(megabytes / 1000).toFixed(1)} GB`;
+  }
+  return `${megabytes.toFixed(megabytes > 0 && megabytes < 100 ? 1 : 0)} MB`;
+}

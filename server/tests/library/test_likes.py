@@ -17,6 +17,16 @@ def test_likes_are_listed_newest_first_and_once(api_client):
     assert list_liked_ids(api_client) == [second.id, first.id]
 
 
+def test_limit_sets_the_page_size_of_the_likes(api_client, user):
+    for track in TrackFactory.create_batch(3):
+        user.likes.create(track=track)
+
+    page = api_client.get(LIKES_PATH, {"limit": 2}).json()
+
+    assert len(page["results"]) == 2
+    assert page["next"] is not None
+
+
 def test_like_ids_hold_only_the_listeners_own_likes(api_client, user):
     like = user.likes.create(track=TrackFactory())
     UserFactory().likes.create(track=TrackFactory())

@@ -13,6 +13,7 @@ import { ListItem } from '../ui/ListItem';
 /**
  * A track's row. A track that cannot be played now says why.
  * menuOptions are MenuItem props that this list adds to the track menu.
+ * restriction, or null, replaces the result of useTrackRestriction.
  */
 export function TrackListItem({
   track,
@@ -21,10 +22,13 @@ export function TrackListItem({
   menuOptions,
   leading,
   trailing,
+  restriction: givenRestriction,
   ...props
 }) {
   const isCurrent = useCurrentTrack()?.id === track.id;
-  const restriction = useTrackRestriction()(track);
+  const getRestriction = useTrackRestriction();
+  const restriction =
+    givenRestriction === undefined ? getRestriction(track) : givenRestriction;
   const openMenu = () =>
     openOverlay('TrackMenu', { track, extraOptions: menuOptions });
 

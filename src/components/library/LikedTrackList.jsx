@@ -1,0 +1,81 @@
+import Heart from 'lucide-react-native/icons/heart';
+import { useIsOnline } from '../../api/connectionStore';
+import { fetchUnloadedLikes, useLikedTracks } from '../../api/likes';
+import { hasTrackAccess } from '../../downloads/rules';
+import { useDownloadedTracks } from '../../downloads/useDownload';
+import { usePlayTracks } from '../../hooks/usePlayTracks';
+import { openTab } from '../../navigation/actions';
+import { extendQueue } from '../../playback/queueCommands';
+import { formatCount } from '../../utils/format';
+import { showSnackbar } from '../../utils/snackbar';
+import { PlayButtons } from '../tracks/PlayButtons';
+import { TrackListItem } from '../tracks/TrackListItem';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryList } from '../ui/QueryList';
+import { ListSummary } from './ListSummary';
+
+const SOURCE_NAME = 'Liked tracks';
+
+async function enqueueUnloadedLikes() {
+  try {
+    const tracks = (await fetchUnloadedLikes()).filter(hasTrackAccess);
+    await extendQueue({ tracks, sourceName: SOURCE_NAME });
+  } catch {
+    showSnackbar("Couldn't add your older likes to the queue.");
+  }
+}
+
+export function LikedTrackList({ header }) {
+  const isOnline = useIsOnline();
+  const downloadedTracks = useDownloadedTracks();
+  const { query, tracks, trackCount } = useLikedTracks({
+    fallbackTracks: isOnline ? undefined : downloadedTracks,
+  });
+  const playLoadedTracks = usePlayTracks({ tracks, sourceName: SOURCE_NAME });
+
+  // The music starts from the loaded pages, without waiting for the rest.
+  function startPlaying(options) {
+    playLoadedTracks(options);
+    if (query.hasNextPage && isOnline) {
+      enqueueUnloadedLikes();
+    }
+  }
+
+  return (
+    <QueryList
+      query={tracks.length > 0 ? { ...query, data: tracks } : query}
+      items={tracks}
+      subject="your liked tracks"
+      ListHeaderComponent={
+        <>
+          {header}
+          {tracks.length > 0 && (
+            <ListSummary
+              title={formatCount(trackCount, 'track')}
+              caption={
+                query.data || isOnline ? 'Newest first' : 'On this phone'
+              }
+            >
+              <PlayButtons onPlay={startPlaying} />
+            </ListSummary>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={Heart}
+          title="No liked tracks yet"
+          message="Tap the heart on a track you love and it will be here, and on the web."
+          actionText="Find music"
+          onAction={() => openTab('Search')}
+        />
+      }
+      renderItem={({ item }) => (
+        <TrackListItem
+          track={item}
+          onPlay={() => startPlaying({ startTrack: item })}
+        />
+      )}
+    />
+  );
+}
