@@ -2,6 +2,7 @@ import { showSnackbar } from '../utils/snackbar';
 import { usePlayerStore } from './stores';
 
 let lastCommand = Promise.resolve();
+let generation = 0;
 
 function reportPlayerFailure(error) {
   console.error('Playback command failed:', error);
@@ -14,6 +15,15 @@ function reportPlayerFailure(error) {
  * one mutation at a time. A command must not await the network or another command.
  */
 export function runCommand(command) {
-  lastCommand = lastCommand.then(command).catch(reportPlayerFailure);
+  const commandGeneration = generation;
+  const isCancelled = () => commandGeneration !== generation;
+  lastCommand = lastCommand
+    .then(() => (isCancelled() ? undefined : command()))
+    .catch(error => (isCancelled() ? undefined : reportPlayerFailure(error)));
   return lastCommand;
+}
+
+/** Drops the waiting commands. A running one finishes, and its failure is ignored. */
+export function cancelCommands() {
+  generation += 1;
 }

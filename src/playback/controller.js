@@ -20,7 +20,13 @@ import {
   replaceTracks,
   shuffleEntries,
 } from './queue';
-import { usePlayerStore, useProgressStore, useQueueStore } from './stores';
+import {
+  isSleepTimerDue,
+  selectCurrentTrack,
+  usePlayerStore,
+  useProgressStore,
+  useQueueStore,
+} from './stores';
 
 const RESTART_THRESHOLD_SEC = 3;
 // The server refuses an old startedAt, so a play that resumes later is a new play.
@@ -34,9 +40,18 @@ export function runSyncedCommand(command) {
   });
 }
 
-export function startEntry(entry) {
+/** Records that the listener asked for sound, which starts every limit afresh. */
+function setPlayIntent() {
   engine.failureCount = 0;
-  usePlayerStore.setState({ isPlaying: true });
+  engine.waitStartedAt = null;
+  usePlayerStore.setState(({ sleepTimer }) => ({
+    isPlaying: true,
+    sleepTimer: isSleepTimerDue(sleepTimer) ? null : sleepTimer,
+  }));
+}
+
+export function startEntry(entry) {
+  setPlayIntent();
   return switchToEntry(entry);
 }
 
@@ -88,10 +103,7 @@ async function resumePlayer() {
   ) {
     finishActivePlay();
   }
-  usePlayerStore.setState(({ sleepTimer }) => ({
-    isPlaying: true,
-    sleepTimer: sleepTimer?.endsAt <= Date.now() ? null : sleepTimer,
-  }));
+  setPlayIntent();
   if (!engine.activeItem || isSourceExpired(engine.activeItem)) {
     return loadCurrentEntry();
   }
@@ -122,7 +134,12 @@ async function seekPlayer(positionSec) {
 }
 
 export function seekTo(positionSec) {
-  return runSyncedCommand(() => seekPlayer(positionSec));
+  return runSyncedCommand(() => {
+    const track = selectCurrentTrack(useQueueStore.getState());
+    return (
+      track && seekPlayer(Math.min(Math.max(positionSec, 0), track.durationSec))
+    );
+  });
 }
 
 export function skipToNext() {

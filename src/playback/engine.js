@@ -25,6 +25,10 @@ import {
 import { usePlayerStore, useProgressStore, useQueueStore } from './stores';
 
 const MAX_CONSECUTIVE_FAILURES = 3;
+const REFUSAL_REASONS = {
+  403: 'is for Crew members only',
+  404: 'is no longer available',
+};
 const IDLE = {
   isPlaying: false,
   isBuffering: false,
@@ -34,6 +38,7 @@ const IDLE = {
 /**
  * activeItem and nextItem are what the audio player holds. A request object
  * identifies the latest URL lookup, so that an outdated reply is dropped.
+ * waitStartedAt is when the current wait for a connection began.
  */
 export const engine = {};
 
@@ -45,6 +50,7 @@ export function resetEngine() {
     nextRequest: null,
     failureCount: 0,
     seekCount: 0,
+    waitStartedAt: null,
   });
 }
 
@@ -95,7 +101,10 @@ export async function loadCurrentEntry({ source, isRetry = false } = {}) {
   const entry = getCurrentEntry(useQueueStore.getState());
   const request = {};
   engine.activeRequest = request;
-  usePlayerStore.setState({ isBuffering: true, isWaitingForConnection: false });
+  usePlayerStore.setState(({ isPlaying }) => ({
+    isBuffering: isPlaying,
+    isWaitingForConnection: false,
+  }));
 
   const runIfLatest = command =>
     runCommand(() => engine.activeRequest === request && command());
@@ -104,7 +113,11 @@ export async function loadCurrentEntry({ source, isRetry = false } = {}) {
       runIfLatest(() =>
         startItem({ ...createPlayerItem(entry, resolvedSource), isRetry }),
       ),
-    error => runIfLatest(() => handleSourceError(error)),
+    // A paused player stays silent about it, and asks again when it resumes.
+    error =>
+      runIfLatest(
+        () => usePlayerStore.getState().isPlaying && handleSourceError(error),
+      ),
   );
 }
 
@@ -114,6 +127,7 @@ async function startItem(item) {
     useProgressStore.getState().positionSec,
   );
   engine.activeItem = item;
+  engine.waitStartedAt = null;
   if (usePlayerStore.getState().isPlaying) {
     await services.audioPlayer.play();
   }
@@ -138,17 +152,14 @@ async function handleSourceError(error) {
     return pauseForAdGate();
   }
   if (error.isTransient) {
+    engine.waitStartedAt ??= Date.now();
     return skipToDownloadOrWait();
   }
-  const reason =
-    error.status === 403
-      ? 'is for Crew members only'
-      : 'is no longer available';
-  await skipFailedEntry(reason);
+  await skipFailedEntry(REFUSAL_REASONS[error.status]);
 }
 
 /** reason completes a sentence that starts with the track's title. */
-export async function skipFailedEntry(reason) {
+export async function skipFailedEntry(reason = "wouldn't play") {
   const queue = useQueueStore.getState();
   const nextEntry = getAdjacentEntry(queue, 1);
   engine.failureCount += 1;

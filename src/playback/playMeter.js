@@ -24,11 +24,15 @@ function countReports(play) {
   return Math.floor(play.secondsPlayed / REPORT_INTERVAL_SEC);
 }
 
+export function isListeningStep(stepSec) {
+  return stepSec > 0 && stepSec <= MAX_STEP_SEC;
+}
+
 /** Credits the time heard up to positionSec. Returns false, crediting nothing, for a jump. */
 export function meterPosition(positionSec) {
   const progress = useProgressStore.getState();
   const stepSec = positionSec - progress.positionSec;
-  if (stepSec <= 0 || stepSec > MAX_STEP_SEC) {
+  if (!isListeningStep(stepSec)) {
     return false;
   }
   const previousPlay = progress.activePlay ?? createPlay();

@@ -1,5 +1,6 @@
 // Applies what the audio player reports. Call these inside runCommand.
 import { services } from '../services/registry';
+import { isSourceExpired } from './audioSource';
 import {
   completeActiveItem,
   engine,
@@ -12,9 +13,14 @@ import {
   unloadItems,
 } from './engine';
 import { isFreeTimeExhausted } from './freeTime';
-import { meterPosition, reportActivePlay, setPosition } from './playMeter';
+import {
+  isListeningStep,
+  meterPosition,
+  reportActivePlay,
+  setPosition,
+} from './playMeter';
 import { getFollowingEntry } from './queue';
-import { usePlayerStore, useQueueStore } from './stores';
+import { isSleepTimerDue, usePlayerStore, useQueueStore } from './stores';
 
 async function followNativeAdvance(itemId) {
   const { nextItem } = engine;
@@ -47,8 +53,11 @@ async function handleTrackEnd() {
 
 /** The first failure can be an expired URL or a lost connection, so it gets a new URL. */
 function handlePlayerError() {
+  if (!usePlayerStore.getState().isPlaying) {
+    return unloadItems();
+  }
   return engine.activeItem.isRetry
-    ? skipFailedEntry("wouldn't play")
+    ? skipFailedEntry()
     : loadCurrentEntry({ isRetry: true });
 }
 
@@ -77,20 +86,37 @@ export async function syncWithPlayer() {
   });
 }
 
+/**
+ * iOS can report one position from before a seek or a load, so a jump is
+ * adopted only when the next report continues from it.
+ */
+function meterReport(item, positionSec) {
+  const { jumpPositionSec } = item;
+  let isHeard = meterPosition(positionSec);
+  if (!isHeard && isListeningStep(positionSec - jumpPositionSec)) {
+    setPosition(jumpPositionSec);
+    isHeard = meterPosition(positionSec);
+  }
+  item.jumpPositionSec = isHeard ? undefined : positionSec;
+  return isHeard;
+}
+
 export async function applyProgress({ itemId, positionSec }) {
   await followNativeAdvance(itemId);
   if (!engine.activeItem || itemId !== engine.activeItem.id) {
     return;
   }
-  if (meterPosition(positionSec)) {
+  if (meterReport(engine.activeItem, positionSec)) {
     engine.failureCount = 0;
     engine.activeItem.isRetry = false;
-  } else {
-    setPosition(positionSec);
+  }
+  if (engine.nextItem && isSourceExpired(engine.nextItem)) {
+    engine.nextRequest = null;
+    await preloadNextItem();
   }
 
   const { isPlaying, sleepTimer } = usePlayerStore.getState();
-  if (sleepTimer?.endsAt <= Date.now()) {
+  if (isSleepTimerDue(sleepTimer)) {
     usePlayerStore.setState({ sleepTimer: null });
     await pausePlayer();
   } else if (isPlaying && isFreeTimeExhausted()) {

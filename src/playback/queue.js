@@ -128,7 +128,10 @@ export function shuffleEntries(queue) {
     .map(({ entry }) => entry);
   return {
     ...queue,
-    entries: [getCurrentEntry(queue), ...otherEntries],
+    entries: [
+      ...queue.entries.filter(entry => entry.id === queue.currentId),
+      ...otherEntries,
+    ],
     unshuffledIds: queue.entries.map(entry => entry.id),
   };
 }

@@ -1,6 +1,6 @@
 import { selectIsOnline, useConnectionStore } from '../api/connectionStore';
 import { services } from '../services/registry';
-import { runCommand } from './commandQueue';
+import { cancelCommands, runCommand } from './commandQueue';
 import {
   pausePlayback,
   resumePlayback,
@@ -12,13 +12,16 @@ import {
 import {
   engine,
   loadCurrentEntry,
+  pausePlayer,
   preloadNextItem,
   resetEngine,
 } from './engine';
 import { applyProgress, syncWithPlayer } from './playerSync';
 import { reportActivePlay } from './playMeter';
-import { usePlayerStore } from './stores';
+import { usePlayerStore, useProgressStore, useQueueStore } from './stores';
 
+// After a longer wait the listener no longer expects sound, so it stays paused.
+const CONNECTION_TIMEOUT_MS = 2 * 60 * 1000;
 const REMOTE_COMMANDS = {
   play: resumePlayback,
   pause: pausePlayback,
@@ -40,13 +43,24 @@ function handlePlayerEvent(event) {
   }
 }
 
+function recoverFromOutage() {
+  if (!usePlayerStore.getState().isWaitingForConnection) {
+    return preloadNextItem();
+  }
+  return Date.now() - engine.waitStartedAt > CONNECTION_TIMEOUT_MS
+    ? pausePlayer()
+    : loadCurrentEntry();
+}
+
 function handleConnectionChange(state, previousState) {
   if (selectIsOnline(state) && !selectIsOnline(previousState)) {
-    runCommand(() =>
-      usePlayerStore.getState().isWaitingForConnection
-        ? loadCurrentEntry()
-        : preloadNextItem(),
-    );
+    runCommand(recoverFromOutage);
+  }
+}
+
+function resetPlaybackStores() {
+  for (const store of [usePlayerStore, useProgressStore, useQueueStore]) {
+    store.setState(store.getInitialState(), true);
   }
 }
 
@@ -66,10 +80,14 @@ export function startPlayback() {
     if (isSignOut) {
       reportActivePlay();
     }
+    cancelCommands();
     resetEngine();
     runCommand(() => {
-      // A command that was running may have loaded an item since.
+      // A command that was running may have written state since.
       resetEngine();
+      if (isSignOut) {
+        resetPlaybackStores();
+      }
       return audioPlayer.reset();
     });
   };

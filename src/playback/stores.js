@@ -17,6 +17,10 @@ export const usePlayerStore = createStore({
   sleepTimer: null,
 });
 
+export function isSleepTimerDue(sleepTimer) {
+  return sleepTimer?.endsAt <= Date.now();
+}
+
 /** Changes every second. Only progress indicators subscribe to it. */
 export const useProgressStore = createStore(
   { positionSec: 0, activePlay: null },

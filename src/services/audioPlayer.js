@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { Image, Platform } from 'react-native';
 import TrackPlayer, {
   AppKilledPlaybackBehavior,
   Capability,
@@ -28,25 +28,13 @@ const STATES = {
   [State.Error]: 'error',
 };
 
-function waitForForeground() {
-  return new Promise(resolve => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        subscription.remove();
-        resolve();
-      }
-    });
-  });
-}
-
 async function setUpPlayer() {
   try {
-    await TrackPlayer.setupPlayer({ autoHandleInterruptions: true });
+    // With this option iOS resumes after a call even if it was paused before.
+    await TrackPlayer.setupPlayer({
+      autoHandleInterruptions: Platform.OS === 'android',
+    });
   } catch (error) {
-    if (error.code === 'android_cannot_setup_player_in_background') {
-      await waitForForeground();
-      return setUpPlayer();
-    }
     // The native player outlives a reload of the JavaScript bundle.
     if (error.code !== 'player_already_initialized') {
       throw error;
@@ -76,7 +64,8 @@ function createNativeTrack({
   durationSec,
 }) {
   // Without artwork, the lock screen would keep the previous track's cover.
-  const artwork = artworkUrl ?? placeholderArtwork;
+  // setQueue does not resolve assets, and iOS crashes on an asset number.
+  const artwork = artworkUrl ?? Image.resolveAssetSource(placeholderArtwork);
   return { url, title, artist, album, artwork, duration: durationSec };
 }
 
@@ -91,7 +80,44 @@ export function createAudioPlayer() {
   let setup = null;
   // Played items stay in the native queue, so that its indexes stay valid.
   let itemIds = [];
+  let isPlayRequested = false;
+  const listeners = new Set();
+  // Android can launch the process for a media button, before the session is restored.
+  let launchEvents = [];
 
+  function emitEvent(event) {
+    listeners.forEach(listener => listener(event));
+  }
+
+  function emitRemoteEvent(command, positionSec) {
+    const event = { type: 'remote', command, positionSec };
+    launchEvents?.push(event);
+    emitEvent(event);
+  }
+
+  TrackPlayer.addEventListener(
+    Event.PlaybackProgressUpdated,
+    ({ track, position }) =>
+      emitEvent({
+        type: 'progress',
+        itemId: itemIds[track],
+        positionSec: position,
+      }),
+  );
+  for (const event of STATUS_EVENTS) {
+    TrackPlayer.addEventListener(event, () => emitEvent({ type: 'status' }));
+  }
+  for (const [event, command] of Object.entries(REMOTE_COMMANDS)) {
+    TrackPlayer.addEventListener(event, payload =>
+      emitRemoteEvent(command, payload?.position),
+    );
+  }
+  // Only iOS emits this. The system has already paused when an interruption begins.
+  TrackPlayer.addEventListener(Event.RemoteDuck, ({ paused }) => {
+    if (!paused && isPlayRequested) {
+      emitRemoteEvent('play');
+    }
+  });
   // Android stops timers, and fetch with them, when this promise resolves.
   TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
 
@@ -104,8 +130,7 @@ export function createAudioPlayer() {
       });
       itemIds = [];
       await TrackPlayer.setQueue([createNativeTrack(item)]);
-      // On iOS, setQueue selects no item.
-      await TrackPlayer.skip(0, positionSec);
+      await TrackPlayer.seekTo(positionSec);
       itemIds = [item.id];
     },
 
@@ -134,11 +159,20 @@ export function createAudioPlayer() {
       };
     },
 
-    play: () => TrackPlayer.play(),
-    pause: () => TrackPlayer.pause(),
+    play() {
+      isPlayRequested = true;
+      return TrackPlayer.play();
+    },
+
+    pause() {
+      isPlayRequested = false;
+      return TrackPlayer.pause();
+    },
+
     seekTo: positionSec => TrackPlayer.seekTo(positionSec),
 
     async reset() {
+      isPlayRequested = false;
       if (itemIds.length > 0) {
         itemIds = [];
         await TrackPlayer.reset();
@@ -146,32 +180,10 @@ export function createAudioPlayer() {
     },
 
     subscribe(listener) {
-      const subscriptions = [
-        TrackPlayer.addEventListener(
-          Event.PlaybackProgressUpdated,
-          ({ track, position }) =>
-            listener({
-              type: 'progress',
-              itemId: itemIds[track],
-              positionSec: position,
-            }),
-        ),
-        ...STATUS_EVENTS.map(event =>
-          TrackPlayer.addEventListener(event, () =>
-            listener({ type: 'status' }),
-          ),
-        ),
-        ...Object.entries(REMOTE_COMMANDS).map(([event, command]) =>
-          TrackPlayer.addEventListener(event, payload =>
-            listener({
-              type: 'remote',
-              command,
-              positionSec: payload?.position,
-            }),
-          ),
-        ),
-      ];
-      return () => subscriptions.forEach(subscription => subscription.remove());
+      listeners.add(listener);
+      launchEvents?.forEach(listener);
+      launchEvents = null;
+      return () => listeners.delete(listener);
     },
   };
 }
