@@ -1,58 +1,14 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Download from 'lucide-react-native/icons/download';
-import Square from 'lucide-react-native/icons/square';
 import { StyleSheet, View } from 'react-native';
-import { useDownload } from '../../downloads/useDownload';
-import { openOverlay } from '../../navigation/overlayStore';
-import { formatCount } from '../../utils/format';
 import { IconButton } from '../ui/IconButton';
 import { ProgressRing } from '../ui/ProgressRing';
-
-const APPEARANCES = {
-  none: { icon: Download, label: 'Download' },
-  downloading: {
-    icon: Square,
-    label: 'Cancel download',
-    color: 'primary',
-    size: 10,
-    isFilled: true,
-  },
-  done: { icon: CircleCheck, label: 'Remove download', color: 'secondary' },
-  failed: { icon: CircleAlert, label: 'Retry download', color: 'error' },
-};
-
-function confirmRemoval(tracks, onConfirm) {
-  const subject =
-    tracks.length === 1
-      ? `"${tracks[0].title}"`
-      : `These ${formatCount(tracks.length, 'track')}`;
-  openOverlay('ConfirmDialog', {
-    title: 'Remove from downloads?',
-    message: `${subject} will need a connection to play.`,
-    confirmText: 'Remove',
-    isDestructive: true,
-    onConfirm,
-  });
-}
+import { useDownloadAction } from './useDownloadAction';
 
 /** Downloads, cancels, retries or removes tracks. Other props go to IconButton. */
 export function DownloadButton({ tracks, ...props }) {
-  const { status, progress, download, cancel, remove } = useDownload(tracks);
-  const pressHandlers = {
-    none: download,
-    downloading: cancel,
-    done: () => confirmRemoval(tracks, remove),
-    failed: download,
-  };
+  const { status, progress, appearance, onPress } = useDownloadAction(tracks);
 
   return (
-    <IconButton
-      size={20}
-      {...props}
-      {...APPEARANCES[status]}
-      onPress={pressHandlers[status]}
-    >
+    <IconButton size={20} {...props} {...appearance} onPress={onPress}>
       {status === 'downloading' && (
         <View style={styles.ring}>
           <ProgressRing progress={progress} size={26} strokeWidth={2.5} />

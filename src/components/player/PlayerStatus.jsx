@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format';
+import { useFreeMinutesLeft } from '../../hooks/useFreeMinutesLeft';
+import { usePlayerStore } from '../../playback/stores';
+import { Text } from '../ui/Text';
+import { selectStatusText } from './selectStatusText';
+
+function describeSleepTimer({ endsAt, isEndOfTrack }) {
+  return isEndOfTrack
+    ? 'Stops after this track'
+    : `Stops at ${format(endsAt, 'p')}`;
+}
+
+/** Says why the music has stopped, or else when it will. */
+export function PlayerStatus() {
+  const statusText = usePlayerStore(selectStatusText);
+  const sleepTimer = usePlayerStore(state => state.sleepTimer);
+  const freeMinutesLeft = useFreeMinutesLeft();
+  const limits = [
+    freeMinutesLeft !== null && `${freeMinutesLeft} free min left`,
+    sleepTimer && describeSleepTimer(sleepTimer),
+  ];
+
+  return (
+    <Text
+      variant="caption"
+      color={statusText ? 'primary' : 'onSurfaceVariant'}
+      align="center"
+    >
+      {statusText ?? limits.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
