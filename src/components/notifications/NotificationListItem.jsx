@@ -1,0 +1,56 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { openLinkPath } from '../../navigation/links';
+import { spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { formatAge } from '../../utils/formatAge';
+import { Text } from '../ui/Text';
+import { NotificationIcon } from './NotificationIcon';
+
+export function NotificationListItem({ notification }) {
+  const colors = useColors();
+  const { title, body, linkPath, createdAt, readAt } = notification;
+  // A notification that links to the inbox has no other screen for its text.
+  const isLink = linkPath !== 'inbox';
+
+  return (
+    <Pressable
+      role={isLink ? 'button' : undefined}
+      onPress={isLink ? () => openLinkPath(linkPath) : undefined}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && isLink && { backgroundColor: colors.surfaceVariant },
+      ]}
+    >
+      <NotificationIcon notification={notification} />
+      <View style={styles.texts}>
+        <Text variant="rowTitle" weight={readAt ? 'medium' : 'semibold'}>
+          {title}
+        </Text>
+        {Boolean(body) && (
+          <Text color="onSurfaceVariant" numberOfLines={isLink ? 2 : undefined}>
+            {body}
+          </Text>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        color={readAt ? 'onSurfaceVariant' : 'primary'}
+        style={styles.age}
+      >
+        {formatAge(createdAt)}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 14,
+    paddingHorizontal: spacing.page,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1, minHeight: 42, justifyContent: 'center', gap: 1 },
+  age: { marginTop: 2 },
+});
