@@ -3,6 +3,7 @@ import { queryClient, restoreQueryCache } from './api/queryClient';
 import { startDownloads } from './downloads/startDownloads';
 import { startLibrarySync } from './library/librarySync';
 import { startLikeUploader } from './library/likeUploader';
+import { startNotifications } from './notifications/startNotifications';
 import { startPlayUploader } from './playback/playUploader';
 import { startPlayback } from './playback/startPlayback';
 import { startAccountSync } from './realtime/accountSync';
@@ -24,6 +25,7 @@ const SESSION_TASKS = [
   startSocket,
   startAccountSync,
   startCatalogSync,
+  startNotifications,
   startLibrarySync,
   startLikeUploader,
   startDownloads,

@@ -4,6 +4,7 @@ import { createFakeNetwork } from '../../dev/fakes/createFakeNetwork';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createSimulatedAudioPlayer } from '../../dev/fakes/createSimulatedAudioPlayer';
+import { InertWebView } from '../../dev/fakes/InertWebView';
 import { startRuntime } from '../../src/runtime';
 import { startSession } from '../../src/session/authentication';
 
@@ -31,6 +32,7 @@ export function createTestServices(overrides) {
       secureStorage: createMemoryStorage(),
     }),
     audioPlayer: createSimulatedAudioPlayer(),
+    WebView: InertWebView,
     ...overrides,
   };
 }

@@ -1,6 +1,8 @@
+import { createSocketPushService } from '../../src/notifications/createSocketPushService';
 import { createFakeEntitlementService } from './createFakeEntitlementService';
 import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeLocation } from './createFakeLocation';
+import { createFakePushService } from './createFakePushService';
 import { createMemoryFiles } from './createMemoryFiles';
 
 /** The stand-ins that the browser preview and Jest share. */
@@ -24,6 +26,7 @@ export function createFakeServices({
     keychain: createFakeKeychain(secureStorage),
     location: createFakeLocation(),
     network,
+    push: createFakePushService(createSocketPushService()),
     storage,
   };
 }

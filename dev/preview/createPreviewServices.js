@@ -2,6 +2,7 @@ import { createBrowserAudioPlayer } from '../fakes/createBrowserAudioPlayer';
 import { createBrowserFiles } from '../fakes/createBrowserFiles';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { IframeWebView } from '../fakes/IframeWebView';
 
 const OFFLINE_KEY = 'preview.isOffline';
 
@@ -26,5 +27,6 @@ export function createPreviewServices() {
     }),
     audioPlayer: createBrowserAudioPlayer(),
     files: createBrowserFiles(network),
+    WebView: IframeWebView,
   };
 }

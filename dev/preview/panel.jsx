@@ -66,7 +66,7 @@ function RecentMail() {
 }
 
 function Panel() {
-  const { network } = phoneWindow.preview.services;
+  const { network, push } = phoneWindow.preview.services;
   return (
     <>
       <h2>Test logins</h2>
@@ -87,6 +87,10 @@ function Panel() {
       />
       <h2>Entitlements</h2>
       <TierSelect entitlements={phoneWindow.preview.services.entitlements} />
+      <h2>Push</h2>
+      <button onClick={() => push.emitTestMessage()}>
+        Send a test message
+      </button>
       <h2>Mail</h2>
       <RecentMail />
     </>

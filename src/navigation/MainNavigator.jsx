@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomBars } from '../components/nav/BottomBars';
+import { NotificationBanner } from '../components/notifications/NotificationBanner';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { OverlayHost } from '../overlays/OverlayHost';
 import { getInitialTabParams } from './getInitialTabParams';
@@ -30,6 +31,7 @@ function MainLayout({ state, children }) {
         )}
       </View>
       <OverlayHost />
+      <NotificationBanner />
     </View>
   );
 }

@@ -1,8 +1,11 @@
 import { AlbumScreen } from '../screens/AlbumScreen';
 import { ArtistScreen } from '../screens/ArtistScreen';
 import { ArtistTracksScreen } from '../screens/ArtistTracksScreen';
+import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
 import { ChangePortScreen } from '../screens/ChangePortScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { InboxScreen } from '../screens/InboxScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { MyMoneyScreen } from '../screens/MyMoneyScreen';
 import { PlaylistScreen } from '../screens/PlaylistScreen';
@@ -10,6 +13,8 @@ import { PortArtistsScreen } from '../screens/PortArtistsScreen';
 import { PortReportScreen } from '../screens/PortReportScreen';
 import { RecentTracksScreen } from '../screens/RecentTracksScreen';
 import { SearchScreen } from '../screens/SearchScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { WebPageScreen } from '../screens/WebPageScreen';
 
 /** Screens by route name. Metro evaluates a module when getComponent is first called. */
 export const TAB_ROUTES = {
@@ -26,10 +31,18 @@ export const DETAIL_ROUTES = {
   Album: { getComponent: () => AlbumScreen, path: 'albums/:albumId' },
   Artist: { getComponent: () => ArtistScreen, path: 'artists/:artistId' },
   ArtistTracks: { getComponent: () => ArtistTracksScreen },
+  BlockedUsers: { getComponent: () => BlockedUsersScreen },
   ChangePort: { getComponent: () => ChangePortScreen, hidesBottomBars: true },
+  DeleteAccount: {
+    getComponent: () => DeleteAccountScreen,
+    hidesBottomBars: true,
+  },
+  Inbox: { getComponent: () => InboxScreen, path: 'inbox' },
   MyMoney: { getComponent: () => MyMoneyScreen, path: 'money' },
   Playlist: { getComponent: () => PlaylistScreen },
   PortArtists: { getComponent: () => PortArtistsScreen },
   PortReport: { getComponent: () => PortReportScreen },
   RecentTracks: { getComponent: () => RecentTracksScreen },
+  Settings: { getComponent: () => SettingsScreen },
+  WebPage: { getComponent: () => WebPageScreen, hidesBottomBars: true },
 };

@@ -1,20 +1,26 @@
 import { AddToPlaylist } from './AddToPlaylist';
 import { ConfirmDialog } from './ConfirmDialog';
+import { DisplayNameSheet } from './DisplayNameSheet';
 import { OptionSheet } from './OptionSheet';
 import { PaidTierPrompt } from './PaidTierPrompt';
 import { Player } from './Player';
 import { PlaylistName } from './PlaylistName';
+import { ProfileMenu } from './ProfileMenu';
 import { Queue } from './Queue';
+import { ReportSheet } from './ReportSheet';
 import { TrackMenu } from './TrackMenu';
 
 /** Overlays by name. Metro evaluates each module when its function is first called. */
 export const OVERLAYS = {
   AddToPlaylist: () => AddToPlaylist,
   ConfirmDialog: () => ConfirmDialog,
+  DisplayName: () => DisplayNameSheet,
   OptionSheet: () => OptionSheet,
   PaidTierPrompt: () => PaidTierPrompt,
   Player: () => Player,
   PlaylistName: () => PlaylistName,
+  ProfileMenu: () => ProfileMenu,
   Queue: () => Queue,
+  Report: () => ReportSheet,
   TrackMenu: () => TrackMenu,
 };

@@ -59,3 +59,9 @@ export function removeSentPlays(sentPlays) {
       .filter(play => play.secondsPlayed > play.acknowledgedSeconds),
   }));
 }
+
+export function discardPlays(userId) {
+  usePlayLogStore.setState(({ plays }) => ({
+    plays: plays.filter(play => play.userId !== userId),
+  }));
+}

@@ -56,6 +56,15 @@ function acknowledgePlays(sentPlays, { freeSecondsLeft }) {
   });
 }
 
+/** Resolves once the server has every logged play of userId. Rejects after a failed batch. */
+export async function uploadUnsentPlays(userId) {
+  const plays = listUnsentPlays(userId);
+  for (let index = 0; index < plays.length; index += BATCH_SIZE) {
+    const batch = plays.slice(index, index + BATCH_SIZE);
+    acknowledgePlays(batch, await sendPlays(batch));
+  }
+}
+
 /** Uploads the signed-in user's logged plays as they arrive, with backoff. */
 export function startPlayUploader() {
   const { userId } = useSessionStore.getState();

@@ -1,3 +1,4 @@
+import { createSocketPushService } from '../notifications/createSocketPushService';
 import { createAudioPlayer } from './audioPlayer';
 import { device } from './device';
 import { entitlementService } from './entitlementService';
@@ -6,6 +7,7 @@ import { keychain } from './keychain';
 import { location } from './location';
 import { createNetwork } from './network';
 import { createStorage } from './storage';
+import { WebView } from './WebView';
 
 export function createNativeServices({ serverUrl }) {
   return {
@@ -17,6 +19,8 @@ export function createNativeServices({ serverUrl }) {
     keychain,
     location,
     network: createNetwork({ serverUrl }),
+    push: createSocketPushService(),
     storage: createStorage(),
+    WebView,
   };
 }

@@ -1,0 +1,107 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Rect } from 'react-native-svg';
+import { useSettingsStore } from '../../storage/settingsStore';
+import { palettes } from '../../theme/palettes';
+import { radii, spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { GroupHeading } from '../ui/GroupHeading';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** The palettes of the left and right half of each swatch. */
+const THEME_OPTIONS = {
+  system: { label: 'System', halves: [palettes.light, palettes.dark] },
+  light: { label: 'Light', halves: [palettes.light, palettes.light] },
+  dark: { label: 'Dark', halves: [palettes.dark, palettes.dark] },
+  rose: { label: 'Rose', halves: [palettes.rose, palettes.rose] },
+};
+
+/** A miniature screen. */
+function Swatch({ halves: [left, right] }) {
+  return (
+    <Svg viewBox="0 0 72 72" width="100%" height="100%">
+      <Rect width={72} height={72} fill={left.background} />
+      <Rect x={36} width={36} height={72} fill={right.background} />
+      <Circle cx={20} cy={22} r={10} fill={left.primary} />
+      <Rect
+        x={41}
+        y={15}
+        width={22}
+        height={5}
+        rx={2.5}
+        fill={right.onSurface}
+      />
+      <Rect
+        x={41}
+        y={24}
+        width={14}
+        height={5}
+        rx={2.5}
+        fill={right.secondary}
+      />
+      <Rect
+        x={9}
+        y={45}
+        width={22}
+        height={17}
+        rx={5}
+        fill={left.primaryContainer}
+      />
+      <Rect
+        x={41}
+        y={45}
+        width={22}
+        height={17}
+        rx={5}
+        fill={right.secondaryContainer}
+      />
+    </Svg>
+  );
+}
+
+export function ThemePicker() {
+  const colors = useColors();
+  const selectedName = useSettingsStore(settings => settings.themeName);
+
+  return (
+    <View>
+      <GroupHeading>Theme</GroupHeading>
+      <View role="radiogroup" aria-label="Theme" style={styles.options}>
+        {Object.entries(THEME_OPTIONS).map(([themeName, { label, halves }]) => {
+          const isSelected = themeName === selectedName;
+          const borderColor = isSelected ? colors.primary : colors.divider;
+          return (
+            <Touchable
+              key={themeName}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => useSettingsStore.setState({ themeName })}
+              style={styles.option}
+            >
+              <View aria-hidden style={[styles.ring, { borderColor }]}>
+                <View style={styles.swatch}>
+                  <Swatch halves={halves} />
+                </View>
+              </View>
+              <Text
+                variant="caption"
+                weight={isSelected ? 'semibold' : 'regular'}
+                color={isSelected ? 'primary' : 'onSurfaceVariant'}
+                align="center"
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', gap: 10, marginHorizontal: spacing.page },
+  option: { flex: 1, gap: 6 },
+  ring: { padding: 2, borderRadius: radii.card, borderWidth: 2 },
+  swatch: { aspectRatio: 1, borderRadius: radii.input, overflow: 'hidden' },
+});
