@@ -7,6 +7,7 @@ import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
+import { ModerationScreen } from '../screens/ModerationScreen';
 import { MyMoneyScreen } from '../screens/MyMoneyScreen';
 import { PlaylistScreen } from '../screens/PlaylistScreen';
 import { PortArtistsScreen } from '../screens/PortArtistsScreen';
@@ -38,6 +39,7 @@ export const DETAIL_ROUTES = {
     hidesBottomBars: true,
   },
   Inbox: { getComponent: () => InboxScreen, path: 'inbox' },
+  Moderation: { getComponent: () => ModerationScreen },
   MyMoney: { getComponent: () => MyMoneyScreen, path: 'money' },
   Playlist: { getComponent: () => PlaylistScreen },
   PortArtists: { getComponent: () => PortArtistsScreen },

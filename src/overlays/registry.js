@@ -1,5 +1,6 @@
 import { AddToPlaylist } from './AddToPlaylist';
 import { ConfirmDialog } from './ConfirmDialog';
+import { DecisionSheet } from './DecisionSheet';
 import { DisplayNameSheet } from './DisplayNameSheet';
 import { OptionSheet } from './OptionSheet';
 import { PaidTierPrompt } from './PaidTierPrompt';
@@ -8,12 +9,14 @@ import { PlaylistName } from './PlaylistName';
 import { ProfileMenu } from './ProfileMenu';
 import { Queue } from './Queue';
 import { ReportSheet } from './ReportSheet';
+import { ReviewPlayer } from './ReviewPlayer';
 import { TrackMenu } from './TrackMenu';
 
 /** Overlays by name. Metro evaluates each module when its function is first called. */
 export const OVERLAYS = {
   AddToPlaylist: () => AddToPlaylist,
   ConfirmDialog: () => ConfirmDialog,
+  Decision: () => DecisionSheet,
   DisplayName: () => DisplayNameSheet,
   OptionSheet: () => OptionSheet,
   PaidTierPrompt: () => PaidTierPrompt,
@@ -22,5 +25,6 @@ export const OVERLAYS = {
   ProfileMenu: () => ProfileMenu,
   Queue: () => Queue,
   Report: () => ReportSheet,
+  ReviewPlayer: () => ReviewPlayer,
   TrackMenu: () => TrackMenu,
 };

@@ -4,6 +4,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { useSettingsStore } from '../../storage/settingsStore';
 import { QualityRow } from './QualityRow';
 import { SettingsGroup } from './SettingsGroup';
+import { StorageRow } from './StorageRow';
 import { SwitchRow } from './SwitchRow';
 
 export function AudioSettings() {
@@ -28,6 +29,7 @@ export function AudioSettings() {
           useSettingsStore.setState({ isDownloadWifiOnly })
         }
       />
+      <StorageRow />
     </SettingsGroup>
   );
 }

@@ -1,0 +1,49 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { StyleSheet, View } from 'react-native';
+import { radii } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import { formatCount } from '../../utils/format';
+import { formatAge } from '../../utils/formatAge';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** Returns [reason, count] pairs, most frequent first. */
+function countReasons(reasons) {
+  const counts = new Map();
+  reasons.forEach(reason => counts.set(reason, (counts.get(reason) ?? 0) + 1));
+  return [...counts].sort((first, second) => second[1] - first[1]);
+}
+
+export function ReportSummary({ reportCount, firstReportedAt, reasons }) {
+  const backgroundColor = useColors().background;
+  return (
+    <View style={[styles.panel, { backgroundColor }]}>
+      <View style={styles.heading}>
+        <Icon source={Flag} size={15} color="primary" />
+        <Text variant="label" color="primary" style={styles.fill}>
+          {formatCount(reportCount, 'report')}
+        </Text>
+        <Text variant="caption" color="onSurfaceVariant">
+          {formatAge(firstReportedAt)}
+        </Text>
+      </View>
+      {countReasons(reasons).map(([reason, count]) => (
+        <View key={reason} style={styles.reason}>
+          <Text variant="caption" color="onSurfaceVariant" isTabular>
+            {count}×
+          </Text>
+          <Text variant="caption" style={styles.fill}>
+            {reason}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 6, padding: 12, borderRadius: radii.input },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  reason: { flexDirection: 'row', gap: 8 },
+  fill: { flex: 1 },
+});
