@@ -63,6 +63,11 @@ export function createFixtureClient(serverUrl) {
     callApi: ({ token }, method, route, body) =>
       sendRequest(method, `/api/v1${route}`, { token, body }),
 
+    /** Resolves to the plays that the server has stored for a listener, oldest first. */
+    async listPlays({ token }) {
+      return (await sendRequest('GET', '/dev/plays', { token })).results;
+    },
+
     listMail,
 
     async getSignInCode(email) {

@@ -4,6 +4,7 @@ from dev.ads import AdFixtureView
 from dev.artist_fixture import ArtistFixtureView
 from dev.crew_fixture import CrewFixtureView
 from dev.mail import list_messages
+from dev.playback_fixtures import StoredPlaysView, TrackAccessView
 from dev.sessions import DevSessionView
 from dev.show_fixture import ShowFixtureView
 
@@ -14,5 +15,7 @@ urlpatterns = [
     path("dev/artists", ArtistFixtureView.as_view()),
     path("dev/shows", ShowFixtureView.as_view()),
     path("dev/crews", CrewFixtureView.as_view()),
+    path("dev/plays", StoredPlaysView.as_view()),
+    path("dev/track-access", TrackAccessView.as_view()),
     path("", include("config.urls")),
 ]
