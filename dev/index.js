@@ -1,7 +1,11 @@
 // The entry point of debug builds on a phone. It keeps every native adapter.
 import { registerApp } from '../src/registerApp';
 import { createNativeServices } from '../src/services/createNativeServices';
+import { createDevMenuAdService } from './createDevMenuAdService';
 
 const serverUrl = process.env.PORTSIDE_SERVER_URL || 'http://localhost:8000';
 
-registerApp(createNativeServices({ serverUrl }));
+registerApp({
+  ...createNativeServices({ serverUrl }),
+  ads: createDevMenuAdService(),
+});

@@ -1,3 +1,4 @@
+import { startRewardVerifier } from './ads/rewardVerifier';
 import { startConnectionMonitor } from './api/connectionMonitor';
 import { queryClient, restoreQueryCache } from './api/queryClient';
 import { startDownloads } from './downloads/startDownloads';
@@ -22,6 +23,7 @@ const SESSION_TASKS = [
   startTokenRenewal,
   startPlayback,
   startPlayUploader,
+  startRewardVerifier,
   startSocket,
   startAccountSync,
   startCatalogSync,

@@ -1,4 +1,5 @@
 import { createSocketPushService } from '../../src/notifications/createSocketPushService';
+import { createFakeAdService } from './createFakeAdService';
 import { createFakeEntitlementService } from './createFakeEntitlementService';
 import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeLocation } from './createFakeLocation';
@@ -14,6 +15,7 @@ export function createFakeServices({
 }) {
   return {
     serverUrl,
+    ads: createFakeAdService(),
     device: {
       getDetails: () => ({
         name: 'Preview',

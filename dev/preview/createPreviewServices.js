@@ -1,5 +1,7 @@
+import { BrowserVideoPlayer } from '../fakes/BrowserVideoPlayer';
 import { createBrowserAudioPlayer } from '../fakes/createBrowserAudioPlayer';
 import { createBrowserFiles } from '../fakes/createBrowserFiles';
+import { createFakeAdService } from '../fakes/createFakeAdService';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { IframeWebView } from '../fakes/IframeWebView';
@@ -25,7 +27,9 @@ export function createPreviewServices() {
       storage: sessionStorage,
       secureStorage: sessionStorage,
     }),
+    ads: createFakeAdService({ mode: 'video' }),
     audioPlayer: createBrowserAudioPlayer(),
+    VideoPlayer: BrowserVideoPlayer,
     files: createBrowserFiles(network),
     WebView: IframeWebView,
   };

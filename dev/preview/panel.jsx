@@ -66,7 +66,7 @@ function RecentMail() {
 }
 
 function Panel() {
-  const { network, push } = phoneWindow.preview.services;
+  const { ads, network, push } = phoneWindow.preview.services;
   return (
     <>
       <h2>Test logins</h2>
@@ -91,6 +91,11 @@ function Panel() {
       <button onClick={() => push.emitTestMessage()}>
         Send a test message
       </button>
+      <h2>Ads</h2>
+      <Switch
+        label="No ad"
+        onChange={hasNoAd => ads.setMode(hasNoAd ? 'noAd' : 'video')}
+      />
       <h2>Mail</h2>
       <RecentMail />
     </>

@@ -1,6 +1,7 @@
 import { AlbumScreen } from '../screens/AlbumScreen';
 import { ArtistScreen } from '../screens/ArtistScreen';
 import { ArtistTracksScreen } from '../screens/ArtistTracksScreen';
+import { BadgesScreen } from '../screens/BadgesScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
 import { ChangePortScreen } from '../screens/ChangePortScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
@@ -32,6 +33,7 @@ export const DETAIL_ROUTES = {
   Album: { getComponent: () => AlbumScreen, path: 'albums/:albumId' },
   Artist: { getComponent: () => ArtistScreen, path: 'artists/:artistId' },
   ArtistTracks: { getComponent: () => ArtistTracksScreen },
+  Badges: { getComponent: () => BadgesScreen, path: 'badges' },
   BlockedUsers: { getComponent: () => BlockedUsersScreen },
   ChangePort: { getComponent: () => ChangePortScreen, hidesBottomBars: true },
   DeleteAccount: {

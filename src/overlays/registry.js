@@ -1,4 +1,7 @@
 import { AddToPlaylist } from './AddToPlaylist';
+import { AdGate } from './AdGate';
+import { BadgeAward } from './BadgeAward';
+import { BadgeDetails } from './BadgeDetails';
 import { ConfirmDialog } from './ConfirmDialog';
 import { DecisionSheet } from './DecisionSheet';
 import { DisplayNameSheet } from './DisplayNameSheet';
@@ -10,11 +13,15 @@ import { ProfileMenu } from './ProfileMenu';
 import { Queue } from './Queue';
 import { ReportSheet } from './ReportSheet';
 import { ReviewPlayer } from './ReviewPlayer';
+import { SponsorVideo } from './SponsorVideo';
 import { TrackMenu } from './TrackMenu';
 
 /** Overlays by name. Metro evaluates each module when its function is first called. */
 export const OVERLAYS = {
   AddToPlaylist: () => AddToPlaylist,
+  AdGate: () => AdGate,
+  BadgeAward: () => BadgeAward,
+  BadgeDetails: () => BadgeDetails,
   ConfirmDialog: () => ConfirmDialog,
   Decision: () => DecisionSheet,
   DisplayName: () => DisplayNameSheet,
@@ -26,5 +33,6 @@ export const OVERLAYS = {
   Queue: () => Queue,
   Report: () => ReportSheet,
   ReviewPlayer: () => ReviewPlayer,
+  SponsorVideo: () => SponsorVideo,
   TrackMenu: () => TrackMenu,
 };

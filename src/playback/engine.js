@@ -78,7 +78,7 @@ export async function pausePlayer() {
 
 export async function pauseForAdGate() {
   await pausePlayer();
-  openOverlay('AdGate');
+  openOverlay('AdGate', { hasPausedPlayback: true });
 }
 
 /** Makes entry current, from its start. It plays if isPlaying is set. */

@@ -1,19 +1,21 @@
 import { focusManager } from '@tanstack/react-query';
+import { createUnreachableError } from '../api/ApiError';
 import { api } from '../api/client';
-import { selectIsOnline, useConnectionStore } from '../api/connectionStore';
 import { meQuery } from '../api/me';
 import { queryClient } from '../api/queryClient';
+import { startRetryingWorker } from '../api/retryingWorker';
 import { useSessionStore } from '../session/sessionStore';
-import { getBackoffDelay } from '../utils/backoff';
 import {
   applyAcknowledgement,
   listUnsentPlays,
   removeSentPlays,
   usePlayLogStore,
 } from './playLog';
+import { reportActivePlay } from './playMeter';
 import { useProgressStore } from './stores';
 
 const BATCH_SIZE = 100;
+const FLUSH_TIMEOUT_MS = 15 * 1000;
 const QUERIES_DERIVED_FROM_PLAYS = [
   'home',
   'ledgers',
@@ -68,51 +70,35 @@ export async function uploadUnsentPlays(userId) {
 /** Uploads the signed-in user's logged plays as they arrive, with backoff. */
 export function startPlayUploader() {
   const { userId } = useSessionStore.getState();
-  let isStopped = false;
-  let isUploading = false;
-  let failureCount = 0;
-  let retryTimer = null;
-
-  async function uploadNextBatch() {
-    const plays = listUnsentPlays(userId).slice(0, BATCH_SIZE);
-    if (isStopped || isUploading || retryTimer || plays.length === 0) {
-      return;
-    }
-    isUploading = true;
-    const reply = await sendPlays(plays).catch(() => null);
-    if (isStopped) {
-      return;
-    }
-    if (reply) {
-      failureCount = 0;
-      acknowledgePlays(plays, reply);
-    } else {
-      retryTimer = setTimeout(retryUpload, getBackoffDelay(failureCount++));
-    }
-    isUploading = false;
-    uploadNextBatch();
-  }
-
-  function retryUpload() {
-    clearTimeout(retryTimer);
-    retryTimer = null;
-    uploadNextBatch();
-  }
-
-  const unsubscribeFromLog = usePlayLogStore.subscribe(uploadNextBatch);
-  const unsubscribeFromConnection = useConnectionStore.subscribe(
-    (state, previousState) => {
-      if (selectIsOnline(state) && !selectIsOnline(previousState)) {
-        retryUpload();
-      }
+  return startRetryingWorker({
+    store: usePlayLogStore,
+    getNextJob() {
+      const plays = listUnsentPlays(userId).slice(0, BATCH_SIZE);
+      return plays.length > 0 && plays;
     },
-  );
-  uploadNextBatch();
+    sendJob: sendPlays,
+    onReply: acknowledgePlays,
+  });
+}
 
-  return () => {
-    isStopped = true;
-    clearTimeout(retryTimer);
-    unsubscribeFromLog();
-    unsubscribeFromConnection();
-  };
+/** Resolves once the server has every second heard so far. Rejects after FLUSH_TIMEOUT_MS. */
+export function flushPlays() {
+  const { userId } = useSessionStore.getState();
+  reportActivePlay();
+  return new Promise((resolve, reject) => {
+    const unsubscribe = usePlayLogStore.subscribe(resolveIfEmpty);
+    const timer = setTimeout(() => {
+      unsubscribe();
+      reject(createUnreachableError());
+    }, FLUSH_TIMEOUT_MS);
+
+    function resolveIfEmpty() {
+      if (listUnsentPlays(userId).length === 0) {
+        clearTimeout(timer);
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfEmpty();
+  });
 }

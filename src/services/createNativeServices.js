@@ -1,3 +1,4 @@
+import { sponsorAdService } from '../ads/sponsorAdService';
 import { createSocketPushService } from '../notifications/createSocketPushService';
 import { createAudioPlayer } from './audioPlayer';
 import { device } from './device';
@@ -7,11 +8,13 @@ import { keychain } from './keychain';
 import { location } from './location';
 import { createNetwork } from './network';
 import { createStorage } from './storage';
+import { VideoPlayer } from './VideoPlayer';
 import { WebView } from './WebView';
 
 export function createNativeServices({ serverUrl }) {
   return {
     serverUrl,
+    ads: sponsorAdService,
     audioPlayer: createAudioPlayer(),
     device,
     entitlements: entitlementService,
@@ -21,6 +24,7 @@ export function createNativeServices({ serverUrl }) {
     network: createNetwork({ serverUrl }),
     push: createSocketPushService(),
     storage: createStorage(),
+    VideoPlayer,
     WebView,
   };
 }

@@ -1,5 +1,6 @@
 /** Every storage key. Renaming one, or changing its value, needs a migration. */
 export const STORAGE_KEYS = {
+  adRewards: 'portside.adRewards',
   downloads: 'portside.downloads',
   pendingLikes: 'portside.pendingLikes',
   playLog: 'portside.playLog',
@@ -14,6 +15,7 @@ export const STORAGE_KEYS = {
 
 /** The keys that survive sign-out. Every other key is removed. */
 export const DEVICE_STORAGE_KEYS = [
+  STORAGE_KEYS.adRewards,
   STORAGE_KEYS.playLog,
   STORAGE_KEYS.serverClock,
   STORAGE_KEYS.session,
