@@ -357,6 +357,12 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       tags:
       - library
       security:
@@ -3453,6 +3459,11 @@ components:
         lng:
           type: number
           format: double
+        hasVenueCoordinates:
+          type: boolean
+          readOnly: true
+          description: False when lat and lng are the port's centre, because the artist
+            gave none.
         chatOpensAt:
           type: string
           format: date-time
@@ -3472,6 +3483,7 @@ components:
       - description
       - goingCount
       - hasHotVote
+      - hasVenueCoordinates
       - hotVotes
       - id
       - interestedCount

@@ -1,5 +1,6 @@
-"""POST /dev/shows: a show at any instant, past ones included."""
+"""POST /dev/shows and /dev/show-changes: a show at any instant, past ones included."""
 
+from django.utils import timezone
 from rest_framework import serializers, status
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
@@ -17,6 +18,10 @@ class ShowFixtureSerializer(Serializer):
     port_id = serializers.PrimaryKeyRelatedField(queryset=Port.objects.all(), source="port")
     starts_at = serializers.DateTimeField()
     venue_name = serializers.CharField(max_length=VENUE_NAME_MAX_LENGTH, default="Lantern Hall")
+    lat = serializers.FloatField(required=False)
+    lng = serializers.FloatField(required=False)
+    description = serializers.CharField(required=False)
+    ticket_url = serializers.URLField(required=False)
 
 
 class ShowFixtureView(APIView):
@@ -27,5 +32,33 @@ class ShowFixtureView(APIView):
         serializer = ShowFixtureSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         port = serializer.validated_data["port"]
-        show = Show.objects.create(lat=port.lat, lng=port.lng, **serializer.validated_data)
+        show = Show.objects.create(
+            **{"lat": port.lat, "lng": port.lng, **serializer.validated_data}
+        )
         return Response({"id": str(show.id)}, status=status.HTTP_201_CREATED)
+
+
+class ShowChangeSerializer(Serializer):
+    show_id = serializers.PrimaryKeyRelatedField(queryset=Show.objects.all(), source="show")
+    starts_at = serializers.DateTimeField(required=False)
+    is_cancelled = serializers.BooleanField(default=False)
+
+
+class ShowChangeView(APIView):
+    """Reschedules or cancels a show with no announcement."""
+
+    authentication_classes = ()
+    permission_classes = (AllowAny,)
+    schema = None
+
+    def post(self, request: Request) -> Response:
+        serializer = ShowChangeSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        fields = serializer.validated_data
+        show = fields["show"]
+        if "starts_at" in fields:
+            show.rescheduled_from, show.starts_at = show.starts_at, fields["starts_at"]
+        if fields["is_cancelled"]:
+            show.cancelled_at = timezone.now()
+        show.save()
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -2,11 +2,11 @@ from django.urls import include, path
 
 from dev.ads import AdFixtureView
 from dev.artist_fixture import ArtistFixtureView
-from dev.crew_fixture import CrewFixtureView
+from dev.crew_fixture import CrewFixtureView, CrewLapseView, TopListenerJobView
 from dev.mail import list_messages
 from dev.playback_fixtures import StoredPlaysView, TrackAccessView
 from dev.sessions import DevSessionView
-from dev.show_fixture import ShowFixtureView
+from dev.show_fixture import ShowChangeView, ShowFixtureView
 
 urlpatterns = [
     path("dev/session", DevSessionView.as_view()),
@@ -14,7 +14,10 @@ urlpatterns = [
     path("dev/ads", AdFixtureView.as_view()),
     path("dev/artists", ArtistFixtureView.as_view()),
     path("dev/shows", ShowFixtureView.as_view()),
+    path("dev/show-changes", ShowChangeView.as_view()),
     path("dev/crews", CrewFixtureView.as_view()),
+    path("dev/crew-lapses", CrewLapseView.as_view()),
+    path("dev/top-listeners", TopListenerJobView.as_view()),
     path("dev/plays", StoredPlaysView.as_view()),
     path("dev/track-access", TrackAccessView.as_view()),
     path("", include("config.urls")),
