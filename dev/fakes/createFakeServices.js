@@ -27,6 +27,7 @@ export function createFakeServices({
     files: createMemoryFiles(network),
     keychain: createFakeKeychain(secureStorage),
     location: createFakeLocation(),
+    map: { isAvailable: false },
     network,
     push: createFakePushService(createSocketPushService()),
     storage,

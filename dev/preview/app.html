@@ -27,6 +27,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -4,6 +4,9 @@ import { ArtistTracksScreen } from '../screens/ArtistTracksScreen';
 import { BadgesScreen } from '../screens/BadgesScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
 import { ChangePortScreen } from '../screens/ChangePortScreen';
+import { ComposePostScreen } from '../screens/ComposePostScreen';
+import { CrewBoardScreen } from '../screens/CrewBoardScreen';
+import { CrewThreadScreen } from '../screens/CrewThreadScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { InboxScreen } from '../screens/InboxScreen';
@@ -16,12 +19,19 @@ import { PortReportScreen } from '../screens/PortReportScreen';
 import { RecentTracksScreen } from '../screens/RecentTracksScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShowScreen } from '../screens/ShowScreen';
+import { ShowsScreen } from '../screens/ShowsScreen';
+import { TalkPostScreen } from '../screens/TalkPostScreen';
+import { TalkScreen } from '../screens/TalkScreen';
+import { TouringShowsScreen } from '../screens/TouringShowsScreen';
 import { WebPageScreen } from '../screens/WebPageScreen';
 
 /** Screens by route name. Metro evaluates a module when getComponent is first called. */
 export const TAB_ROUTES = {
   Home: { getComponent: () => HomeScreen },
   Search: { getComponent: () => SearchScreen },
+  Shows: { getComponent: () => ShowsScreen },
+  Talk: { getComponent: () => TalkScreen },
   Library: { getComponent: () => LibraryScreen },
 };
 
@@ -36,6 +46,17 @@ export const DETAIL_ROUTES = {
   Badges: { getComponent: () => BadgesScreen, path: 'badges' },
   BlockedUsers: { getComponent: () => BlockedUsersScreen },
   ChangePort: { getComponent: () => ChangePortScreen, hidesBottomBars: true },
+  ComposePost: { getComponent: () => ComposePostScreen, hidesBottomBars: true },
+  CrewBoard: {
+    getComponent: () => CrewBoardScreen,
+    path: 'crews/:artistId',
+    hidesBottomBars: true,
+  },
+  CrewThread: {
+    getComponent: () => CrewThreadScreen,
+    path: 'crews/:artistId/threads/:threadId',
+    hidesBottomBars: true,
+  },
   DeleteAccount: {
     getComponent: () => DeleteAccountScreen,
     hidesBottomBars: true,
@@ -48,5 +69,16 @@ export const DETAIL_ROUTES = {
   PortReport: { getComponent: () => PortReportScreen },
   RecentTracks: { getComponent: () => RecentTracksScreen },
   Settings: { getComponent: () => SettingsScreen },
+  Show: {
+    getComponent: () => ShowScreen,
+    path: 'shows/:showId',
+    hidesBottomBars: true,
+  },
+  TalkPost: {
+    getComponent: () => TalkPostScreen,
+    path: 'talk/:postId',
+    hidesBottomBars: true,
+  },
+  TouringShows: { getComponent: () => TouringShowsScreen },
   WebPage: { getComponent: () => WebPageScreen, hidesBottomBars: true },
 };

@@ -6,6 +6,7 @@ import { entitlementService } from './entitlementService';
 import { files } from './files';
 import { keychain } from './keychain';
 import { location } from './location';
+import { createMap } from './map';
 import { createNetwork } from './network';
 import { createStorage } from './storage';
 import { VideoPlayer } from './VideoPlayer';
@@ -21,6 +22,7 @@ export function createNativeServices({ serverUrl }) {
     files,
     keychain,
     location,
+    map: createMap(),
     network: createNetwork({ serverUrl }),
     push: createSocketPushService(),
     storage: createStorage(),

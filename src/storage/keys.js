@@ -2,6 +2,8 @@
 export const STORAGE_KEYS = {
   adRewards: 'portside.adRewards',
   downloads: 'portside.downloads',
+  drafts: 'portside.drafts',
+  outbox: 'portside.outbox',
   pendingLikes: 'portside.pendingLikes',
   playLog: 'portside.playLog',
   progress: 'portside.progress',

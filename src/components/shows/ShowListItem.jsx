@@ -4,10 +4,8 @@ import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { DateTile } from './DateTile';
-import { describeShow, formatVenueTime } from './formatShow';
+import { describeShow, formatVenueTime, RSVP_LABELS } from './formatShow';
 import { HotVoteButton } from './HotVoteButton';
-
-const RSVP_LABELS = { going: 'Going', interested: 'Interested' };
 
 function formatStatus(show) {
   if (show.cancelledAt) {

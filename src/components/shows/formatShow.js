@@ -1,5 +1,7 @@
 import { formatNumber } from '../../utils/format';
 
+export const RSVP_LABELS = { going: 'Going', interested: 'Interested' };
+
 const DATE_FORMATS = {
   month: { month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },

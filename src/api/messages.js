@@ -1,0 +1,121 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { createPagedQuery } from './pagination';
+import { invalidateResources, queryClient } from './queryClient';
+
+/** @typedef {import('./schema').components['schemas']['Message']} Message */
+/**
+ * A show's comments or chat, a Talk post's replies, a Crew board or one of its
+ * threads. Every Message is also the Discussion that it belongs to.
+ *
+ * @typedef {Pick<Message, 'parentType' | 'parentId'> & { threadId?: string | null }} Discussion
+ */
+
+/** @param {Discussion} discussion */
+export function getDiscussionKey({ parentType, parentId, threadId }) {
+  return [parentType, parentId, threadId].filter(Boolean).join(':');
+}
+
+function getListQueryKey(discussion) {
+  return ['messages', 'list', getDiscussionKey(discussion)];
+}
+
+/** data is a list of Message, newest first. */
+export function useMessages(discussion) {
+  return useInfiniteQuery({
+    ...createPagedQuery({
+      queryKey: getListQueryKey(discussion),
+      route: '/messages',
+      query: discussion,
+    }),
+    staleTime: 0,
+  });
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Message>} */
+export function useMessage(messageId) {
+  return useQuery({
+    queryKey: ['messages', 'detail', messageId],
+    queryFn: () => api.get('/messages/{messageId}', { path: { messageId } }),
+  });
+}
+
+/** Reloads every loaded page with a request that starts after this call. */
+export async function reloadMessages(discussion) {
+  const queryKey = getListQueryKey(discussion);
+  // Invalidation alone reuses a first request that is still in flight.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** updatePages must be idempotent. */
+function updateCachedPages(discussion, updatePages) {
+  const queryKey = getListQueryKey(discussion);
+  const applyUpdate = () =>
+    queryClient.setQueryData(
+      queryKey,
+      data => data && { ...data, pages: updatePages(data.pages) },
+    );
+  applyUpdate();
+  // A request in flight replaces the pages with ones that can predate the update.
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (query?.state.fetchStatus === 'fetching') {
+    query.promise.then(applyUpdate, () => {});
+  }
+}
+
+function insertMessage(pages, message) {
+  if (pages.some(page => page.results.some(({ id }) => id === message.id))) {
+    return pages;
+  }
+  const [firstPage, ...olderPages] = pages;
+  const results = [message, ...firstPage.results].sort(
+    (first, second) => Number(second.id) - Number(first.id),
+  );
+  return [{ ...firstPage, results }, ...olderPages];
+}
+
+/** Refetches the Talk post or the Crew thread whose replies have changed. */
+function refreshReplyCount({ parentType, parentId, threadId }) {
+  if (parentType === 'talk') {
+    invalidateResources(['talk']);
+  } else if (threadId) {
+    reloadMessages({ parentType, parentId });
+    queryClient.invalidateQueries({
+      queryKey: ['messages', 'detail', threadId],
+    });
+  }
+}
+
+/** Adds message to its cached discussion, unless it is already there. */
+export function storeMessage(message) {
+  if (!message.isDeleted) {
+    updateCachedPages(message, pages => insertMessage(pages, message));
+    refreshReplyCount(message);
+  }
+}
+
+/** As on the server, a deleted thread stays as a placeholder while it has replies. */
+export function eraseCachedMessage({ id, ...discussion }) {
+  const eraseMessage = message =>
+    message.id === id
+      ? { ...message, isDeleted: true, author: null, body: '' }
+      : message;
+  updateCachedPages(discussion, pages =>
+    pages.map(page => ({
+      ...page,
+      results: page.results
+        .map(eraseMessage)
+        .filter(message => !message.isDeleted || message.replyCount > 0),
+    })),
+  );
+  queryClient.invalidateQueries({ queryKey: ['messages', 'detail', id] });
+  refreshReplyCount(discussion);
+}
+
+/** @param {Message} message */
+export async function deleteMessage(message) {
+  const path = { messageId: message.id };
+  await api.delete('/messages/{messageId}', { path });
+  eraseCachedMessage(message);
+}

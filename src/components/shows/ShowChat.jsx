@@ -1,0 +1,85 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { Discussion } from '../discussions/Discussion';
+import { Notice } from '../discussions/Notice';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { formatVenueDateTime } from './formatShow';
+
+const EMPTY_STATES = {
+  upcoming: {
+    title: 'Not open yet',
+    message: "RSVP and we'll tell you when the chat opens.",
+  },
+  open: {
+    title: 'The chat is open',
+    message: "Say hello to the artist and everyone who's going.",
+  },
+  closed: {
+    title: 'A quiet one',
+    message: 'Nobody wrote in this chat while it was open.',
+  },
+};
+
+function ReadOnlyNotice({ show }) {
+  return show.chatState === 'upcoming' ? (
+    <Notice
+      icon={Clock}
+      title={`Chat opens ${formatVenueDateTime(show, show.chatOpensAt)}`}
+      message="That's 7 days before the show. Comments are open now."
+    />
+  ) : (
+    <Notice
+      icon={Lock}
+      title="This chat has closed"
+      message="It closes a day after the show. Comments are still open."
+    />
+  );
+}
+
+function ClosingTime({ show }) {
+  return (
+    <View style={styles.closingTime}>
+      <Icon source={Clock} size={14} color="onSurfaceVariant" />
+      <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
+        Open until {formatVenueDateTime(show, show.chatClosesAt)}
+      </Text>
+    </View>
+  );
+}
+
+export function ShowChat({ show }) {
+  const isOpen = show.chatState === 'open';
+  return (
+    <>
+      {isOpen && <ClosingTime show={show} />}
+      <Discussion
+        discussion={{ parentType: 'showChat', parentId: show.id }}
+        layout="chat"
+        subject="the chat"
+        placeholder="Message the show"
+        readOnlyNotice={!isOpen && <ReadOnlyNotice show={show} />}
+        empty={
+          <EmptyState icon={MessagesSquare} {...EMPTY_STATES[show.chatState]} />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  closingTime: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.page,
+    paddingTop: 2,
+    paddingBottom: 8,
+  },
+  text: { flexShrink: 1 },
+});

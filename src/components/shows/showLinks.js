@@ -1,0 +1,31 @@
+import { Linking, Platform } from 'react-native';
+import { showSnackbar } from '../../utils/snackbar';
+
+function getDirectionsUrl(show) {
+  const destination = show.hasVenueCoordinates
+    ? `${show.lat},${show.lng}`
+    : encodeURIComponent(`${show.venueName}, ${show.port.city}`);
+  return Platform.OS === 'android'
+    ? `geo:0,0?q=${destination}`
+    : `https://maps.apple.com/?daddr=${destination}`;
+}
+
+async function openUrl(url, failureMessage) {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    showSnackbar(failureMessage);
+  }
+}
+
+export function openDirections(show) {
+  openUrl(getDirectionsUrl(show), "Couldn't open a maps app on this phone.");
+}
+
+export function openTickets(show) {
+  openUrl(show.ticketUrl, "Couldn't open the ticket page.");
+}
+
+export function openCalendarFile(show) {
+  openUrl(show.calendarUrl, "Couldn't open the calendar event.");
+}

@@ -1,0 +1,32 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { CrewBoardHeader } from '../components/crews/CrewBoardHeader';
+import { CrewGate } from '../components/crews/CrewGate';
+import { Discussion } from '../components/discussions/Discussion';
+import { DetailScreen } from '../components/nav/DetailScreen';
+import { EmptyState } from '../components/ui/EmptyState';
+
+export function CrewBoardScreen({ route }) {
+  const { artistId } = route.params;
+  return (
+    <DetailScreen title="Crew Board">
+      <CrewGate artistId={artistId}>
+        {board => (
+          <Discussion
+            discussion={{ parentType: 'crew', parentId: artistId }}
+            layout="board"
+            subject="the threads"
+            placeholder="Start a thread"
+            header={<CrewBoardHeader board={board} />}
+            empty={
+              <EmptyState
+                icon={MessagesSquare}
+                title="No threads yet"
+                message={`Start one below. Only ${board.artist.name} and the Crew can read it.`}
+              />
+            }
+          />
+        )}
+      </CrewGate>
+    </DetailScreen>
+  );
+}
