@@ -1,0 +1,79 @@
+import {
+  closeSheet,
+  interceptRequests,
+  openProfileMenuItem,
+  pressButton,
+} from '../support/account';
+import { captureScreen } from '../support/captureScreen';
+import {
+  createDemoSession,
+  expect,
+  fixtures,
+  openApp,
+  openLink,
+  test,
+} from '../support/test';
+
+async function openModeration(page) {
+  await openApp(page, await createDemoSession('moderator'));
+  await openProfileMenuItem(page, 'Moderation Queue');
+}
+
+test('report AI', async ({ page }) => {
+  const artist = await fixtures.createArtist({
+    name: 'Glass Harbour',
+    tracks: [{ title: 'Endless Summer Mix', durationSec: 60 }],
+  });
+  await openApp(page, await fixtures.createListener());
+  await openLink(page, `artists/${artist.id}`);
+  await pressButton(page, /More.*Endless Summer Mix/);
+  await pressButton(page, 'Report AI');
+  await page.getByRole('radio', { name: 'The vocals sound' }).click();
+  await captureScreen(page, 'report-ai');
+
+  await page.getByRole('radio', { name: 'Something else' }).click();
+  await pressButton(page, 'Send report');
+  await expect(page.getByText('Tell the moderators')).toBeVisible();
+  await captureScreen(page, 'report-ai-invalid');
+});
+
+test('moderation', async ({ page }) => {
+  await openModeration(page);
+  await captureScreen(page, 'moderation-reports');
+
+  await pressButton(page, 'Suspend artist');
+  await captureScreen(page, 'moderation-decision');
+  await closeSheet(page);
+
+  await pressButton(page, /for review/);
+  await expect(page.getByText('0:01', { exact: true })).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Pause' }).click();
+  await captureScreen(page, 'moderation-review');
+  await closeSheet(page);
+
+  await page
+    .getByRole('button', { name: 'Ban author' })
+    .first()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'moderation-reports-posts');
+
+  await page.getByRole('tab', { name: 'Restricted' }).click();
+  await captureScreen(page, 'moderation-restrictions');
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await captureScreen(page, 'moderation-log');
+});
+
+test('moderation states', async ({ page }) => {
+  await page.route('**/moderation/queue*', route =>
+    route.fulfill({ json: { results: [], next: null } }),
+  );
+  await interceptRequests(page, '**/moderation/restrictions*');
+  await interceptRequests(page, '**/moderation/decisions*', 503);
+  await openModeration(page);
+  await captureScreen(page, 'moderation-empty');
+
+  await page.getByRole('tab', { name: 'Restricted' }).click();
+  await captureScreen(page, 'moderation-loading', { isLoading: true });
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await captureScreen(page, 'moderation-error');
+});
