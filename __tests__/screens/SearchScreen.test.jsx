@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { SEATTLE_PORT_ID } from '../../dev/createFixtureClient';
+import { useDownloadStore } from '../../src/downloads/stores';
 import { selectCurrentTrack, useQueueStore } from '../../src/playback/stores';
 import { waitUntilAudible } from '../support/playback';
 import { renderApp, user } from '../support/renderApp';
@@ -37,7 +38,7 @@ test('an artist found by an unaccented spelling opens their profile', async () =
   await renderSearch();
 
   await enterSearch('  SOVNGJ ');
-  await user.press(await findButton('Søvngjenger Artist'));
+  await user.press(await findButton('Søvngjenger, Artist'));
 
   expect(await screen.findByText('Certified human-made')).toBeVisible();
 });
@@ -65,7 +66,7 @@ test('the port filter keeps only local artists', async () => {
   await user.press(screen.getByText('Portland only'));
   await enterSearch('bollard');
 
-  expect(await findButton('Bollard Near Artist')).toBeVisible();
+  expect(await findButton('Bollard Near, Artist')).toBeVisible();
   expect(screen.queryAllByText('Bollard Far')).toEqual([]);
 });
 
@@ -77,11 +78,12 @@ test('an empty filtered search offers to search everything', async () => {
 
   await user.press(await findButton('Search everything'));
 
-  expect(await findButton('Capstan Artist')).toBeVisible();
+  expect(await findButton('Capstan, Artist')).toBeVisible();
 });
 
 test('"See all" lists the tracks beyond the first four', async () => {
   await fixtures.createArtist({
+    name: 'Windlass Band',
     tracks: Array.from({ length: 6 }, (_, index) => ({
       title: `Windlass ${index + 1}`,
       durationSec: 60,
@@ -103,6 +105,28 @@ test('a search without matches says so', async () => {
   expect(await screen.findByText('Nothing for “zzzqqq”')).toBeVisible();
 });
 
+test('offline, search finds only downloaded tracks', async () => {
+  const { tracks } = await fixtures.createArtist({
+    tracks: [
+      { title: 'Reckoning', durationSec: 60 },
+      { title: 'Reckless at Sea', durationSec: 60 },
+    ],
+  });
+  const { network } = await renderSearch();
+  await enterSearch('reck');
+  await user.press(await findButton('More for Reckoning'));
+  await user.press(await findButton('Download'));
+  await waitFor(() =>
+    expect(useDownloadStore.getState().downloads[tracks[0].id]?.state).toBe('done'),
+  );
+
+  act(() => network.setStatus({ isConnected: false }));
+
+  expect(await screen.findByText('On this phone')).toBeVisible();
+  expect(screen.getByText('Reckoning')).toBeVisible();
+  expect(screen.queryByText('Reckless at Sea')).toBeNull();
+});
+
 test('a recent search survives a restart and runs again', async () => {
   await fixtures.createArtist({ name: 'Halyard' });
   const services = await renderSearch();
@@ -113,7 +137,7 @@ test('a recent search survives a restart and runs again', async () => {
 
   await user.press(await findButton('Search for halyard'));
 
-  expect(await findButton('Halyard Artist')).toBeVisible();
+  expect(await findButton('Halyard, Artist')).toBeVisible();
 });
 
 test('a search repeated in another letter case is listed once', async () => {

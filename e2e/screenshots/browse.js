@@ -15,7 +15,7 @@ const LONG_TITLE =
   'A Very Long Song About the Night Ferry, the People Who Missed It and the Rain That Kept Falling on the Empty Landing';
 
 function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
+  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 function scrollToHeading(page, name) {

@@ -10,11 +10,13 @@ import { NO_FILTERS, SearchFilters } from '../components/search/SearchFilters';
 import { PageTitle } from '../components/ui/PageTitle';
 import { ScreenScrollView } from '../components/ui/ScreenScrollView';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { addRecentSearch } from '../storage/recentSearchStore';
 import { spacing } from '../theme/tokens';
 
 export function SearchScreen() {
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const searchText = useDebouncedValue(text.trim());
@@ -50,7 +52,8 @@ export function SearchScreen() {
 
   return (
     <View style={styles.screen}>
-      <PageTitle title="Search" />
+      {/* Typing and results need the title's height on a small phone. */}
+{text === '' && !isKeyboardVisible && <PageTitle title="Search" />}
       <SearchField
         label="Search music"
         placeholder={isOnline ? 'Artists, albums and tracks' : 'Your downloads'}
@@ -73,5 +76,5 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  field: { marginHorizontal: spacing.page, marginBottom: 6 },
+  field: { marginHorizontal: spacing.page, marginVertical: 6 },
 });

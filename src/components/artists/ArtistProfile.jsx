@@ -7,11 +7,11 @@ import { spacing } from '../../theme/tokens';
 import { AlbumCarousel } from '../albums/AlbumCarousel';
 import { CrewCard } from '../crews/CrewCard';
 import { ArtistEarningsLine } from '../money/ArtistEarningsLine';
-import { ShowListItem } from '../shows/ShowListItem';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ArtistBio } from './ArtistBio';
 import { ArtistHeader } from './ArtistHeader';
+import { ArtistShows } from './ArtistShows';
 import { ArtistTrackListItem } from './ArtistTrackListItem';
 
 const LISTED_TRACK_COUNT = 4;
@@ -54,10 +54,7 @@ export function ArtistProfile({ artist }) {
           onPlay={() => startPlaying({ startTrack: track })}
         />
       ))}
-      {artist.shows.length > 0 && <SectionHeader title="Upcoming shows" />}
-      {artist.shows.map(show => (
-        <ShowListItem key={show.id} show={show} isArtistHidden />
-      ))}
+      {artist.shows.length > 0 && <ArtistShows shows={artist.shows} />}
       {artist.crew && (
         <CrewCard artist={artist} crew={artist.crew} style={styles.crew} />
       )}

@@ -6,14 +6,14 @@ import { Text } from '../ui/Text';
 
 const SECONDS_PER_HOUR = 3600;
 
-function Total({ label, value }) {
+function Total({ value, singular, plural }) {
   return (
     <View accessible style={styles.total}>
       <Text variant="headline" weight="regular" isTabular>
         {formatNumber(value)}
       </Text>
       <Text variant="caption" color="onSurfaceVariant">
-        {label}
+        {value === 1 ? singular : plural}
       </Text>
     </View>
   );
@@ -23,16 +23,16 @@ export function ReportTotals({ report }) {
   const hourCount = Math.floor(report.totalSeconds / SECONDS_PER_HOUR);
   return (
     <Card style={styles.card}>
-      {hourCount >= 2 ? (
-        <Total label="Hours played" value={hourCount} />
+      {hourCount > 0 ? (
+        <Total singular="Hour played" plural="Hours played" value={hourCount} />
       ) : (
         <Total
-          label="Minutes played"
+          singular="Minute played" plural="Minutes played"
           value={Math.ceil(report.totalSeconds / 60)}
         />
       )}
-      <Total label="Shows" value={report.showCount} />
-      <Total label="New posts" value={report.newPostCount} />
+      <Total singular="Show" plural="Shows" value={report.showCount} />
+      <Total singular="New post" plural="New posts" value={report.newPostCount} />
     </Card>
   );
 }

@@ -39,13 +39,13 @@ function ArtistCard({ artist, overline, width }) {
 function listSuggestions({ localArtists, touringArtists, nearbyPorts }) {
   const createSuggestions = (artists, overline) =>
     artists.map(artist => ({ artist, overline }));
-  const visitors = createSuggestions(touringArtists.slice(0, 2), 'On tour');
+  const touringSuggestions = createSuggestions(touringArtists.slice(0, 2), 'On tour');
   return [
     ...createSuggestions(localArtists, 'Local').slice(
       0,
-      SUGGESTION_COUNT - visitors.length,
+      SUGGESTION_COUNT - touringSuggestions.length,
     ),
-    ...visitors,
+    ...touringSuggestions,
     ...nearbyPorts.flatMap(({ artists }) =>
       createSuggestions(artists, 'Nearby'),
     ),
@@ -67,7 +67,7 @@ export function ArtistSuggestions() {
     return (
       <EmptyState
         icon={Search}
-        title="Find your next favourite"
+        title="What do you want to hear?"
         message="Search for an artist, an album or a track."
       />
     );

@@ -22,11 +22,13 @@ function ArtistResults({ artists, onSelect }) {
   const touringArtists = useHome().data?.touringArtists ?? [];
   return artists.map(artist => {
     const isTouring = touringArtists.some(({ id }) => id === artist.id);
+    const subtitle = isTouring ? `On tour in ${port.city}` : 'Artist';
     return (
       <ArtistListItem
         key={artist.id}
         artist={artist}
-        subtitle={isTouring ? `On tour in ${port.city}` : 'Artist'}
+        label={`${artist.name}, ${subtitle}`}
+subtitle={subtitle}
         subtitleColor={isTouring ? 'primary' : undefined}
         onPress={() => {
           onSelect();
