@@ -90,6 +90,8 @@ USE_I18N = False
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
+        # A file here replaces the built-in template of the same name, such as the terms.
+        "DIRS": env.list("TEMPLATE_DIRECTORIES", default=[]),
         "APP_DIRS": True,
         "OPTIONS": {
             "context_processors": [
@@ -166,6 +168,9 @@ vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Portside <hello@portside.fm>")
 SUPPORT_EMAIL = env.str("SUPPORT_EMAIL", default="support@portside.fm")
+# Shown on the terms, privacy and contact pages.
+OPERATOR_NAME = env.str("OPERATOR_NAME", default="Portside")
+OPERATOR_ADDRESS = env.str("OPERATOR_ADDRESS", default="", multiline=True)
 
 SUBSCRIPTION_PRICE_CENTS = env.int("SUBSCRIPTION_PRICE_CENTS", default=1599)
 # The dotted path of a billing.gateway.PaymentGateway class. Without one, the website shows

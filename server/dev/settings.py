@@ -6,11 +6,13 @@ os.environ.setdefault("SECRET_KEY", "development-only-secret-key-of-at-least-32-
 os.environ.setdefault("PUBLIC_URL", "http://localhost:8000")
 
 from config.settings import *  # noqa: F403
-from config.settings import CONTENT_SECURITY_POLICY, INSTALLED_APPS
+from config.settings import CONTENT_SECURITY_POLICY, INSTALLED_APPS, SERVER_DIRECTORY, TEMPLATES
 
 DEBUG = True
 ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+# Adds the test logins to the sign-in pages.
+TEMPLATES[0]["DIRS"] = [SERVER_DIRECTORY / "dev" / "templates"]
 ROOT_URLCONF = "dev.urls"
 EMAIL_BACKEND = "dev.mail.InboxEmailBackend"
 # Plain text in the default format of each process, with readable tracebacks.

@@ -1,5 +1,8 @@
-from django.urls import include, path
+from django.http import Http404
+from django.urls import include, path, re_path
+from django.views.defaults import page_not_found, server_error
 
+from dev import website
 from dev.ads import AdFixtureView
 from dev.artist_fixture import ArtistFixtureView
 from dev.crew_fixture import CrewFixtureView, CrewLapseView, TopListenerJobView
@@ -20,5 +23,10 @@ urlpatterns = [
     path("dev/top-listeners", TopListenerJobView.as_view()),
     path("dev/plays", StoredPlaysView.as_view()),
     path("dev/track-access", TrackAccessView.as_view()),
+    path("dev/sign-in", website.sign_in_as_test_login),
+    path("dev/checkout", website.show_checkout),
+    path("dev/server-error", server_error),
     path("", include("config.urls")),
+    # DEBUG would replace the website's 404 page with a list of URL patterns.
+    re_path(r"^(?!api/)", page_not_found, {"exception": Http404()}),
 ]

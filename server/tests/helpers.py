@@ -5,8 +5,7 @@ from django.db import connection
 from django.test import Client
 from rest_framework.test import APIClient
 
-from portside.accounts.browser import DEVICE_SESSION_KEY
-from portside.accounts.tokens import create_session_token
+from portside.accounts.tokens import DEVICE_SESSION_KEY, create_session_token
 from tests.factories import DeviceSessionFactory
 
 

@@ -3,14 +3,11 @@
 from collections.abc import Callable
 
 from django.contrib import auth
-from django.contrib.sessions.backends.base import SessionBase
 from django.http import HttpRequest, HttpResponse
 
 from portside.accounts.models import DeviceSession
 from portside.accounts.services import revoke_session
-from portside.accounts.tokens import find_active_session
-
-DEVICE_SESSION_KEY = "device_session_id"
+from portside.accounts.tokens import DEVICE_SESSION_KEY, find_browser_session
 
 
 def log_in_browser(request: HttpRequest, session: DeviceSession) -> None:
@@ -24,11 +21,6 @@ def log_out_browser(request: HttpRequest) -> None:
     if session := find_browser_session(django_session=request.session):
         revoke_session(session=session)
     auth.logout(request)
-
-
-def find_browser_session(*, django_session: SessionBase) -> DeviceSession | None:
-    session_id = django_session.get(DEVICE_SESSION_KEY)
-    return find_active_session(session_id=session_id) if session_id else None
 
 
 class DeviceSessionMiddleware:

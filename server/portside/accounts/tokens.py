@@ -1,5 +1,6 @@
 """Session tokens: JWTs that are valid only while their DeviceSession row exists."""
 
+from django.contrib.sessions.backends.base import SessionBase
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework_simplejwt.exceptions import TokenError
@@ -8,6 +9,8 @@ from rest_framework_simplejwt.tokens import AccessToken, Token
 from portside.accounts.models import SESSION_LIFETIME, DeviceSession
 
 SESSION_ID_CLAIM = "sid"
+# The key of a Django session that holds the ID of its DeviceSession.
+DEVICE_SESSION_KEY = "device_session_id"
 
 
 def create_session_token(*, session: DeviceSession) -> str:
@@ -35,6 +38,11 @@ def find_raw_token_session(*, raw_token: str) -> DeviceSession | None:
     except (TokenError, UnicodeEncodeError):
         return None
     return find_token_session(token=token)
+
+
+def find_browser_session(*, django_session: SessionBase) -> DeviceSession | None:
+    session_id = django_session.get(DEVICE_SESSION_KEY)
+    return find_active_session(session_id=session_id) if session_id else None
 
 
 def hash_secret(value: str) -> str:

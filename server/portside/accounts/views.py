@@ -8,7 +8,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from portside.accounts import serializers, services
-from portside.accounts.authentication import get_device_session, get_user
+from portside.accounts.authentication import (
+    SessionTokenAuthentication,
+    get_device_session,
+    get_user,
+)
 from portside.accounts.client_address import get_client_address
 from portside.accounts.models import Block
 from portside.accounts.selectors import list_blocks
@@ -32,6 +36,9 @@ class SignInCodeView(APIView):
 
 
 class RenewalView(APIView):
+    # A page's script must not exchange the HttpOnly cookie for a token.
+    authentication_classes = [SessionTokenAuthentication]
+
     @extend_schema(request=None, responses=serializers.TokenSerializer)
     def post(self, request: Request) -> Response:
         session = get_device_session(request)
@@ -40,6 +47,8 @@ class RenewalView(APIView):
 
 
 class WebLinkView(APIView):
+    authentication_classes = [SessionTokenAuthentication]
+
     @extend_schema(request=serializers.WebPathSerializer, responses=serializers.WebLinkSerializer)
     def post(self, request: Request) -> Response:
         body = serializers.WebPathSerializer(data=request.data)

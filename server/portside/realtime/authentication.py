@@ -3,8 +3,8 @@ from urllib.parse import urlsplit
 
 from django.conf import settings
 
-from portside.accounts.browser import find_browser_session
 from portside.accounts.models import DeviceSession
+from portside.accounts.tokens import find_browser_session
 
 
 def find_cookie_session(*, scope: dict[str, Any]) -> DeviceSession | None:

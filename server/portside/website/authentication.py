@@ -9,8 +9,8 @@ from django.urls import reverse
 from django.utils.cache import add_never_cache_headers
 from django.utils.http import url_has_allowed_host_and_scheme
 
-from portside.accounts.browser import DEVICE_SESSION_KEY
 from portside.accounts.models import User
+from portside.accounts.tokens import DEVICE_SESSION_KEY
 
 View = Callable[..., HttpResponseBase]
 
@@ -36,7 +36,7 @@ def require_sign_in(view: View) -> View:
         if user is None or not user.display_name:
             # The browser returns with a GET, which the URL of a form action may refuse.
             is_post = request.method == "POST"
-            next_path = "/account" if is_post else request.get_full_path()
+            next_path = reverse("website:account") if is_post else request.get_full_path()
             step_name = "website:choose-name" if user else "website:sign-in"
             return redirect_with_next(step_name, next_path=next_path)
         response = view(request, *args, **kwargs)
@@ -55,4 +55,4 @@ def get_next_path(request: HttpRequest) -> str:
     next_path = request.GET.get("next", "")
     if next_path.startswith("/") and url_has_allowed_host_and_scheme(next_path, None):
         return next_path
-    return "/library"
+    return reverse("website:library")

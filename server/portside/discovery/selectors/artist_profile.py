@@ -41,7 +41,8 @@ class ArtistProfile:
     percentile: int | None
 
 
-def get_artist_profile(*, artist_id: int, viewer: User) -> ArtistProfile:
+def get_artist_profile(*, artist_id: int, viewer: User | None) -> ArtistProfile:
+    """Without a viewer, crew and percentile are None and shows carry no viewer state."""
     artist = list_visible_artists().select_related("home_port").filter(id=artist_id).first()
     if artist is None:
         raise ServiceError(
@@ -49,7 +50,9 @@ def get_artist_profile(*, artist_id: int, viewer: User) -> ArtistProfile:
         )
     tracks = list_visible_tracks().filter(artist=artist)
     albums = list_visible_albums().filter(artist=artist)
-    shows = annotate_viewer_state(shows=list_upcoming_shows().filter(artist=artist), user=viewer)
+    shows = list_upcoming_shows().filter(artist=artist)
+    if viewer:
+        shows = annotate_viewer_state(shows=shows, user=viewer)
     crew = Crew.objects.filter(artist=artist).first()
     return ArtistProfile(
         artist=artist,
@@ -58,8 +61,8 @@ def get_artist_profile(*, artist_id: int, viewer: User) -> ArtistProfile:
         albums=list(albums.order_by(F("release_date").desc(nulls_last=True), "-id")[:ALBUM_COUNT]),
         shows=list(shows[:SHOW_COUNT]),
         crew_enabled=crew is not None and crew.is_enabled,
-        crew=find_crew_card(crew=crew, viewer=viewer) if crew else None,
-        percentile=get_listener_percentile(user=viewer, artist=artist),
+        crew=find_crew_card(crew=crew, viewer=viewer) if crew and viewer else None,
+        percentile=get_listener_percentile(user=viewer, artist=artist) if viewer else None,
     )
 
 

@@ -1,10 +1,13 @@
 """{% load website %}: icons, artwork and the formats that every page shares."""
 
+from functools import cache
 from typing import Any
 
 from django import template
 from lucide.templatetags.lucide import lucide
 
+from portside.catalog.models import Track
+from portside.catalog.selectors import is_crew_only
 from portside.common.money import format_cents
 from portside.common.months import get_month_start
 from portside.media.signing import get_artwork_paths
@@ -14,6 +17,7 @@ register.filter("format_cents", format_cents)
 
 
 @register.simple_tag(name="icon")
+@cache
 def render_icon(name: str, size: int = 20) -> str:
     """Draw a decorative Lucide icon in the current text colour."""
     return lucide(name, size=size, stroke_width=1.8, aria_hidden="true", **{"class": "icon"})
@@ -23,6 +27,11 @@ def render_icon(name: str, size: int = 20) -> str:
 def render_artwork(artwork_key: str, size: str = "small", is_round: bool = False) -> dict[str, Any]:
     """Draw a cover or its placeholder: small is 48 px, medium 160 px, large the full width."""
     return {"url": get_artwork_url(artwork_key, size), "size": size, "is_round": is_round}
+
+
+@register.simple_tag
+def is_track_locked(track: Track, crew_artist_ids: set[int]) -> bool:
+    return is_crew_only(track=track) and track.artist_id not in crew_artist_ids
 
 
 @register.filter
@@ -36,6 +45,13 @@ def format_duration(total_seconds: int) -> str:
     total_minutes, seconds = divmod(total_seconds, 60)
     hours, minutes = divmod(total_minutes, 60)
     return f"{hours}:{minutes:02d}:{seconds:02d}" if hours else f"{minutes}:{seconds:02d}"
+
+
+@register.filter
+def format_listening_time(total_seconds: int) -> str:
+    """Format 25,260 as 7 h 01 min, and less than an hour as minutes only."""
+    hours, minutes = divmod((total_seconds + 30) // 60, 60)
+    return f"{hours} h {minutes:02d} min" if hours else f"{minutes} min"
 
 
 @register.filter

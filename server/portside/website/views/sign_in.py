@@ -87,7 +87,7 @@ def sign_in_from_app(request: HttpRequest) -> HttpResponse:
 def sign_out(request: HttpRequest) -> HttpResponse:
     log_out_browser(request)
     messages.success(request, "You’re signed out.")
-    return redirect("/")
+    return redirect("website:landing")
 
 
 def start_browser_session(request: HttpRequest, *, user: User) -> None:

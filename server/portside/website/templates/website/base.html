@@ -16,15 +16,15 @@
   <link rel="stylesheet" href="{% static 'website/css/forms.css' %}">
   <link rel="stylesheet" href="{% static 'website/css/cards.css' %}">
   <link rel="stylesheet" href="{% static 'website/css/lists.css' %}">
+  <link rel="stylesheet" href="{% static 'website/css/money.css' %}">
   <script type="module" src="{% static 'website/js/site.js' %}"></script>
   {% block head %}{% endblock %}
 </head>
 <body>
   <a class="skip-link button" href="#content">Skip to content</a>
-  {% block backdrop %}{% endblock %}
   <header class="site-header">
     <a class="wordmark" href="/">portside</a>
-    <nav aria-label="Main">
+    <nav id="main-navigation" aria-label="Main">
       <a href="/library"{% if site_section == "library" %} aria-current="page"{% endif %}>{% icon "library" 18 %}Library</a>
       <a href="/studio"{% if site_section == "studio" %} aria-current="page"{% endif %}>{% icon "mic-vocal" 18 %}Studio</a>
       {% if signed_in_user %}

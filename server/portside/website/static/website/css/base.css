@@ -71,6 +71,16 @@ textarea {
   outline-offset: 2px;
 }
 
+main:focus-visible {
+  outline: none;
+}
+
+/* A right-to-left name keeps its place in a left-to-right row. */
+bdi {
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
+}
+
 .icon {
   flex: none;
 }

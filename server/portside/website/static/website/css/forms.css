@@ -125,7 +125,7 @@ progress::-moz-progress-bar {
 }
 
 /* --progress, a percentage that scripts set, fills the track. */
-input[type='range'] {
+:where(input[type='range']) {
   width: 100%;
   height: 32px;
   margin: 0;

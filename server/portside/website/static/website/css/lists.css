@@ -59,6 +59,7 @@ a.list-item-title:hover {
   text-align: center;
 }
 
+.date-badge .icon,
 .date-badge .overline {
   color: var(--primary);
 }
@@ -109,4 +110,91 @@ a.list-item-title:hover {
 
 .table :is(th, td):is(.number, .money) {
   text-align: end;
+}
+
+.table .breakable {
+  overflow-wrap: anywhere;
+}
+
+.check-list {
+  display: grid;
+  align-content: start;
+  gap: 8px;
+}
+
+.check-list li {
+  display: flex;
+  gap: 10px;
+}
+
+.check-list .icon {
+  margin-top: 2px;
+  color: var(--secondary);
+}
+
+.tile-grid {
+  display: grid;
+  grid-template-columns: repeat(
+    auto-fill,
+    minmax(clamp(130px, 14vw, 156px), 1fr)
+  );
+  gap: 22px 16px;
+}
+
+.tile-grid-round {
+  grid-template-columns: repeat(
+    auto-fill,
+    minmax(clamp(92px, 10vw, 120px), 1fr)
+  );
+  text-align: center;
+}
+
+.tile {
+  display: grid;
+  color: inherit;
+  text-decoration: none;
+}
+
+.tile .artwork {
+  width: 100%;
+  margin-bottom: 8px;
+  transition: scale 120ms;
+}
+
+.tile:hover .tile-title {
+  text-decoration: underline;
+}
+
+.tile:active .artwork {
+  scale: 0.96;
+}
+
+.tile-title {
+  display: -webkit-box;
+  font-weight: 500;
+  line-height: 1.3;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.prose {
+  display: grid;
+  gap: 12px;
+  font-size: 1.0625rem;
+  line-height: 1.6;
+}
+
+.prose h2 {
+  margin-top: 20px;
+}
+
+.prose ul {
+  display: grid;
+  gap: 6px;
+  padding-left: 22px;
+}
+
+.prose .card {
+  padding-block: 18px;
 }

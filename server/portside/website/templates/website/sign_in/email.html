@@ -12,5 +12,4 @@
     <button class="button">Email me a code</button>
     <p class="caption text-center">By continuing you accept the <a href="/terms">terms</a> and the <a href="/privacy">privacy policy</a>.</p>
   </form>
-  {% block other_logins %}{% endblock %}
 {% endblock %}

@@ -1,0 +1,40 @@
+{% extends "website/library/base.html" %}
+{% load website %}
+{% block title %}Downloads{% endblock %}
+{% block section %}
+  {% if page and signed_in_user.tier == "free" %}
+    <p class="notice">{% icon "lock" %}<span>These downloads are locked until you <a href="{% url 'website:account' %}">renew the paid tier</a>.</span></p>
+  {% endif %}
+  {% regroup page by device_session as devices %}
+  {% for device, downloads in devices %}
+    <section class="stack stack-tight">
+      <h2>On <bdi>{{ device.device_name|default:"an unnamed device" }}</bdi></h2>
+      <ul class="list">
+        {% for download in downloads %}
+          <li class="list-item">
+            {% if download.is_visible %}{% artwork download.track.album.artwork_key %}{% else %}{% artwork "" %}{% endif %}
+            <div class="list-item-text">
+              {% if download.is_visible %}
+                <a class="list-item-title" href="{% url 'website:album' download.track.album_id %}"><bdi>{{ download.track.title }}</bdi></a>
+              {% else %}
+                <span class="list-item-title muted">Unavailable track</span>
+              {% endif %}
+              <span class="caption">
+                <bdi>{{ download.track.artist.name }}</bdi> ·
+                {% if download.state == "done" %}{{ download.bytes|filesizeformat }}{% elif download.state == "failed" %}<span class="field-error">Download failed</span>{% else %}{{ download.get_state_display }}{% endif %}
+              </span>
+            </div>
+            <button id="download-{{ download.id }}" class="icon-button" data-action="removeDownload" data-url="{% url 'website:remove-download' device.id download.track_id %}" aria-label="Remove download of {% if download.is_visible %}{{ download.track.title }}{% else %}an unavailable track{% endif %}">{% icon "trash-2" %}</button>
+          </li>
+        {% endfor %}
+      </ul>
+    </section>
+  {% empty %}
+    {% if signed_in_user.tier == "free" %}
+      {% include "website/includes/empty_state.html" with icon_name="download" title="Downloads need the paid tier" message="Keep music on your phone and play it anywhere. Offline plays still pay your artists." action_url="/account" action_text="See the paid tier" %}
+    {% else %}
+      {% include "website/includes/empty_state.html" with icon_name="download" title="No downloads yet" message="Download tracks in the app. You can see and remove them here, for each of your devices." %}
+    {% endif %}
+  {% endfor %}
+  {% include "website/includes/pagination.html" %}
+{% endblock %}
