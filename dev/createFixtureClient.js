@@ -68,6 +68,21 @@ export function createFixtureClient(serverUrl) {
       return (await sendRequest('GET', '/dev/plays', { token })).results;
     },
 
+    /** Records that the listener heard all of track. */
+    uploadPlay({ token }, track, { startedAt = new Date() } = {}) {
+      const play = {
+        trackId: track.id,
+        startedAt: startedAt.toISOString(),
+        secondsPlayed: track.durationSec,
+        offline: false,
+        timeZone: 'UTC',
+      };
+      return sendRequest('POST', '/api/v1/plays', {
+        token,
+        body: { plays: [play] },
+      });
+    },
+
     listMail,
 
     async getSignInCode(email) {

@@ -4,7 +4,9 @@ import { expect, fixtures, openApp, test } from './support/test';
 const HALIFAX_PORT_ID = '6324729';
 const PLAYBACK_RATE = 4;
 
-test("a newcomer signs in with an emailed code, picks a city and sees its artists first", async ({ page }) => {
+test('a newcomer signs in with an emailed code, picks a city and sees its artists first', async ({
+  page,
+}) => {
   const email = createUniqueEmail();
   await openApp(page);
 
@@ -21,10 +23,14 @@ test("a newcomer signs in with an emailed code, picks a city and sees its artist
   const headings = page.getByRole('heading');
   await expect(headings.nth(0)).toHaveText('From Portland');
   await expect(headings.nth(1)).toHaveText('Coming through town');
-  await expect(page.getByRole('button', { name: /^(New this week|Latest release): / })).toBeInViewport();
+  await expect(
+    page.getByRole('button', { name: /^(New this week|Latest release): / }),
+  ).toBeInViewport();
 });
 
-test('My Money changes while a paid listener plays a track past 30 seconds', async ({ page }) => {
+test('My Money changes while a paid listener plays a track past 30 seconds', async ({
+  page,
+}) => {
   const portId = HALIFAX_PORT_ID;
   const session = await fixtures.createListener({ portId, tier: 'paid' });
   const playedArtist = await fixtures.createArtist({
@@ -50,6 +56,8 @@ test('My Money changes while a paid listener plays a track past 30 seconds', asy
   );
 
   // 120 s and 40 s divide the pool of 1119 cents three to one.
-  await expect(page.getByLabel(/^Second Wind: \$2\.80,/)).toBeVisible({ timeout: 60 * 1000 });
+  await expect(page.getByLabel(/^Second Wind: \$2\.80,/)).toBeVisible({
+    timeout: 60 * 1000,
+  });
   await expect(page.getByLabel(/^First Light: \$8\.39,/)).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { Share } from 'react-native';
 import { PORTLAND_PORT_ID } from '../../dev/createFixtureClient';
 import { useQueueStore } from '../../src/playback/stores';
-import { renderDetailScreen, uploadPlay } from '../support/browse';
+import { renderDetailScreen } from '../support/browse';
 import { waitUntilAudible } from '../support/playback';
 import { user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
@@ -64,8 +64,8 @@ test('the heavier of two listeners is in the top 50%', async () => {
   });
   const session = await fixtures.createListener({ tier: 'paid' });
   const otherSession = await fixtures.createListener({ tier: 'paid' });
-  await uploadPlay(otherSession, artist.tracks[0]);
-  await uploadPlay(session, artist.tracks[1]);
+  await fixtures.uploadPlay(otherSession, artist.tracks[0]);
+  await fixtures.uploadPlay(session, artist.tracks[1]);
 
   await renderArtist(artist, session);
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { selectCurrentTrack, useQueueStore } from '../../src/playback/stores';
 import { STORAGE_KEYS } from '../../src/storage/keys';
-import { findPortId, listHeadingTexts, uploadPlay } from '../support/browse';
+import { findPortId, listHeadingTexts } from '../support/browse';
 import { waitUntilAudible } from '../support/playback';
 import { renderApp, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
@@ -43,7 +43,7 @@ test("acceptance 7: after a new user sets a port, Home lists that port's artists
 test('local artists precede touring artists, recent plays and the report', async () => {
   const { portId, artist, session } = await createScene('Aarhus');
   await createTouringArtist({ name: 'Visitor', portId, dayCount: 5 });
-  await uploadPlay(session, artist.tracks[0]);
+  await fixtures.uploadPlay(session, artist.tracks[0]);
 
   await renderApp({ session });
 
@@ -165,7 +165,7 @@ test('"See all" lists every artist of the port', async () => {
 
 test('"See all" lists the recently played tracks', async () => {
   const { artist, session } = await createScene('Cádiz');
-  await uploadPlay(session, artist.tracks[0]);
+  await fixtures.uploadPlay(session, artist.tracks[0]);
   await renderApp({ session });
 
   await user.press(

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { formatWeek } from '../../src/components/report/formatWeek';
-import { findPortId, renderDetailScreen, uploadPlay } from '../support/browse';
+import { findPortId, renderDetailScreen } from '../support/browse';
 import { user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
@@ -32,7 +32,7 @@ async function renderLeaderboard(session) {
 
 test("the summary shows the week's top artist", async () => {
   const { session, longTrack } = await createScene('Porto');
-  await uploadPlay(session, longTrack);
+  await fixtures.uploadPlay(session, longTrack);
 
   await renderDetailScreen('PortReport', { session });
 
@@ -55,8 +55,11 @@ test("the summary lists the week's posts", async () => {
 
 test("the leaderboard ranks listeners by minutes and marks the viewer's row", async () => {
   const scene = await createScene('Valparaíso');
-  await uploadPlay(scene.session, scene.shortTrack);
-  await uploadPlay(await scene.createListener('Ines'), scene.longTrack);
+  await fixtures.uploadPlay(scene.session, scene.shortTrack);
+  await fixtures.uploadPlay(
+    await scene.createListener('Ines'),
+    scene.longTrack,
+  );
 
   await renderLeaderboard(scene.session);
 
@@ -67,7 +70,7 @@ test("the leaderboard ranks listeners by minutes and marks the viewer's row", as
 
 test('a listener who left leaderboards is told why they have no rank', async () => {
   const { session, shortTrack } = await createScene('Durban');
-  await uploadPlay(session, shortTrack);
+  await fixtures.uploadPlay(session, shortTrack);
   const me = await fixtures.callApi(session, 'PATCH', '/me', {
     isOnLeaderboards: false,
   });
@@ -84,7 +87,7 @@ test("the previous week shows that week's plays", async () => {
     'GET',
     `/ports/${portId}/report`,
   );
-  await uploadPlay(session, shortTrack, {
+  await fixtures.uploadPlay(session, shortTrack, {
     startedAt: new Date(Date.parse(report.startsAt) - 3600 * 1000),
   });
   await renderDetailScreen('PortReport', { session });

@@ -117,7 +117,9 @@ test('offline, search finds only downloaded tracks', async () => {
   await user.press(await findButton('More for Reckoning'));
   await user.press(await findButton('Download'));
   await waitFor(() =>
-    expect(useDownloadStore.getState().downloads[tracks[0].id]?.state).toBe('done'),
+    expect(useDownloadStore.getState().downloads[tracks[0].id]?.state).toBe(
+      'done',
+    ),
   );
 
   act(() => network.setStatus({ isConnected: false }));

@@ -10,20 +10,6 @@ export async function findPortId(city) {
   return results[0].id;
 }
 
-export function uploadPlay(session, track, { startedAt = new Date() } = {}) {
-  return fixtures.callApi(session, 'POST', '/plays', {
-    plays: [
-      {
-        trackId: track.id,
-        startedAt: startedAt.toISOString(),
-        secondsPlayed: track.durationSec,
-        offline: false,
-        timeZone: 'UTC',
-      },
-    ],
-  });
-}
-
 /** Renders the app and opens the detail screen routeName. Resolves to the services. */
 export async function renderDetailScreen(routeName, { session, params }) {
   const services = await renderApp({ session });

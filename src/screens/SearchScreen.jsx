@@ -53,7 +53,7 @@ export function SearchScreen() {
   return (
     <View style={styles.screen}>
       {/* Typing and results need the title's height on a small phone. */}
-{text === '' && !isKeyboardVisible && <PageTitle title="Search" />}
+      {text === '' && !isKeyboardVisible && <PageTitle title="Search" />}
       <SearchField
         label="Search music"
         placeholder={isOnline ? 'Artists, albums and tracks' : 'Your downloads'}

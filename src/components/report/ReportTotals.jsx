@@ -27,12 +27,17 @@ export function ReportTotals({ report }) {
         <Total singular="Hour played" plural="Hours played" value={hourCount} />
       ) : (
         <Total
-          singular="Minute played" plural="Minutes played"
+          singular="Minute played"
+          plural="Minutes played"
           value={Math.ceil(report.totalSeconds / 60)}
         />
       )}
       <Total singular="Show" plural="Shows" value={report.showCount} />
-      <Total singular="New post" plural="New posts" value={report.newPostCount} />
+      <Total
+        singular="New post"
+        plural="New posts"
+        value={report.newPostCount}
+      />
     </Card>
   );
 }

@@ -39,7 +39,10 @@ function ArtistCard({ artist, overline, width }) {
 function listSuggestions({ localArtists, touringArtists, nearbyPorts }) {
   const createSuggestions = (artists, overline) =>
     artists.map(artist => ({ artist, overline }));
-  const touringSuggestions = createSuggestions(touringArtists.slice(0, 2), 'On tour');
+  const touringSuggestions = createSuggestions(
+    touringArtists.slice(0, 2),
+    'On tour',
+  );
   return [
     ...createSuggestions(localArtists, 'Local').slice(
       0,

@@ -28,7 +28,7 @@ function ArtistResults({ artists, onSelect }) {
         key={artist.id}
         artist={artist}
         label={`${artist.name}, ${subtitle}`}
-subtitle={subtitle}
+        subtitle={subtitle}
         subtitleColor={isTouring ? 'primary' : undefined}
         onPress={() => {
           onSelect();
