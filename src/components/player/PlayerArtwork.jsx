@@ -63,6 +63,7 @@ export function PlayerArtwork({ entry }) {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View
+        testID="player-artwork"
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) =>
           setSize(Math.floor(Math.min(layout.width, layout.height)))
