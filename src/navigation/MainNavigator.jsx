@@ -8,7 +8,7 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { OverlayHost } from '../overlays/OverlayHost';
 import { getInitialTabParams } from './getInitialTabParams';
 import { usePendingLink } from './links';
-import { useOverlayStore } from './overlayStore';
+import { useHasOverlay } from './overlayStore';
 import { DETAIL_ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -16,9 +16,7 @@ const Stack = createNativeStackNavigator();
 
 function MainLayout({ state, children }) {
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasOverlay = useOverlayStore(({ overlays }) =>
-    overlays.some(overlay => !overlay.isClosing),
-  );
+  const hasOverlay = useHasOverlay();
   const route = DETAIL_ROUTES[state.routes[state.index].name];
   const activeTabName = getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Home';
 

@@ -6,6 +6,12 @@ export const useOverlayStore = createStore({ overlays: [] });
 
 let nextOverlayId = 1;
 
+export function useHasOverlay() {
+  return useOverlayStore(({ overlays }) =>
+    overlays.some(overlay => !overlay.isClosing),
+  );
+}
+
 /** Opens the overlay that overlays/registry.js lists as name, unless it is open. */
 export function openOverlay(name, props = {}) {
   const { overlays } = useOverlayStore.getState();

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginHorizontal: -4,
+    marginTop: 6,
   },
   halo: {
     width: HALO_SIZE,

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset, useSafeBottomInset } from '../../hooks/useBottomInset';
+import { useHasOverlay } from '../../navigation/overlayStore';
 import { radii, typography } from '../../theme/tokens';
 import { hideSnackbar, useSnackbarStore } from '../../utils/snackbar';
 
@@ -9,7 +10,10 @@ const DURATION_WITH_ACTION_MS = 6000;
 
 export function SnackbarHost() {
   const snackbar = useSnackbarStore(state => state.snackbar);
-  const paddingBottom = useBottomInset();
+  const barsInset = useBottomInset();
+  const safeInset = useSafeBottomInset();
+  // An overlay covers the bottom bars.
+  const paddingBottom = useHasOverlay() ? safeInset : barsInset;
   if (!snackbar) {
     return null;
   }
