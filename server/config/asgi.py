@@ -2,6 +2,8 @@ import os
 
 from django.core.asgi import get_asgi_application
 
+from config.garbage_collection import tune_garbage_collection
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 # Django must be set up before the modules below import models.
@@ -22,3 +24,4 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )
+tune_garbage_collection()

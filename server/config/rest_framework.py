@@ -8,7 +8,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "portside.accounts.authentication.BrowserSessionAuthentication",
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["portside.common.camel_case.CamelCaseJsonRenderer"],
     "DEFAULT_PARSER_CLASSES": ["portside.operations.parsers.JsonParser"],
     "DEFAULT_PAGINATION_CLASS": "portside.common.pagination.CursorPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",

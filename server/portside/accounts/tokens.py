@@ -21,11 +21,12 @@ def create_session_token(*, session: DeviceSession) -> str:
 
 
 def find_active_session(*, session_id: str) -> DeviceSession | None:
-    return (
-        DeviceSession.objects.select_related("user__port")
-        .filter(id=session_id, expires_at__gt=timezone.now(), user__is_active=True)
-        .first()
-    )
+    # Every request runs this query, and each filter costs more to compile than to check here.
+    try:
+        session = DeviceSession.objects.select_related("user__port").get(id=session_id)
+    except DeviceSession.DoesNotExist:
+        return None
+    return session if session.user.is_active and timezone.now() < session.expires_at else None
 
 
 def find_token_session(*, token: Token) -> DeviceSession | None:

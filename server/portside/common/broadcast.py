@@ -4,8 +4,9 @@ from typing import Any
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from redis.exceptions import RedisError
+
+from portside.common.camel_case import CamelCaseJsonRenderer
 
 logger = logging.getLogger(__name__)
 
@@ -35,7 +36,7 @@ def broadcast_event(
         "type": "forward.event",
         "channel": channel,
         "author_id": author_id,
-        "text": CamelCaseJSONRenderer().render(frame).decode(),
+        "text": CamelCaseJsonRenderer().render(frame).decode(),
     }
     group_name = get_group_name(channel=channel, user_id=user_id)
     transaction.on_commit(lambda: send_to_group(group_name=group_name, message=message))

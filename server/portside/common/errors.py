@@ -1,9 +1,10 @@
 """The API's one error shape: {"type", "errors": [{"code", "detail", "attr"}]}."""
 
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from drf_standardized_errors.formatter import ExceptionFormatter
 from drf_standardized_errors.types import Error
 from rest_framework.exceptions import APIException
+
+from portside.common.camel_case import camelize_name
 
 
 class ServiceError(APIException):
@@ -20,5 +21,5 @@ class CamelCaseExceptionFormatter(ExceptionFormatter):
     def get_errors(self) -> list[Error]:
         errors = super().get_errors()
         for error in errors:
-            error.attr = error.attr and camelize_re.sub(underscore_to_camel, error.attr)
+            error.attr = error.attr and camelize_name(error.attr)
         return errors

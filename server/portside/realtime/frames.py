@@ -4,7 +4,7 @@ import json
 from enum import IntEnum
 from typing import Any
 
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
+from portside.common.camel_case import CamelCaseJsonRenderer
 
 # Fits the longest chat message when every character is an escaped surrogate pair.
 MAX_FRAME_LENGTH = 32 * 1024
@@ -50,4 +50,4 @@ def parse_frame(text: str | None) -> dict[str, Any]:
 
 
 def render_frame(frame: dict[str, Any]) -> str:
-    return str(CamelCaseJSONRenderer().render(frame).decode())
+    return CamelCaseJsonRenderer().render(frame).decode()
