@@ -15,7 +15,13 @@ export function AdGate({ hasPausedPlayback }) {
   const { close } = useOverlay();
   const { stateName, notice, actions } = useAdGate({ hasPausedPlayback });
   const { onAction: openAccountPage } = usePaidTierAction();
-  const { title, message, button, offersPaidTier } = AD_GATE_STATES[stateName];
+  const {
+    title,
+    message,
+    button,
+    closeText = 'Close',
+    offersPaidTier,
+  } = AD_GATE_STATES[stateName];
 
   return (
     <BottomSheet header={<FreeTimeRing />}>
@@ -55,7 +61,7 @@ export function AdGate({ hasPausedPlayback }) {
             </Button>
           )}
           <Button variant="text" onPress={close}>
-            {button ? 'Not now' : 'Close'}
+            {closeText}
           </Button>
         </View>
       </View>

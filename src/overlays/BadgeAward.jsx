@@ -15,7 +15,7 @@ function describeAwards({ description, awards }) {
   }
   return challengeTitle
     ? `Challenge complete: ${challengeTitle}.`
-    : description;
+    : `Goal complete: ${description}`;
 }
 
 /** Presents newly earned badges, one at a time. */

@@ -41,7 +41,7 @@ export function SponsorVideoHeader({ adView }) {
         onPress={() =>
           openOverlay('ConfirmDialog', {
             title: 'Close the video?',
-            message: `You get your ${REWARD_MINUTES} minutes only if it plays to the end.`,
+            message: `You'd miss out on your ${REWARD_MINUTES} minutes.`,
             confirmText: 'Close anyway',
             cancelText: 'Keep watching',
             onConfirm: close,

@@ -10,6 +10,7 @@ export const AD_GATE_STATES = {
     title: 'Keep the music going',
     message: `Watch one short video for ${REWARD_MINUTES} more minutes.`,
     button: { action: 'watch', text: 'Watch video', icon: Play },
+    closeText: 'Not now',
     offersPaidTier: true,
   },
   no_ad: {
@@ -20,7 +21,7 @@ export const AD_GATE_STATES = {
   },
   daily_limit: {
     title: "That's all the ads for today",
-    message: "You've reached the daily limit. More unlock within 24 hours.",
+    message: "You've reached the daily limit. Try again later.",
     offersPaidTier: true,
   },
   balance_sufficient: {
@@ -41,7 +42,7 @@ export const AD_GATE_STATES = {
   },
   reward_saved: {
     title: 'Your reward is saved',
-    message: `We'll add your ${REWARD_MINUTES} minutes as soon as you're back online.`,
+    message: `Your ${REWARD_MINUTES} minutes arrive once you're online.`,
   },
   offline: {
     title: "You're offline",

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { ChallengeCard } from '../achievements/ChallengeCard';
+import { NewBadgeCard } from '../achievements/NewBadgeCard';
 import { StreakCard } from '../achievements/StreakCard';
 import { FreeTimeCard } from '../money/FreeTimeCard';
 import { MoneyCard } from '../money/MoneyCard';
 
-/** The listener's own figures: money, streak, challenge and free time. */
+/** The listener's own figures: new badges, money, streak, challenge and free time. */
 export function ProgressCards({ streak, challenges }) {
   return (
     <View style={styles.cards}>
+      <NewBadgeCard />
       <MoneyCard />
       <View style={styles.row}>
         <StreakCard streak={streak} />

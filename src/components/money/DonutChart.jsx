@@ -45,7 +45,7 @@ export function DonutChart({ segments, label, children }) {
             {...RING}
             stroke={color}
             strokeDasharray={[length, CIRCUMFERENCE]}
-            strokeDashoffset={-start}
+            strokeDashoffset={length + CIRCUMFERENCE - start}
           />
         ))}
       </Svg>

@@ -41,10 +41,10 @@ function Figures({ query }) {
   if (ledger) {
     return (
       <>
-        <Text color="onSurfaceVariant">
-          <Text variant="pageTitle">{formatPool(ledger)}</Text>{' '}
-          {describeRecipients(ledger)}
-        </Text>
+        <View style={styles.figures}>
+          <Text variant="pageTitle">{formatPool(ledger)}</Text>
+          <Text color="onSurfaceVariant">{describeRecipients(ledger)}</Text>
+        </View>
         <SplitBar lines={ledger.lines} />
       </>
     );
@@ -89,6 +89,12 @@ const styles = StyleSheet.create({
   card: { gap: 4, padding: 17 },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 7,
+  },
   bar: { flexDirection: 'row', gap: 3, marginTop: 6 },
   segment: { height: 10, minWidth: 4, borderRadius: 5 },
   skeleton: { gap: 14, paddingTop: 4 },
