@@ -68,12 +68,16 @@ export function createFixtureClient(serverUrl) {
       return (await sendRequest('GET', '/dev/plays', { token })).results;
     },
 
-    /** Records that the listener heard all of track. */
-    uploadPlay({ token }, track, { startedAt = new Date() } = {}) {
+    /** Records that the listener heard track, by default all of it. */
+    uploadPlay(
+      { token },
+      track,
+      { startedAt = new Date(), secondsPlayed = track.durationSec } = {},
+    ) {
       const play = {
         trackId: track.id,
         startedAt: startedAt.toISOString(),
-        secondsPlayed: track.durationSec,
+        secondsPlayed,
         offline: false,
         timeZone: 'UTC',
       };

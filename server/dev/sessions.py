@@ -13,6 +13,7 @@ from rest_framework.views import APIView
 
 from portside.accounts.models import Role, Tier, User
 from portside.accounts.services import create_device_session, get_or_create_user
+from portside.ads.free_time import FreeTime, save_free_time
 from portside.billing.selectors import get_refundable_cents
 from portside.billing.services import record_payment, record_refund
 from portside.common.months import format_month, get_month_start
@@ -29,6 +30,7 @@ class DevSessionSerializer(Serializer):
     role = serializers.ChoiceField(Role.choices, required=False)
     display_name = serializers.CharField(required=False)
     port_id = IdField(required=False)
+    free_seconds_left = serializers.IntegerField(required=False, min_value=0)
 
 
 class DevSessionView(APIView):
@@ -51,6 +53,7 @@ def prepare_user(
     role: str | None = None,
     display_name: str | None = None,
     port_id: int | None = None,
+    free_seconds_left: int | None = None,
 ) -> User:
     """Return the account of email. An argument that is None leaves its state as it is."""
     user = get_or_create_user(email=email)
@@ -58,6 +61,8 @@ def prepare_user(
         User.objects.filter(id=user.id).update(role=role)
     if tier is not None:
         set_tier(user=user, tier=tier)
+    if free_seconds_left is not None:
+        save_free_time(user=user, free_time=FreeTime(free_seconds_left, tolerance_seconds_left=0))
     update_profile(user=user, display_name=display_name, port_id=port_id)
     return user
 

@@ -18,6 +18,10 @@ def test_session_applies_the_role_name_and_port():
     assert fields.items() <= create_session(**fields).items()
 
 
+def test_session_sets_the_free_balance():
+    assert create_session(freeSecondsLeft=90)["freeSecondsLeft"] == 90
+
+
 def test_paid_tier_records_one_payment_at_the_start_of_the_month():
     create_session(tier="paid")
     create_session(tier="paid")
