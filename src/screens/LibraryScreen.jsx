@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadList } from '../components/downloads/DownloadList';
 import { LikedTrackList } from '../components/library/LikedTrackList';
@@ -12,8 +13,14 @@ const SECTIONS = [
   { value: 'downloads', label: 'Downloads', List: DownloadList },
 ];
 
-export function LibraryScreen({ route, navigation }) {
-  const section = route.params?.section ?? 'liked';
+export function LibraryScreen({ route: { params } }) {
+  const [section, setSection] = useState(params?.section ?? 'liked');
+  // The tab bar passes no section, which keeps the one that was last shown.
+  useEffect(() => {
+    if (params?.section) {
+      setSection(params.section);
+    }
+  }, [params]);
   const { List } = SECTIONS.find(({ value }) => value === section);
 
   // The header scrolls with the list, which leaves room for rows at large text sizes.
@@ -23,7 +30,7 @@ export function LibraryScreen({ route, navigation }) {
       <SegmentedControl
         options={SECTIONS}
         value={section}
-        onChange={value => navigation.setParams({ section: value })}
+        onChange={setSection}
         style={styles.sections}
       />
     </View>

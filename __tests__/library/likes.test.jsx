@@ -1,0 +1,151 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import {
+  act,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { useLike, usePendingLikeStore } from '../../src/api/likes';
+import { queryClient } from '../../src/api/queryClient';
+import { useQueueStore } from '../../src/playback/stores';
+import { useSnackbarStore } from '../../src/utils/snackbar';
+import {
+  createTracks,
+  interceptRequests,
+  renderLibrary,
+  startPaidApp,
+} from '../support/library';
+import { user } from '../support/renderApp';
+import { createTestServices, fixtures, startApp } from '../support/runtime';
+
+function QueryProvider({ children }) {
+  return (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+}
+
+function renderLike(track) {
+  return renderHook(() => useLike(track), { wrapper: QueryProvider });
+}
+
+function likeTrack(session, track) {
+  return fixtures.callApi(session, 'PUT', `/library/likes/${track.id}`);
+}
+
+async function fetchUploadedLikeIds(session) {
+  await waitFor(() =>
+    expect(usePendingLikeStore.getState().changes).toEqual([]),
+  );
+  return (await fixtures.callApi(session, 'GET', '/library/like-ids')).trackIds;
+}
+
+test('acceptance 9: a like from a second client appears in the Library', async () => {
+  const session = await fixtures.createListener();
+  const [track] = await createTracks(session, ['Moss Road']);
+  const secondSession = await fixtures.createListener({
+    email: session.user.email,
+  });
+  await renderLibrary('liked', { session });
+  await screen.findByText('No liked tracks yet');
+
+  await likeTrack(secondSession, track);
+
+  expect(await screen.findByText('Moss Road')).toBeVisible();
+});
+
+test('a like from another client during a disconnection appears on reconnection', async () => {
+  const session = await fixtures.createListener();
+  const [track] = await createTracks(session, ['Moss Road']);
+  const { network } = await renderLibrary('liked', { session });
+  await screen.findByText('No liked tracks yet');
+  await act(async () => network.setStatus({ isConnected: false }));
+  await likeTrack(session, track);
+
+  await act(async () => network.setStatus({ isConnected: true }));
+
+  expect(await screen.findByText('Moss Road')).toBeVisible();
+});
+
+test('a like shows before the server replies', async () => {
+  const { tracks } = await startPaidApp(['One']);
+  const { result } = renderLike(tracks[0]);
+
+  act(() => result.current.toggleLike());
+
+  expect(result.current.isLiked).toBe(true);
+});
+
+test('a double tap leaves the track unliked', async () => {
+  const { session, tracks } = await startPaidApp(['One']);
+  const { result } = renderLike(tracks[0]);
+  const { toggleLike } = result.current;
+
+  act(() => {
+    toggleLike();
+    toggleLike();
+  });
+
+  expect(await fetchUploadedLikeIds(session)).toEqual([]);
+  expect(result.current.isLiked).toBe(false);
+});
+
+test('a refused like is rolled back and explained', async () => {
+  const { tracks } = await startPaidApp(['One']);
+  const { result } = renderLike({ ...tracks[0], id: '999999999' });
+
+  act(() => result.current.toggleLike());
+
+  await waitFor(() => expect(result.current.isLiked).toBe(false));
+  expect(useSnackbarStore.getState().snackbar.message).toMatch(/Couldn't like/);
+});
+
+test('a like made offline is uploaded after a restart', async () => {
+  const { session, services, tracks } = await startPaidApp(['One']);
+  services.network.setStatus({ isConnected: false });
+  const { result, unmount } = renderLike(tracks[0]);
+  act(() => result.current.toggleLike());
+  unmount();
+
+  await startApp({ services });
+  services.network.setStatus({ isConnected: true });
+
+  expect(await fetchUploadedLikeIds(session)).toEqual([tracks[0].id]);
+});
+
+test('Play queues the likes beyond the first page', async () => {
+  const session = await fixtures.createListener({ tier: 'paid' });
+  const artist = await fixtures.createArtist({
+    tracks: Array.from({ length: 105 }, (_, index) => ({
+      title: `Track ${index}`,
+      durationSec: 60,
+    })),
+  });
+  await Promise.all(artist.tracks.map(track => likeTrack(session, track)));
+  await renderLibrary('liked', { session });
+
+  await user.press(await screen.findByRole('button', { name: 'Play' }));
+
+  await waitFor(() =>
+    expect(useQueueStore.getState().entries).toHaveLength(105),
+  );
+});
+
+test('10,000 loaded likes mount under 40 rows', async () => {
+  const session = await fixtures.createListener();
+  const [track] = await createTracks(session, ['Liked track']);
+  const results = Array.from({ length: 10000 }, (_, index) => ({
+    ...track,
+    id: String(index),
+  }));
+  const services = createTestServices();
+  interceptRequests(services, request =>
+    request === 'GET /api/v1/library/likes'
+      ? Response.json({ results, next: null })
+      : null,
+  );
+
+  await renderLibrary('liked', { session, services });
+
+  await screen.findByText('10,000 tracks');
+  expect((await screen.findAllByText('Liked track')).length).toBeLessThan(40);
+});
