@@ -2,10 +2,12 @@
 import { registerApp } from '../src/registerApp';
 import { createNativeServices } from '../src/services/createNativeServices';
 import { createDevMenuAdService } from './createDevMenuAdService';
+import { createDevMenuEntitlementService } from './createDevMenuEntitlementService';
 
 const serverUrl = process.env.PORTSIDE_SERVER_URL || 'http://localhost:8000';
 
 registerApp({
   ...createNativeServices({ serverUrl }),
   ads: createDevMenuAdService(),
+  entitlements: createDevMenuEntitlementService(),
 });

@@ -36,7 +36,10 @@ async function fetchUploadedLikeIds(session) {
   await waitFor(() =>
     expect(usePendingLikeStore.getState().changes).toEqual([]),
   );
-  return (await fixtures.callApi(session, 'GET', '/library/like-ids')).trackIds;
+  const reply = await act(() =>
+    fixtures.callApi(session, 'GET', '/library/like-ids'),
+  );
+  return reply.trackIds;
 }
 
 test('acceptance 9: a like from a second client appears in the Library', async () => {
@@ -48,7 +51,7 @@ test('acceptance 9: a like from a second client appears in the Library', async (
   await renderLibrary('liked', { session });
   await screen.findByText('No liked tracks yet');
 
-  await likeTrack(secondSession, track);
+  await act(() => likeTrack(secondSession, track));
 
   expect(await screen.findByText('Moss Road')).toBeVisible();
 });
@@ -59,7 +62,7 @@ test('a like from another client during a disconnection appears on reconnection'
   const { network } = await renderLibrary('liked', { session });
   await screen.findByText('No liked tracks yet');
   await act(async () => network.setStatus({ isConnected: false }));
-  await likeTrack(session, track);
+  await act(() => likeTrack(session, track));
 
   await act(async () => network.setStatus({ isConnected: true }));
 

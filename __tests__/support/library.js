@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { downloadTracks } from '../../src/downloads/commands';
 import { getDownload } from '../../src/downloads/stores';
 import { openTab } from '../../src/navigation/actions';
-import { renderApp } from './renderApp';
+import { STORAGE_KEYS } from '../../src/storage/keys';
+import { renderApp, user } from './renderApp';
 import { createTestServices, fixtures, startApp } from './runtime';
 
 /** Resolves to released tracks, as the API returns them, in the order of titles. */
@@ -21,6 +22,13 @@ export function waitForDownloads(tracks, expectedFields) {
         expect(getDownload(track.id)).toMatchObject(expectedFields),
       ),
     { interval: 10 },
+  );
+}
+
+/** The query cache, which holds the tier, is written at most once a second. */
+export function waitUntilUserIsStored({ storage }) {
+  return waitFor(() =>
+    expect(storage.getItem(STORAGE_KEYS.queryCache)).toContain('tierExpiresAt'),
   );
 }
 
@@ -46,6 +54,10 @@ export async function renderLibrary(section, options) {
   await screen.findByRole('tab', { name: 'Library' });
   await act(async () => openTab('Library', { section }));
   return services;
+}
+
+export async function pressButton(name) {
+  await user.press(await screen.findByRole('button', { name }));
 }
 
 /** Returns the titles on screen that match pattern, in row order. */

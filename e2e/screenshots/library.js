@@ -40,6 +40,7 @@ test('library', async ({ page }) => {
   await pressButton(page, /^Remove /);
   await captureScreen(page, 'playlist-edit');
 
+  await pressButton(page, 'Undo');
   await pressButton(page, 'Done');
   await pressButton(page, 'Playlist options');
   await captureScreen(page, 'playlist-menu');

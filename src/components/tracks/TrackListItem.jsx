@@ -6,6 +6,7 @@ import { openOverlay } from '../../navigation/overlayStore';
 import { useCurrentTrack } from '../../playback/stores';
 import { sizes } from '../../theme/tokens';
 import { showSnackbar } from '../../utils/snackbar';
+import { DownloadMark } from '../downloads/DownloadMark';
 import { Artwork } from '../ui/Artwork';
 import { IconButton } from '../ui/IconButton';
 import { ListItem } from '../ui/ListItem';
@@ -54,13 +55,16 @@ export function TrackListItem({
       onLongPress={openMenu}
       trailing={
         trailing ?? (
-          <IconButton
-            icon={restriction?.isLocked ? Lock : EllipsisVertical}
-            size={19}
-            color="onSurfaceVariant"
-            label={`More for ${track.title}`}
-            onPress={openMenu}
-          />
+          <>
+            <DownloadMark track={track} />
+            <IconButton
+              icon={restriction?.isLocked ? Lock : EllipsisVertical}
+              size={19}
+              color="onSurfaceVariant"
+              label={`More for ${track.title}`}
+              onPress={openMenu}
+            />
+          </>
         )
       }
       {...props}
