@@ -34,3 +34,45 @@ export async function capturePage(page, name, options) {
     });
   }
 }
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export function clickLink(scope, name) {
+  return scope.getByRole('link', { name, exact: true }).first().click();
+}
+
+export async function chooseTrackMenuItem(page, trackTitle, itemName) {
+  await clickButton(page, `More for ${trackTitle}`);
+  await clickButton(page.getByRole('dialog'), itemName);
+}
+
+/** Resolves to a new listener and an artist with a track of durationSec for each title. */
+export async function createListenerAndArtist({
+  tier = 'paid',
+  titles = ['Dawn', 'Noon', 'Dusk'],
+  durationSec = 60,
+} = {}) {
+  const [session, artist] = await Promise.all([
+    fixtures.createListener({ tier }),
+    fixtures.createArtist({
+      tracks: titles.map(title => ({ title, durationSec })),
+    }),
+  ]);
+  return { session, artist, albumPath: `/albums/${artist.tracks[0].albumId}` };
+}
+
+export async function createPlaylist(session, { name, tracks }) {
+  const { id } = await fixtures.callApi(session, 'POST', '/library/playlists', {
+    name,
+  });
+  for (const track of tracks) {
+    await fixtures.callApi(
+      session,
+      'PUT',
+      `/library/playlists/${id}/tracks/${track.id}`,
+    );
+  }
+  return `/library/playlists/${id}`;
+}

@@ -42,7 +42,9 @@ class DevSessionView(APIView):
         body = DevSessionSerializer(data=request.data)
         body.is_valid(raise_exception=True)
         user = prepare_user(**body.validated_data)
-        return create_session_response(session=create_device_session(user=user, platform="dev"))
+        return create_session_response(
+            session=create_device_session(user=user, device_name="Test phone", platform="dev")
+        )
 
 
 @transaction.atomic

@@ -4,9 +4,10 @@ from urllib.parse import parse_qs, urlsplit
 import pytest
 from django.utils import timezone
 
-from portside.accounts.browser import DEVICE_SESSION_KEY, log_in_browser, log_out_browser
+from portside.accounts.browser import log_in_browser, log_out_browser
 from portside.accounts.models import DeviceSession, User
 from portside.accounts.services import revoke_session
+from portside.accounts.tokens import DEVICE_SESSION_KEY
 from portside.accounts.web_links import create_web_link_token, redeem_web_link_token
 from portside.common.errors import ServiceError
 from tests.accounts.helpers import create_browser_client

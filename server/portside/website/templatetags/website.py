@@ -20,7 +20,8 @@ register.filter("format_cents", format_cents)
 @cache
 def render_icon(name: str, size: int = 20) -> str:
     """Draw a decorative Lucide icon in the current text colour."""
-    return lucide(name, size=size, stroke_width=1.8, aria_hidden="true", **{"class": "icon"})
+    attributes = {"class": f"icon lucide-{name}", "stroke-width": 1.8, "aria-hidden": "true"}
+    return lucide(name, size=size, **attributes)
 
 
 @register.inclusion_tag("website/includes/artwork.html", name="artwork")

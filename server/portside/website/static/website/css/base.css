@@ -58,10 +58,7 @@ a {
   text-underline-offset: 0.18em;
 }
 
-button,
-input,
-select,
-textarea {
+:where(button, input, select, textarea) {
   color: inherit;
   font: inherit;
 }

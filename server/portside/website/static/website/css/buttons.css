@@ -23,6 +23,10 @@
   text-align: center;
 }
 
+.button .lucide-play {
+  fill: currentColor;
+}
+
 .button:hover {
   filter: brightness(1.06);
 }

@@ -84,11 +84,12 @@
   }
 
   .hero .cluster {
-    justify-content: center;
+    justify-self: stretch;
     gap: 8px;
   }
 
   .hero .button {
+    flex: 1 0 auto;
     padding-inline: 18px;
   }
 }

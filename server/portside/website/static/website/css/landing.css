@@ -28,10 +28,7 @@
 .landing h1 em {
   color: var(--primary);
   font-style: normal;
-  text-decoration: underline wavy;
-  text-decoration-thickness: 0.04em;
-  text-decoration-skip-ink: none;
-  text-underline-offset: 0.26em;
+  white-space: nowrap;
 }
 
 .landing-lead {
@@ -127,6 +124,21 @@
 .landing-plans .check-list {
   flex: 1;
   margin-bottom: 8px;
+}
+
+@media (max-width: 420px) {
+  .split-example .artwork {
+    width: 36px;
+  }
+
+  .split-example .list-item {
+    gap: 10px;
+    font-size: 0.9375rem;
+  }
+
+  .split-example output {
+    width: 70px;
+  }
 }
 
 @media (min-width: 900px) {

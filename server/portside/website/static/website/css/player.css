@@ -66,8 +66,8 @@ body:has(.player:not([hidden])) {
   color: var(--on-accent);
 }
 
-.player-playing .player-toggle .icon:first-child,
-.player:not(.player-playing) .player-toggle .icon:last-child {
+.player-playing .lucide-play,
+.player:not(.player-playing) .lucide-pause {
   display: none;
 }
 
@@ -159,7 +159,7 @@ body:has(.player:not([hidden])) {
   width: 100%;
   height: 42dvh;
   border-radius: var(--radius-input);
-  background: #000;
+  background: var(--background);
   pointer-events: none;
 }
 

@@ -13,9 +13,9 @@
       {% endfor %}
     </ul>
     {% if ledger.lines|length > 5 %}
-      <p class="caption">And {{ ledger.lines|length|add:"-5" }} more. My Money in the app lists them all.</p>
+      <p class="caption">And {{ ledger.lines|length|add:"-5" }} more, under My Money in the app.</p>
     {% endif %}
   {% else %}
-    <p class="caption text-center">Play a track for 30 seconds and its artist appears here.</p>
+    <p class="caption text-center">An artist appears here after 30 seconds of play.</p>
   {% endif %}
 </section>

@@ -11,7 +11,7 @@
   <section class="landing-hero">
     <div class="landing-introduction">
       <p class="chip chip-success">{% icon "badge-check" 16 %}Human-made music only</p>
-      <h1>Your money goes to the artists <em>you</em> play.</h1>
+      <h1>Your money goes to the artists <em>you play.</em></h1>
       <p class="landing-lead">No shared pool. Portside gives {{ share_percent }}% of what you pay to the artists you listened to that month, and shows you every cent.</p>
       <p class="cluster">
         <a class="button" href="/library">{% icon "play" 18 %}{% if signed_in_user %}Open your library{% else %}Start listening{% endif %}</a>

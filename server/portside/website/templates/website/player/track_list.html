@@ -1,6 +1,6 @@
 {# Takes tracks. is_numbered replaces covers with numbers, and playlist makes rows movable. #}
 {% load website %}
-<ol class="list track-list"{% if playlist %} data-playlist-id="{{ playlist.id }}"{% endif %}>
+<ol class="list"{% if playlist %} data-playlist-id="{{ playlist.id }}"{% endif %}>
   {% for track in tracks %}
     {% is_track_locked track crew_artist_ids as is_locked %}
     <li class="list-item track" data-track-id="{{ track.id }}" data-title="{{ track.title }}" data-artist-id="{{ track.artist_id }}" data-artist-name="{{ track.artist.name }}" data-album-id="{{ track.album_id }}" data-duration-sec="{{ track.duration_sec }}" data-artwork-url="{{ track.album.artwork_key|get_artwork_url:'medium' }}"{% if is_locked %} data-locked{% endif %}{% if playlist %} draggable="true"{% endif %}>

@@ -14,13 +14,13 @@ export function savePlay(play) {
   );
 }
 
-/** After a failure the plays stay stored, and the next call sends them again. */
+/** Resolves to true if plays were delivered. After a failure the next call sends them again. */
 export async function uploadPlays() {
   const entries = Object.entries(localStorage)
     .filter(([key]) => key.startsWith(keyPrefix))
     .slice(0, MAX_BATCH_SIZE);
   if (entries.length === 0) {
-    return;
+    return false;
   }
   const reportedSeconds = getHeardSeconds();
   const plays = entries.map(([, json]) => JSON.parse(json));
@@ -32,4 +32,5 @@ export async function uploadPlays() {
       .forEach(([key]) => localStorage.removeItem(key));
     setFreeTime(reply.freeSecondsLeft, reportedSeconds);
   }
+  return reply !== null;
 }

@@ -1,5 +1,6 @@
 // Measures the time heard. Pauses, buffering and seeks add nothing.
 import { session } from '../library/api.js';
+import { refreshPage } from '../library/navigation.js';
 import { spendFreeTime } from './freeTime.js';
 import { savePlay, uploadPlays } from './playLog.js';
 
@@ -40,7 +41,14 @@ export function meterPosition({ trackId, positionSec }) {
     savePlay(activePlay);
   }
   if (countReports(secondsPlayed) > countReports(previousSeconds)) {
-    uploadPlays();
+    reportProgress();
+  }
+}
+
+/** The refresh shows the play in the month's money. */
+async function reportProgress() {
+  if (await uploadPlays()) {
+    await refreshPage();
   }
 }
 
