@@ -19,7 +19,7 @@ import { useQueueStore } from '../playback/stores';
 import { ThemeScope } from '../theme/ThemeScope';
 import { spacing } from '../theme/tokens';
 
-const SCRIM_OPACITIES = [0.62, 0.5, 0.82, 0.97, 1, 1];
+const SCRIM_OPACITIES = [0.62, 0.5, 0.86, 0.97, 1, 1];
 
 function PlayerPanel({ entry }) {
   const { track } = entry;

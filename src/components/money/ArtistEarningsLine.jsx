@@ -46,7 +46,7 @@ export function ArtistEarningsLine({ artist, style }) {
       <Text
         variant="label"
         weight="medium"
-        numberOfLines={2}
+        numberOfLines={3}
         style={styles.sentence}
       >
         <Sentence ledger={ledger} artist={artist} />

@@ -49,14 +49,16 @@ export function PlayerActions({ track }) {
   return (
     <View style={styles.row}>
       <LikeButton track={track} />
-      <DownloadPillButton track={track} />
-      <IconButton
-        icon={ListMusic}
-        size={20}
-        isOutlined
-        label="Queue"
-        onPress={() => openOverlay('Queue')}
-      />
+      <View style={styles.group}>
+        <DownloadPillButton track={track} />
+        <IconButton
+          icon={ListMusic}
+          size={20}
+          isOutlined
+          label="Queue"
+          onPress={() => openOverlay('Queue')}
+        />
+      </View>
     </View>
   );
 }
@@ -68,5 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
+  // With large text these two wrap together, so the icon is never alone on a line.
+  group: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   pill: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 12 },
 });

@@ -7,7 +7,7 @@ import { selectStatusText } from './selectStatusText';
 function describeSleepTimer({ endsAt, isEndOfTrack }) {
   return isEndOfTrack
     ? 'Stops after this track'
-    : `Stops at ${format(endsAt, 'p')}`;
+    : `Stops at ${format(endsAt, 'h:mm\u00a0a')}`;
 }
 
 /** Says why the music has stopped, or else when it will. */

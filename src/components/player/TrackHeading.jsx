@@ -1,6 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -9,17 +9,20 @@ import { Touchable } from '../ui/Touchable';
 import { openAiReport } from './openAiReport';
 import { SleepTimerButton } from './SleepTimerButton';
 
+const MIN_HEADLINE_WIDTH = 360;
 const ARTIST_HIT_SLOP = { top: 20, bottom: 8 };
 
 export function TrackHeading({ track }) {
   const { title, artist } = track;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_HEADLINE_WIDTH;
   return (
     <View style={styles.row}>
       <SleepTimerButton />
       <View style={styles.texts}>
         <Text
           role="heading"
-          variant="headline"
+          variant={isNarrow ? 'sectionTitle' : 'headline'}
           align="center"
           numberOfLines={2}
         >
@@ -39,7 +42,9 @@ export function TrackHeading({ track }) {
           >
             {artist.name}
           </Text>
-          <Icon source={BadgeCheck} size={16} color="secondary" />
+          <View>
+            <Icon source={BadgeCheck} size={16} color="secondary" />
+          </View>
         </Touchable>
       </View>
       <IconButton

@@ -45,14 +45,14 @@ function ShiftingRow({ index, drag, children }) {
 
 /** A copy outside the list, because the list recycles a row that scrolls away. */
 function DraggedRow({ top, children }) {
-  const { background } = useColors();
+  const backgroundColor = useColors().primaryContainer;
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: top.get() }],
   }));
   return (
     <Animated.View
       aria-hidden
-      style={[styles.dragged, { backgroundColor: background }, positionStyle]}
+      style={[styles.dragged, { backgroundColor }, positionStyle]}
     >
       {children}
     </Animated.View>
