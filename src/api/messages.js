@@ -37,6 +37,7 @@ export function useMessage(messageId) {
   return useQuery({
     queryKey: ['messages', 'detail', messageId],
     queryFn: () => api.get('/messages/{messageId}', { path: { messageId } }),
+    staleTime: 0,
   });
 }
 
@@ -75,15 +76,27 @@ function insertMessage(pages, message) {
   return [{ ...firstPage, results }, ...olderPages];
 }
 
+function getParentQueryKey({ parentType, parentId, threadId }) {
+  if (parentType === 'crew') {
+    return threadId ? ['messages', 'detail', threadId] : ['crews', parentId];
+  }
+  return [parentType === 'talk' ? 'talk' : 'shows', 'detail', parentId];
+}
+
+/** Refetches the show, post, board or thread that discussion belongs to. */
+export function refreshParent(discussion) {
+  const queryKey = getParentQueryKey(discussion);
+  return queryClient.invalidateQueries({ queryKey });
+}
+
 /** Refetches the Talk post or the Crew thread whose replies have changed. */
-function refreshReplyCount({ parentType, parentId, threadId }) {
+function refreshReplyCount(discussion) {
+  const { parentType, parentId, threadId } = discussion;
   if (parentType === 'talk') {
     invalidateResources(['talk']);
   } else if (threadId) {
     reloadMessages({ parentType, parentId });
-    queryClient.invalidateQueries({
-      queryKey: ['messages', 'detail', threadId],
-    });
+    refreshParent(discussion);
   }
 }
 

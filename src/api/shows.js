@@ -52,6 +52,8 @@ export function useShow(showId) {
   return useQuery({
     queryKey: ['shows', 'detail', showId],
     queryFn: () => api.get('/shows/{showId}', { path: { showId } }),
+    // A notification of a change can open this screen at any time.
+    staleTime: 0,
     refetchInterval: getRefetchInterval,
   });
 }

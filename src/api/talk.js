@@ -24,6 +24,7 @@ export function useTalkPost(postId) {
   return useQuery({
     queryKey: ['talk', 'detail', postId],
     queryFn: () => api.get('/talk/posts/{postId}', { path: { postId } }),
+    staleTime: 0,
   });
 }
 

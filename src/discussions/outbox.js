@@ -15,7 +15,7 @@ const STALE_RESOURCES = {
   posting_banned: ['me'],
 };
 
-/** An entry is a Discussion plus { clientId, body, status, errorMessage }. */
+/** An entry is a Discussion plus { clientId, body, status, refusal }. */
 const useOutboxStore = createStore(
   { entries: [] },
   {
@@ -51,14 +51,15 @@ export function removeOutboxEntry(clientId) {
 
 export async function sendOutboxEntry(entry) {
   const { clientId } = entry;
-  updateEntry(clientId, { status: 'pending', errorMessage: null });
+  updateEntry(clientId, { status: 'pending', refusal: null });
   try {
     storeMessage(await transmitMessage(entry));
     removeOutboxEntry(clientId);
   } catch (error) {
-    const errorMessage = error.isTransient ? null : error.message;
-    updateEntry(clientId, { status: 'failed', errorMessage });
-    invalidateResources(STALE_RESOURCES[error.code] ?? []);
+    const { code, message, isTransient } = error;
+    const refusal = isTransient ? null : { code, message };
+    updateEntry(clientId, { status: 'failed', refusal });
+    invalidateResources(STALE_RESOURCES[code] ?? []);
   }
 }
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useMe } from '../api/me';
 import {
   eraseCachedMessage,
+  refreshParent,
   reloadMessages,
   storeMessage,
   useMessages,
@@ -55,5 +56,10 @@ export function useDiscussion(discussion) {
   const unconfirmedMessages = entries
     .filter(entry => !isStored(entry))
     .map(entry => ({ ...entry, author }));
-  return { query, messages: [...storedMessages, ...unconfirmedMessages] };
+  const refetch = () =>
+    Promise.all([query.refetch(), refreshParent(discussion)]);
+  return {
+    query: { ...query, refetch },
+    messages: [...storedMessages, ...unconfirmedMessages],
+  };
 }

@@ -3,10 +3,13 @@ import { CrewBoardHeader } from '../components/crews/CrewBoardHeader';
 import { CrewGate } from '../components/crews/CrewGate';
 import { Discussion } from '../components/discussions/Discussion';
 import { DetailScreen } from '../components/nav/DetailScreen';
+import { MiniPlayer } from '../components/player/MiniPlayer';
 import { EmptyState } from '../components/ui/EmptyState';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 
 export function CrewBoardScreen({ route }) {
   const { artistId } = route.params;
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <DetailScreen title="Crew Board">
       <CrewGate artistId={artistId}>
@@ -17,6 +20,8 @@ export function CrewBoardScreen({ route }) {
             subject="the threads"
             placeholder="Start a thread"
             header={<CrewBoardHeader board={board} />}
+            // The bottom bars are hidden here, and early tracks need their controls.
+            accessory={!isKeyboardVisible && <MiniPlayer />}
             empty={
               <EmptyState
                 icon={MessagesSquare}

@@ -21,11 +21,12 @@ const TAB_OPTIONS = [
   { value: 'comments', label: 'Comments' },
   { value: 'chat', label: 'Chat' },
 ];
-const MAX_PINNED_HEIGHT_RATIO = 0.23;
+// The header, the tabs, the composer and about four messages.
+const MIN_REMAINING_HEIGHT = 560;
 
 /** The summary does not scroll with the chat, so it is hidden when the messages need its space. */
 function PinnedSummary({ show }) {
-  const maxHeight = useWindowDimensions().height * MAX_PINNED_HEIGHT_RATIO;
+  const maxHeight = useWindowDimensions().height - MIN_REMAINING_HEIGHT;
   const isKeyboardVisible = useIsKeyboardVisible();
   const [height, setHeight] = useState(0);
   if (isKeyboardVisible || height > maxHeight) {

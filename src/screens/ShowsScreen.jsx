@@ -58,7 +58,9 @@ export function ShowsScreen() {
             onChange={setScope}
             style={styles.scopes}
           />
-          {query.data && hottestShow && <HottestShowCard show={hottestShow} />}
+          {query.data && hottestShow && (
+            <HottestShowCard show={hottestShow} hasCity={scope === 'tour'} />
+          )}
         </>
       }
     />

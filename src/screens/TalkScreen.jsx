@@ -2,6 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useMe } from '../api/me';
+import { invalidateResources } from '../api/queryClient';
 import { useTalkPosts } from '../api/talk';
 import { openPostMenu } from '../components/discussions/contentMenus';
 import { PostCard, PostCardSkeleton } from '../components/discussions/PostCard';
@@ -35,7 +36,8 @@ function PortTalk({ port }) {
 
   return (
     <QueryList
-      query={query}
+      // Pulling to refresh also reloads the tags.
+      query={{ ...query, refetch: () => invalidateResources(['talk']) }}
       subject="Local Talk"
       skeleton={<PostCardSkeleton />}
       renderItem={renderPost}

@@ -4,6 +4,7 @@ import { getServerTime } from '../api/serverClock';
 import { useShows } from '../api/shows';
 import { DetailScreen } from '../components/nav/DetailScreen';
 import { groupShows } from '../components/shows/groupShows';
+import { HottestShowCard } from '../components/shows/HottestShowCard';
 import { ShowList } from '../components/shows/ShowList';
 import { EmptyState } from '../components/ui/EmptyState';
 import { PageTitle } from '../components/ui/PageTitle';
@@ -18,10 +19,15 @@ export function TouringShowsScreen() {
         query={query}
         rows={groupShows(query.data?.shows ?? [], getServerTime())}
         ListHeaderComponent={
-          <PageTitle
-            title="Coming through town"
-            subtitle={`Visiting ${port.city} in the next 30 days.`}
-          />
+          <>
+            <PageTitle
+              title="Coming through town"
+              subtitle={`Visiting ${port.city} in the next 30 days.`}
+            />
+            {query.data?.hottestShow && (
+              <HottestShowCard show={query.data.hottestShow} />
+            )}
+          </>
         }
         empty={
           <EmptyState

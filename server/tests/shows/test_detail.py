@@ -34,6 +34,13 @@ def test_detail_has_the_time_zone_of_the_venue(api_client):
     assert api_client.get(f"/api/v1/shows/{show.id}").json()["timeZone"] == "Europe/Berlin"
 
 
+@pytest.mark.parametrize(("lat", "expected"), [(45.0, False), (45.01, True)])
+def test_the_centre_of_the_port_is_not_a_venue_location(api_client, lat, expected):
+    show = ShowFactory(artist__home_port__lat=45, artist__home_port__lng=9, lat=lat, lng=9)
+
+    assert api_client.get(f"/api/v1/shows/{show.id}").json()["hasVenueCoordinates"] is expected
+
+
 @pytest.mark.parametrize("path", ["/api/v1/shows/{}", "/shows/{}/calendar.ics"])
 def test_a_hidden_show_is_not_found(api_client, path):
     assert api_client.get(path.format(ShowFactory(hidden=True).id)).status_code == 404

@@ -21,18 +21,20 @@ export function DeliveryStatus({ message, align = 'left' }) {
   return (
     <View style={styles.failure}>
       <Text role="alert" variant="caption" color="error" align={align}>
-        {['Not sent.', message.errorMessage].filter(Boolean).join(' ')}
+        {['Not sent.', message.refusal?.message].filter(Boolean).join(' ')}
       </Text>
       <View style={[styles.actions, align === 'right' && styles.rightAligned]}>
-        <Button
-          variant="tonal"
-          isCompact
-          icon={RotateCw}
-          disabled={!isOnline}
-          onPress={() => sendOutboxEntry(message)}
-        >
-          Retry
-        </Button>
+        {message.refusal?.code !== 'chat_closed' && (
+          <Button
+            variant="tonal"
+            isCompact
+            icon={RotateCw}
+            disabled={!isOnline}
+            onPress={() => sendOutboxEntry(message)}
+          >
+            Retry
+          </Button>
+        )}
         <Button
           variant="outlined"
           isCompact

@@ -4,7 +4,8 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 
 /**
- * The message list and the composer of one discussion. Other props go to MessageList.
+ * The message list and the composer of one discussion. accessory lies between
+ * them. Other props go to MessageList.
  *
  * @param {{ discussion: import('../../api/messages').Discussion }} props
  */
@@ -13,6 +14,7 @@ export function Discussion({
   layout,
   placeholder,
   readOnlyNotice,
+  accessory,
   ...props
 }) {
   const { query, messages } = useDiscussion(discussion);
@@ -40,6 +42,7 @@ export function Discussion({
         messages={messages}
         {...props}
       />
+      {accessory}
       <Composer
         discussion={discussion}
         placeholder={placeholder}

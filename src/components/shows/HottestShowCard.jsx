@@ -10,7 +10,7 @@ import { HotVoteButton } from './HotVoteButton';
 
 const OVERLINE = 'Hottest this month';
 
-export function HottestShowCard({ show }) {
+export function HottestShowCard({ show, hasCity }) {
   const { artwork, name } = show.artist;
   return (
     <View style={styles.card}>
@@ -29,7 +29,8 @@ export function HottestShowCard({ show }) {
               {name}
             </Text>
             <Text numberOfLines={3}>
-              {formatVenueTime(show, 'date')} · {show.venueName}
+              {formatVenueTime(show, 'date')} ·{' '}
+              {hasCity ? show.port.city : show.venueName}
             </Text>
           </View>
         </Pressable>

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
 import { Discussion } from '../discussions/Discussion';
 import { Notice } from '../discussions/Notice';
 import { EmptyState } from '../ui/EmptyState';
@@ -17,7 +18,7 @@ const EMPTY_STATES = {
   },
   open: {
     title: 'The chat is open',
-    message: "Say hello to the artist and everyone who's going.",
+    message: "Say hello to everyone who's going.",
   },
   closed: {
     title: 'A quiet one',
@@ -30,20 +31,21 @@ function ReadOnlyNotice({ show }) {
     <Notice
       icon={Clock}
       title={`Chat opens ${formatVenueDateTime(show, show.chatOpensAt)}`}
-      message="That's 7 days before the show. Comments are open now."
+      message="Until then, you can leave a comment."
     />
   ) : (
     <Notice
       icon={Lock}
       title="This chat has closed"
-      message="It closes a day after the show. Comments are still open."
+      message="You can still leave a comment."
     />
   );
 }
 
 function ClosingTime({ show }) {
+  const borderColor = useColors().divider;
   return (
-    <View style={styles.closingTime}>
+    <View style={[styles.closingTime, { borderColor }]}>
       <Icon source={Clock} size={14} color="onSurfaceVariant" />
       <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
         Open until {formatVenueDateTime(show, show.chatClosesAt)}
@@ -79,7 +81,8 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.page,
     paddingTop: 2,
-    paddingBottom: 8,
+    paddingBottom: 10,
+    borderBottomWidth: 1,
   },
   text: { flexShrink: 1 },
 });

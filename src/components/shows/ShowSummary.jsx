@@ -20,6 +20,8 @@ import {
 } from './formatShow';
 import { HotVoteButton } from './HotVoteButton';
 
+const LONG_NAME_LENGTH = 16;
+
 function StatusNotice({ show }) {
   if (show.cancelledAt) {
     return (
@@ -27,7 +29,7 @@ function StatusNotice({ show }) {
         icon={CalendarX}
         color="error"
         title="This show was cancelled"
-        message="If you have a ticket, ask the seller about a refund."
+        message="Ask your ticket seller about a refund."
       />
     );
   }
@@ -97,7 +99,9 @@ export function ShowSummary({ show, onLayout }) {
             {formatVenueTime(show, 'date')} · {formatVenueTime(show, 'time')}
           </Text>
           <Text
-            variant={artist.name.length > 16 ? 'headline' : 'pageTitle'}
+            variant={
+              artist.name.length > LONG_NAME_LENGTH ? 'headline' : 'pageTitle'
+            }
             weight="regular"
             numberOfLines={3}
           >

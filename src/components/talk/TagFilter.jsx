@@ -15,6 +15,7 @@ export function TagFilter({ selectedTag, onChange }) {
         {tags.map(tag => (
           <Chip
             key={tag ?? ''}
+            label={tag ? `Posts tagged ${tag}` : 'All posts'}
             isSelected={tag === selectedTag}
             onPress={() => onChange(tag)}
           >
