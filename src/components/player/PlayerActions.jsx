@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   },
   // With large text these two wrap together, so the icon is never alone on a line.
   group: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  pill: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 12 },
+  pill: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 8 },
 });
