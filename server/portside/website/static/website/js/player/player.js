@@ -29,6 +29,8 @@ let positionSec = 0;
 // Identifies the latest request to play, so that a slower earlier one is dropped.
 let requestNumber = 0;
 let hasRetriedSource = false;
+// The listener's intent. audio.paused is also true after an error and while a URL is requested.
+let shouldPlay = false;
 
 function unloadSource() {
   requestNumber++;
@@ -71,7 +73,10 @@ function playPrevious() {
 function dropCurrentTrack(message) {
   showSnackbar(message);
   queue = queue.filter((_, index) => index !== queueIndex);
-  return queueIndex < queue.length ? playIndex(queueIndex) : selectTrack(0);
+  if (queueIndex >= queue.length) {
+    return selectTrack(0);
+  }
+  return shouldPlay ? playIndex(queueIndex) : selectTrack(queueIndex);
 }
 
 /** Moves on if moderation has hidden the current track. */
@@ -109,6 +114,7 @@ async function resumePlayback() {
   if (isFreeTimeExhausted()) {
     return offerAd();
   }
+  shouldPlay = true;
   const currentNumber = ++requestNumber;
   if (!audio.src) {
     const { url, error } = await callApi(
@@ -128,13 +134,17 @@ async function resumePlayback() {
   await audio.play().catch(() => {});
 }
 
+function togglePlayback() {
+  hasRetriedSource = false;
+  return audio.paused ? resumePlayback() : audio.pause();
+}
+
 /** The usual cause is a URL that expired during a pause, so one new URL is tried. */
 function handleAudioError() {
-  const shouldResume = !audio.paused;
   unloadSource();
   if (hasRetriedSource) {
     showSnackbar('This track didn’t load. Press play to try again.');
-  } else if (shouldResume) {
+  } else if (shouldPlay) {
     hasRetriedSource = true;
     resumePlayback();
   }
@@ -166,8 +176,8 @@ function addAudioListeners() {
   audio.addEventListener('play', () =>
     renderPlaybackState({ isPlaying: true }),
   );
-  audio.addEventListener('playing', () => (hasRetriedSource = false));
   audio.addEventListener('pause', () => {
+    shouldPlay &&= audio.error !== null;
     renderPlaybackState({ isPlaying: false });
     uploadPlays();
   });
@@ -178,9 +188,7 @@ function addAudioListeners() {
 function addControlListeners() {
   const addListener = (id, type, listener) =>
     document.getElementById(id).addEventListener(type, listener);
-  addListener('player-toggle', 'click', () =>
-    audio.paused ? resumePlayback() : audio.pause(),
-  );
+  addListener('player-toggle', 'click', togglePlayback);
   addListener('player-previous', 'click', playPrevious);
   addListener('player-next', 'click', playNext);
   addListener('player-seek', 'input', ({ target }) =>
