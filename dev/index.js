@@ -3,6 +3,7 @@ import { registerApp } from '../src/registerApp';
 import { createNativeServices } from '../src/services/createNativeServices';
 import { createDevMenuAdService } from './createDevMenuAdService';
 import { createDevMenuEntitlementService } from './createDevMenuEntitlementService';
+import { createDevMenuPushService } from './createDevMenuPushService';
 
 const serverUrl = process.env.PORTSIDE_SERVER_URL || 'http://localhost:8000';
 
@@ -10,4 +11,5 @@ registerApp({
   ...createNativeServices({ serverUrl }),
   ads: createDevMenuAdService(),
   entitlements: createDevMenuEntitlementService(),
+  push: createDevMenuPushService(),
 });

@@ -4,6 +4,7 @@ import { playTracks } from '../../src/playback/controller';
 import { selectCurrentTrack, useQueueStore } from '../../src/playback/stores';
 import { subscribeToChannel } from '../../src/realtime';
 import {
+  createTracks,
   fileReports,
   recordDecision,
   waitUntilSubscribed,
@@ -26,20 +27,9 @@ async function startListener(fields) {
   return { session, services, email: session.user.email };
 }
 
-async function createTracks(session) {
-  const artist = await fixtures.createArtist({
-    tracks: ['One', 'Two', 'Three'].map(title => ({ title, durationSec: 60 })),
-  });
-  return Promise.all(
-    artist.tracks.map(({ id }) =>
-      fixtures.callApi(session, 'GET', `/tracks/${id}`),
-    ),
-  );
-}
-
 async function playThreeTracks() {
   const { session } = await startListener({ tier: 'paid' });
-  const tracks = await createTracks(session);
+  const tracks = await createTracks(session, ['One', 'Two', 'Three']);
   await playTracks({ tracks, sourceName: 'Test' });
   await waitUntilAudible();
   return tracks;

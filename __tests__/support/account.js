@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openScreen } from '../../src/navigation/actions';
 import { subscribeToChannel } from '../../src/realtime';
-import { user } from './renderApp';
-import { fixtures } from './runtime';
+import { renderApp, user } from './renderApp';
+import { createTestServices, fixtures } from './runtime';
 
 export async function pressButton(name) {
   await user.press(await screen.findByRole('button', { name }));
@@ -50,8 +51,12 @@ export async function fileReports({ targetType, targetId }, reportCount = 1) {
   }
 }
 
-export function createModerator() {
-  return fixtures.createListener({ role: 'moderator', displayName: 'Mo' });
+export function createModerator(fields) {
+  return fixtures.createListener({
+    role: 'moderator',
+    displayName: 'Mo',
+    ...fields,
+  });
 }
 
 export async function recordDecision(decision) {
@@ -62,13 +67,40 @@ export async function recordDecision(decision) {
   });
 }
 
-export async function listAllPages(session, route) {
-  let page = await fixtures.callApi(session, 'GET', route);
-  const results = [...page.results];
-  while (page.next) {
-    const cursor = encodeURIComponent(page.next);
-    page = await fixtures.callApi(session, 'GET', `${route}?cursor=${cursor}`);
-    results.push(...page.results);
-  }
-  return results;
+/** Resolves to a new artist's tracks, as the API returns them to session. */
+export async function createTracks(session, titles) {
+  const artist = await fixtures.createArtist({
+    tracks: titles.map(title => ({ title, durationSec: 60 })),
+  });
+  return Promise.all(
+    artist.tracks.map(({ id }) =>
+      fixtures.callApi(session, 'GET', `/tracks/${id}`),
+    ),
+  );
+}
+
+/** Passes the body of each successful reply of route through transformBody. */
+export function transformReplies({ network }, route, transformBody) {
+  const { fetch: sendRequest } = network;
+  network.fetch = async (request, options) => {
+    const response = await sendRequest(request, options);
+    const isMatch = response.url.split('?')[0].endsWith(route);
+    return isMatch && response.ok
+      ? Response.json(transformBody(await response.json()))
+      : response;
+  };
+}
+
+/** SHOW_PURCHASE_LINKS is a setting of the server that all tests share, so replies are edited. */
+export async function renderWithoutPurchaseLinks(routeName, params) {
+  const hideLinks = me => ({ ...me, showPurchaseLinks: false });
+  const session = await fixtures.createListener();
+  const services = createTestServices();
+  transformReplies(services, '/me', hideLinks);
+  await renderApp({
+    services,
+    session: { ...session, user: hideLinks(session.user) },
+  });
+  await screen.findByRole('button', { name: 'Profile menu' });
+  act(() => openScreen(routeName, params));
 }

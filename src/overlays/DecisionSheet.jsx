@@ -2,7 +2,7 @@ import { recordDecision } from '../api/moderation';
 import { FormError } from '../components/form/FormError';
 import { FormField } from '../components/form/FormField';
 import { SheetForm } from '../components/form/SheetForm';
-import { useServerForm } from '../components/form/useServerForm';
+import { useSheetForm } from '../components/form/useSheetForm';
 import {
   getActionTexts,
   isRestrictingAction,
@@ -10,20 +10,18 @@ import {
 import { TargetSummary } from '../components/moderation/TargetSummary';
 import { Button } from '../components/ui/Button';
 import { Text } from '../components/ui/Text';
-import { useOverlay } from '../hooks/useOverlay';
 import { showSnackbar } from '../utils/snackbar';
 
 const REASON_MAX_LENGTH = 300;
 
 export function DecisionSheet({ target, action }) {
-  const { close } = useOverlay();
   const { label, outcome, effect } = getActionTexts(action, target);
   const isRestricting = isRestrictingAction(action);
-  const form = useServerForm({
+  const form = useSheetForm({
+    draftKey: `${action}:${target.type}:${target.id}`,
     defaultValues: { reason: '' },
     onSubmit: async ({ reason }) => {
       await recordDecision({ target, action, reason });
-      close();
       showSnackbar(`${outcome}.`);
     },
   });

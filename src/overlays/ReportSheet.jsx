@@ -3,7 +3,7 @@ import { FormError } from '../components/form/FormError';
 import { FormField } from '../components/form/FormField';
 import { RadioField } from '../components/form/RadioField';
 import { SheetForm } from '../components/form/SheetForm';
-import { useServerForm } from '../components/form/useServerForm';
+import { useSheetForm } from '../components/form/useSheetForm';
 import { Quotation } from '../components/moderation/Quotation';
 import {
   DETAILS_MAX_LENGTH,
@@ -13,7 +13,6 @@ import {
 } from '../components/moderation/reportReasons';
 import { Button } from '../components/ui/Button';
 import { Text } from '../components/ui/Text';
-import { useOverlay } from '../hooks/useOverlay';
 import { showSnackbar } from '../utils/snackbar';
 
 function validateDetails(details, { presetReason }) {
@@ -22,17 +21,16 @@ function validateDetails(details, { presetReason }) {
 }
 
 export function ReportSheet({ targetType, targetId, title }) {
-  const { close } = useOverlay();
   const {
     heading,
     question = "What's wrong with it?",
     reasons,
   } = REPORT_FORMS[targetType];
-  const form = useServerForm({
+  const form = useSheetForm({
+    draftKey: `report:${targetType}:${targetId}`,
     defaultValues: { presetReason: '', details: '' },
     onSubmit: async values => {
       await fileReport({ targetType, targetId, reason: joinReason(values) });
-      close();
       showSnackbar('Report sent. A moderator will review it.');
     },
   });

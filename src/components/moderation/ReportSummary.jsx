@@ -29,11 +29,11 @@ export function ReportSummary({ reportCount, firstReportedAt, reasons }) {
       </View>
       {countReasons(reasons).map(([reason, count]) => (
         <View key={reason} style={styles.reason}>
-          <Text variant="caption" color="onSurfaceVariant" isTabular>
-            {count}×
+          <Text aria-hidden variant="caption" color="primary">
+            •
           </Text>
           <Text variant="caption" style={styles.fill}>
-            {reason}
+            {count > 1 ? `${reason} (${count})` : reason}
           </Text>
         </View>
       ))}
@@ -44,6 +44,6 @@ export function ReportSummary({ reportCount, firstReportedAt, reasons }) {
 const styles = StyleSheet.create({
   panel: { gap: 6, padding: 12, borderRadius: radii.input },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  reason: { flexDirection: 'row', gap: 8 },
+  reason: { flexDirection: 'row', gap: 12, paddingLeft: 5 },
   fill: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
@@ -39,6 +40,7 @@ function openCredits() {
     title: 'Credits',
     options: CREDITS.map(({ url, ...texts }) => ({
       ...texts,
+      icon: ExternalLink,
       onPress: () => Linking.openURL(url),
     })),
   });

@@ -1,0 +1,43 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTalkPost, pressButton, replyAsTheo } from '../support/account';
+import { renderDetailScreen } from '../support/browse';
+import { fixtures } from '../support/runtime';
+
+async function renderBlockedUsers() {
+  const session = await fixtures.createListener();
+  const theo = await fixtures.createListener({ displayName: 'Theo' });
+  await fixtures.callApi(session, 'PUT', `/me/blocks/${theo.user.id}`);
+  await renderDetailScreen('BlockedUsers', { session });
+}
+
+test('blocking an author takes their reply off the screen', async () => {
+  const session = await fixtures.createListener();
+  const post = await createTalkPost(session);
+  await replyAsTheo(post);
+  const params = { postId: post.id };
+  await renderDetailScreen('TalkPost', { session, params });
+  await pressButton(/^More for.*Theo/);
+  await pressButton('Block Theo');
+
+  await pressButton('Block');
+
+  expect(await screen.findByText('Theo is blocked.')).toBeOnTheScreen();
+  await screen.findByText(post.body);
+  await waitFor(() =>
+    expect(screen.queryByText('Try the Boathouse.')).toBeNull(),
+  );
+});
+
+test('a blocked user is listed', async () => {
+  await renderBlockedUsers();
+
+  expect(await screen.findByText('Theo')).toBeVisible();
+});
+
+test('unblocking the only blocked user shows the empty state', async () => {
+  await renderBlockedUsers();
+
+  await pressButton('Unblock Theo');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeVisible();
+});
