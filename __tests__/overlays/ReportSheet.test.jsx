@@ -129,5 +129,7 @@ test('the fifth report takes the track off the open profile', async () => {
   await pressButton('Send report');
 
   await screen.findByRole('button', { name: 'More for Genuine' });
-  await waitFor(() => expect(screen.queryByText('Generated')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Generated')).not.toBeOnTheScreen(),
+  );
 });

@@ -24,7 +24,7 @@ test('blocking an author takes their reply off the screen', async () => {
   expect(await screen.findByText('Theo is blocked.')).toBeOnTheScreen();
   await screen.findByText(post.body);
   await waitFor(() =>
-    expect(screen.queryByText('Try the Boathouse.')).toBeNull(),
+    expect(screen.queryByText('Try the Boathouse.')).not.toBeOnTheScreen(),
   );
 });
 
