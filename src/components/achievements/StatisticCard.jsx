@@ -1,15 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
+const MIN_WIDTH = 150;
+
 /** A half-width card for a wrapping row. It opens Badges & Streaks. */
 export function StatisticCard({ title, summary, style, children }) {
+  // Large text needs the full width.
+  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card
       label={`${title}: ${summary}`}
       onPress={() => openScreen('Badges')}
-      style={[styles.card, style]}
+      style={[styles.card, { flexBasis }, style]}
     >
       <Text variant="overline" color="onSurfaceVariant">
         {title}
@@ -20,5 +24,5 @@ export function StatisticCard({ title, summary, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 150, gap: 8, padding: 14 },
+  card: { flexGrow: 1, flexShrink: 1, gap: 8, padding: 14 },
 });

@@ -43,7 +43,7 @@ export function MonthPicker({ month, onChange }) {
       style={[styles.pill, { borderColor }]}
     >
       <Text variant="label" style={styles.text}>
-        {formatMonth(month)}
+        {formatMonth(month, { isShort: true })}
       </Text>
       <Icon source={ChevronDown} size={16} />
     </Touchable>

@@ -7,10 +7,11 @@ import { formatCents } from '../../utils/format';
 
 const MICROS_PER_CENT = 10000;
 
-/** "2027-01" becomes "January", or "January 2027" in another year. */
-export function formatMonth(month) {
+/** "2027-01" becomes "January", or "January 2027" ("Jan 2027" if isShort) in another year. */
+export function formatMonth(month, { isShort } = {}) {
   const isCurrentYear = month.slice(0, 4) === getCurrentMonth().slice(0, 4);
-  return format(parseISO(month), isCurrentYear ? 'MMMM' : 'MMMM yyyy');
+  const patternWithYear = isShort ? 'MMM yyyy' : 'MMMM yyyy';
+  return format(parseISO(month), isCurrentYear ? 'MMMM' : patternWithYear);
 }
 
 export function formatFollowingMonth(month) {
