@@ -68,6 +68,21 @@ test("the leaderboard ranks listeners by minutes and marks the viewer's row", as
   expect(screen.getByText('No. 2')).toBeVisible();
 });
 
+test('a blocked listener leaves the leaderboard', async () => {
+  const scene = await createScene('Mombasa');
+  await fixtures.uploadPlay(
+    await scene.createListener('Ines'),
+    scene.longTrack,
+  );
+  await renderLeaderboard(scene.session);
+  await user.press(await screen.findByRole('button', { name: /Ines/ }));
+
+  await user.press(screen.getByRole('button', { name: 'Block Ines' }));
+  await user.press(screen.getByRole('button', { name: 'Block' }));
+
+  expect(await screen.findByText('Nobody on the board')).toBeVisible();
+});
+
 test('a listener who left leaderboards is told why they have no rank', async () => {
   const { session, shortTrack } = await createScene('Durban');
   await fixtures.uploadPlay(session, shortTrack);

@@ -7,7 +7,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { ArtworkBackdrop } from '../components/ui/ArtworkBackdrop';
 
-const SCRIM_OPACITIES = [0.5, 0.72, 1];
+// Small text starts halfway down, where it needs 0.9 to stay legible over any artwork.
+const SCRIM_OPACITIES = [0.45, 0.62, 0.9, 0.95, 1];
 
 /**
  * Returns screenProps for a DetailScreen and scrollProps for its scroller.

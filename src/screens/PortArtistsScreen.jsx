@@ -9,26 +9,43 @@ import { QueryList } from '../components/ui/QueryList';
 import { Skeleton, SkeletonBlock } from '../components/ui/Skeleton';
 import { Tile } from '../components/ui/Tile';
 import { openScreen } from '../navigation/actions';
-import { radii } from '../theme/tokens';
+import { radii, spacing } from '../theme/tokens';
 
 const MIN_COLUMN_WIDTH = 120;
-const COLUMN_GAP = 26;
+const COLUMN_GAP = 16;
 const SKELETON_ROW_COUNT = 3;
+
+function useGridLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.max(
+    2,
+    Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)),
+  );
+  const gapsWidth = 2 * spacing.page + (columnCount - 1) * COLUMN_GAP;
+  const tileSize = Math.floor((width - gapsWidth) / columnCount);
+
+  // FlashList's columns divide the full width, so each cell offsets its tile.
+  function getCellStyle(index) {
+    const offsetPerColumn = tileSize + COLUMN_GAP - width / columnCount;
+    return {
+      paddingLeft: spacing.page + (index % columnCount) * offsetPerColumn,
+    };
+  }
+
+  return { columnCount, tileSize, getCellStyle };
+}
 
 function GridSkeleton({ columnCount, tileSize }) {
   return (
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
-        <View
-          key={index}
-          style={[styles.cell, { width: `${100 / columnCount}%` }]}
-        >
+        <View key={index} style={[styles.cell, styles.skeletonCell]}>
           <SkeletonBlock
             width={tileSize}
             height={tileSize}
             radius={radii.pill}
           />
-          <SkeletonBlock width={64} height={12} style={styles.skeletonName} />
+          <SkeletonBlock width={64} height={12} />
         </View>
       ))}
     </Skeleton>
@@ -38,12 +55,7 @@ function GridSkeleton({ columnCount, tileSize }) {
 export function PortArtistsScreen() {
   const { port } = useMe();
   const query = usePortArtists(port.id);
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.max(
-    2,
-    Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)),
-  );
-  const tileSize = width / columnCount - COLUMN_GAP;
+  const { columnCount, tileSize, getCellStyle } = useGridLayout();
 
   return (
     <DetailScreen title="Your port">
@@ -60,8 +72,8 @@ export function PortArtistsScreen() {
         skeleton={
           <GridSkeleton columnCount={columnCount} tileSize={tileSize} />
         }
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
+        renderItem={({ item, index }) => (
+          <View style={[styles.cell, getCellStyle(index)]}>
             <Tile
               isRound
               size={tileSize}
@@ -86,7 +98,12 @@ export function PortArtistsScreen() {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', paddingVertical: 10 },
-  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
-  skeletonName: { marginTop: 12 },
+  cell: { paddingVertical: 10 },
+  skeleton: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: COLUMN_GAP,
+    paddingHorizontal: spacing.page,
+  },
+  skeletonCell: { alignItems: 'center', gap: 12 },
 });

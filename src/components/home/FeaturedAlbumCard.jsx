@@ -24,7 +24,7 @@ export function FeaturedAlbumCard({ album }) {
   return (
     <View style={styles.card}>
       <ThemeScope name="dark">
-        <ArtworkBackdrop artwork={album.artwork} scrimOpacities={[0.6, 0.68]} />
+        <ArtworkBackdrop artwork={album.artwork} />
         {/* A sibling of the play button, so that a screen reader reaches both. */}
         <Pressable
           role="button"

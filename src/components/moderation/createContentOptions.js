@@ -5,7 +5,7 @@ import { openOverlay } from '../../navigation/overlayStore';
 import { useSessionStore } from '../../session/sessionStore';
 import { showSnackbar } from '../../utils/snackbar';
 
-function createBlockOption(author) {
+export function createBlockOption(author) {
   const name = author.artist?.name ?? author.displayName;
   return {
     icon: Ban,

@@ -1,9 +1,11 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
 import { openScreen } from '../../navigation/actions';
+import { openOverlay } from '../../navigation/overlayStore';
 import { sizes, spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
+import { createBlockOption } from '../moderation/createContentOptions';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -68,13 +70,21 @@ function LeaderboardRow({ entry, maxSeconds, isViewer }) {
   const title = isViewer ? `${name} (you)` : name;
   const minutes = formatMinutes(entry.seconds);
   const color = isViewer ? 'primary' : 'onSurface';
+  const openOptions = () =>
+    openOverlay('OptionSheet', {
+      title: name,
+      options: [createBlockOption({ id: entry.userId, displayName: name })],
+    });
 
   return (
-    <View
-      accessible
-      role="listitem"
+    <Pressable
+      role={isViewer ? undefined : 'button'}
+      onPress={isViewer ? undefined : openOptions}
       aria-label={`No. ${entry.rank}, ${title}, ${minutes}`}
-      style={styles.row}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && !isViewer && styles.pressed,
+      ]}
     >
       <RowNumber value={entry.rank} color={color} />
       <Avatar name={name} size={40} />
@@ -98,7 +108,7 @@ function LeaderboardRow({ entry, maxSeconds, isViewer }) {
           style={styles.bar}
         />
       </View>
-    </View>
+    </Pressable>
   );
 }
 
@@ -121,16 +131,14 @@ export function Leaderboard({ report }) {
           message="Listeners are ranked by the minutes they play each week."
         />
       )}
-      <View role="list">
-        {leaderboard.map(entry => (
-          <LeaderboardRow
-            key={entry.userId}
-            entry={entry}
-            maxSeconds={leaderboard[0].seconds}
-            isViewer={entry.userId === viewerEntry?.userId}
-          />
-        ))}
-      </View>
+      {leaderboard.map(entry => (
+        <LeaderboardRow
+          key={entry.userId}
+          entry={entry}
+          maxSeconds={leaderboard[0].seconds}
+          isViewer={entry.userId === viewerEntry?.userId}
+        />
+      ))}
     </>
   );
 }
@@ -152,6 +160,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: 6,
   },
+  pressed: { opacity: 0.6 },
   rowBody: { flex: 1, gap: 6 },
   rowTexts: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   bar: { height: 4 },

@@ -22,7 +22,7 @@ function ArtistCard({ artist, overline, width }) {
       onPress={() => openScreen('Artist', { artistId: artist.id })}
       style={[styles.card, { width }]}
     >
-      <ArtworkBackdrop artwork={artist.artwork} scrimOpacities={[0.58, 0.66]} />
+      <ArtworkBackdrop artwork={artist.artwork} />
       <View style={styles.cardTop}>
         <Text variant="overline" numberOfLines={1} style={styles.overline}>
           {overline}

@@ -6,11 +6,12 @@ import { useColors } from '../../theme/useColors';
 
 /**
  * Fills its parent with blurred artwork under a scrim in the background
- * colour. scrimOpacities run from top to bottom at equal distances.
+ * colour. scrimOpacities run from top to bottom at equal distances. The
+ * default keeps onSurface text at a contrast of 4.5 over any artwork.
  */
 export function ArtworkBackdrop({
   artwork,
-  scrimOpacities = [0.6, 0.75],
+  scrimOpacities = [0.66, 0.72],
   style,
 }) {
   const { background } = useColors();
