@@ -1,7 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { LinkCard } from '../ui/LinkCard';
 import { Text } from '../ui/Text';
 import { BadgeArtwork } from './BadgeArtwork';
 import { showNewBadges, useNewBadges } from './newAwards';
@@ -15,32 +12,19 @@ export function NewBadgeCard({ style }) {
   const title = badges.length > 1 ? `${badges.length} new badges` : 'New badge';
   const names = badges.map(badge => badge.name).join(', ');
   return (
-    <Card
+    <LinkCard
       color="primaryContainer"
       label={`${title}: ${names}`}
       onPress={() => showNewBadges(badges)}
-      style={[styles.card, style]}
+      leading={<BadgeArtwork badge={badges[0]} size={48} />}
+      style={style}
     >
-      <BadgeArtwork badge={badges[0]} size={48} />
-      <View style={styles.texts}>
-        <Text variant="overline" color="primary">
-          {title}
-        </Text>
-        <Text variant="cardTitle" numberOfLines={2}>
-          {names}
-        </Text>
-      </View>
-      <Icon source={ChevronRight} size={18} color="primary" />
-    </Card>
+      <Text variant="overline" color="primary">
+        {title}
+      </Text>
+      <Text variant="cardTitle" numberOfLines={2}>
+        {names}
+      </Text>
+    </LinkCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 10,
-  },
-  texts: { flex: 1 },
-});

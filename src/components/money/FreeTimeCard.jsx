@@ -1,5 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
 import { isAdOffered, REWARD_MINUTES } from '../../ads/rules';
 import {
   useFreeMinutesLeft,
@@ -7,8 +5,7 @@ import {
 } from '../../hooks/useFreeMinutesLeft';
 import { openOverlay } from '../../navigation/overlayStore';
 import { formatCount } from '../../utils/format';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { LinkCard } from '../ui/LinkCard';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
 
@@ -28,40 +25,29 @@ export function FreeTimeCard({ style }) {
     : 'Ads pay the artists you play.';
 
   return (
-    <Card
+    <LinkCard
       color={canWatchAd ? 'primaryContainer' : 'surface'}
       label={`${title}. ${message}`}
       onPress={() => openOverlay('AdGate')}
-      style={[styles.card, style]}
+      leading={
+        <ProgressRing
+          size={44}
+          strokeWidth={4}
+          progress={minutesLeft / REWARD_MINUTES}
+        >
+          <Text variant="label" isTabular isFixedSize>
+            {minutesLeft}
+          </Text>
+        </ProgressRing>
+      }
+      style={style}
     >
-      <ProgressRing
-        size={44}
-        strokeWidth={4}
-        progress={minutesLeft / REWARD_MINUTES}
-      >
-        <Text variant="label" isTabular isFixedSize>
-          {minutesLeft}
-        </Text>
-      </ProgressRing>
-      <View style={styles.texts}>
-        <Text variant="rowTitle" weight="semibold">
-          {title}
-        </Text>
-        <Text variant="caption" color="onSurfaceVariant">
-          {message}
-        </Text>
-      </View>
-      <Icon source={ChevronRight} size={18} color="onSurfaceVariant" />
-    </Card>
+      <Text variant="rowTitle" weight="semibold">
+        {title}
+      </Text>
+      <Text variant="caption" color="onSurfaceVariant">
+        {message}
+      </Text>
+    </LinkCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 12,
-  },
-  texts: { flex: 1, gap: 1 },
-});
