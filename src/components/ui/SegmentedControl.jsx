@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { radii } from '../../theme/tokens';
-import { useColors } from '../../theme/useColors';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** @param {{ options: { value: string, label: string }[] }} props */
 export function SegmentedControl({ options, value, onChange, style }) {
-  const colors = useColors();
+  const { colors, dark: isDark } = useTheme();
+  // In the dark theme, surface is as dark as the track.
+  const selectedColor = isDark ? colors.primaryContainer : colors.surface;
   return (
     <View
       role="tablist"
@@ -23,7 +25,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isSelected && { backgroundColor: colors.surface },
+              isSelected && { backgroundColor: selectedColor },
             ]}
           >
             <Text
