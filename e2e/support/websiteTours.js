@@ -1,6 +1,7 @@
 // Each tour visits pages and states of the website and calls inspect(name) at every one.
 // The accessibility test and the screenshots share them.
 import { createUniqueEmail } from '../../dev/createFixtureClient';
+import { STUDIO_TOURS } from './studioTours';
 import { createDemoSession, expect, fixtures } from './test';
 import {
   chooseTrackMenuItem,
@@ -213,4 +214,5 @@ export const WEBSITE_TOURS = {
   library: visitLibrary,
   player: visitPlayer,
   'free tier': visitFreeTier,
+  ...STUDIO_TOURS,
 };

@@ -29,7 +29,7 @@ def normalize_account_holder(text: str) -> str:
     account_holder = " ".join(text.split())
     if not 0 < len(account_holder) <= ACCOUNT_HOLDER_MAX_LENGTH:
         raise ServiceError(
-            code="invalid_account_holder",
+            code="account_holder_invalid",
             message=f"Enter the account's name, in up to {ACCOUNT_HOLDER_MAX_LENGTH} characters.",
         )
     return account_holder
@@ -39,7 +39,7 @@ def normalize_account_number(text: str) -> str:
     account_number = SEPARATOR_PATTERN.sub("", text).upper()
     if not re.fullmatch(r"[A-Z0-9]{4,34}", account_number):
         raise ServiceError(
-            code="invalid_account_number",
+            code="account_number_invalid",
             message="An account number or IBAN has 4 to 34 letters and digits.",
         )
     return account_number
@@ -49,7 +49,7 @@ def normalize_bank_code(text: str) -> str:
     bank_code = SEPARATOR_PATTERN.sub("", text).upper()
     if not re.fullmatch(r"[A-Z0-9]{6,11}", bank_code):
         raise ServiceError(
-            code="invalid_bank_code",
+            code="bank_code_invalid",
             message="A routing number or BIC has 6 to 11 letters and digits.",
         )
     return bank_code

@@ -44,6 +44,10 @@ class Show(models.Model):
         return f"{self.artist} at {self.venue_name}"
 
     @property
+    def has_venue_coordinates(self) -> bool:
+        return (self.lat, self.lng) != (self.port.lat, self.port.lng)
+
+    @property
     def chat_opens_at(self) -> datetime:
         return self.starts_at - CHAT_DURATION_BEFORE_START
 

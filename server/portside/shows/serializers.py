@@ -44,15 +44,12 @@ class ShowDetailSerializer(ShowSerializer):
     ticket_url = serializers.CharField(allow_blank=True)
     lat = serializers.FloatField()
     lng = serializers.FloatField()
-    has_venue_coordinates = serializers.SerializerMethodField(
+    has_venue_coordinates = serializers.BooleanField(
         help_text="False when lat and lng are the port's centre, because the artist gave none."
     )
     chat_opens_at = serializers.DateTimeField()
     chat_closes_at = serializers.DateTimeField()
     calendar_url = serializers.SerializerMethodField()
-
-    def get_has_venue_coordinates(self, show: Show) -> bool:
-        return (show.lat, show.lng) != (show.port.lat, show.port.lng)
 
     def get_calendar_url(self, show: Show) -> str:
         return f"{settings.PUBLIC_URL}{reverse('show-calendar', args=[show.id])}"

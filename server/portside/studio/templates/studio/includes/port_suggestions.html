@@ -1,0 +1,3 @@
+{% load static %}
+<datalist id="port-suggestions"></datalist>
+<script type="module" src="{% static 'studio/portSuggestions.js' %}"></script>
