@@ -26,5 +26,5 @@ export function Comment({ message }) {
 
 const styles = StyleSheet.create({
   comment: { paddingHorizontal: spacing.page, paddingBottom: 8 },
-  content: { gap: 4, marginTop: -10, marginLeft: AVATAR_SIZE + 10 },
+  content: { gap: 4, marginTop: -7, marginLeft: AVATAR_SIZE + 10 },
 });

@@ -5,14 +5,14 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** States a condition that the user cannot change here. color tints the icon. */
-export function Notice({ icon, title, message, color = 'primary', style }) {
+export function Notice({ icon, title, message, color = 'primary' }) {
   const colors = useColors();
   const frameStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.divider,
   };
   return (
-    <View accessible role="status" style={[styles.notice, frameStyle, style]}>
+    <View accessible role="status" style={[styles.notice, frameStyle]}>
       <Icon source={icon} size={20} color={color} />
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>

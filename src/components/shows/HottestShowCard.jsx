@@ -1,9 +1,10 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { ThemeScope } from '../../theme/ThemeScope';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { Artwork } from '../ui/Artwork';
 import { ArtworkBackdrop } from '../ui/ArtworkBackdrop';
+import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { describeShow, formatAttendance, formatVenueTime } from './formatShow';
 import { HotVoteButton } from './HotVoteButton';
@@ -13,7 +14,7 @@ const OVERLINE = 'Hottest this month';
 export function HottestShowCard({ show, hasCity }) {
   const { artwork, name } = show.artist;
   return (
-    <View style={styles.card}>
+    <Card style={styles.card}>
       <ThemeScope name="dark">
         <ArtworkBackdrop artwork={artwork} scrimOpacities={[0.68, 0.86]} />
         <Pressable
@@ -41,7 +42,7 @@ export function HottestShowCard({ show, hasCity }) {
           </ThemeScope>
         </View>
       </ThemeScope>
-    </View>
+    </Card>
   );
 }
 
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
   card: {
     marginHorizontal: spacing.page,
     marginTop: 14,
-    borderRadius: radii.card,
+    padding: 0,
     overflow: 'hidden',
   },
   summary: {

@@ -7,6 +7,8 @@ import { DateTile } from './DateTile';
 import { describeShow, formatVenueTime, RSVP_LABELS } from './formatShow';
 import { HotVoteButton } from './HotVoteButton';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function formatStatus(show) {
   if (show.cancelledAt) {
     return 'Cancelled';
@@ -29,7 +31,10 @@ export function ShowListItem({ show, hasCity, isArtistHidden }) {
   const { venueName, port } = show;
   const venue = hasCity ? `${venueName}, ${port.city}` : venueName;
   const weekday = formatVenueTime(show, 'weekday');
-  const time = formatVenueTime(show, 'time');
+  const time = `${weekday} ${formatVenueTime(show, 'time')}`.replace(
+    /\s/g,
+    NO_BREAK_SPACE,
+  );
   const status = formatStatus(show);
 
   return (
@@ -49,7 +54,7 @@ export function ShowListItem({ show, hasCity, isArtistHidden }) {
             {isArtistHidden ? venueName : show.artist.name}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
-            {isArtistHidden ? port.city : venue} · {weekday}&nbsp;{time}
+            {isArtistHidden ? port.city : venue} · {time}
           </Text>
           {status !== '' && (
             <Text

@@ -38,7 +38,7 @@ function StatusNotice({ show }) {
       <Notice
         icon={History}
         title="This show is over"
-        message="You can still read the chat and leave a comment."
+        message="Comments are still open."
       />
     );
   }
