@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getInstantAfterHours } from '../../dev/createSceneFixtures';
-import { pressButton } from '../support/account';
-import { uploadPlay } from '../support/browse';
-import { createTestServices, fixtures } from '../support/runtime';
+import { pressButton, renderWithoutPurchaseLinks } from '../support/account';
+import { fixtures } from '../support/runtime';
 import { renderLink, scene, sendMessage } from '../support/scene';
 
 const LOCKED_TITLE = 'For Crew members only';
@@ -14,25 +13,12 @@ async function createMemberCrew() {
   return { session, artist, artistSession, board };
 }
 
-/** Returns services that see the server with SHOW_PURCHASE_LINKS switched off. */
-function createServicesWithoutPurchaseLinks() {
-  const services = createTestServices();
-  const { fetch } = services.network;
-  services.network.fetch = async request => {
-    const response = await fetch(request);
-    return request.url.endsWith('/me')
-      ? Response.json({ ...(await response.json()), showPurchaseLinks: false })
-      : response;
-  };
-  return services;
-}
-
 test('acceptance 11: the top listener opens the Crew Board after the weekly job', async () => {
   const session = await fixtures.createListener({ tier: 'paid' });
   const { artist, board } = await scene.createCrew();
   const artistSession = await scene.signInAsArtist(artist);
   await scene.postMessage(artistSession, board, 'Welcome aboard.');
-  await uploadPlay(session, artist.tracks[0]);
+  await fixtures.uploadPlay(session, artist.tracks[0]);
   await fixtures.postFixture('top-listeners', { artistId: artist.id });
   await fixtures.callApi(session, 'POST', '/me/badges/seen', {});
 
@@ -54,11 +40,8 @@ test('a non-member sees the locked state with the price', async () => {
 
 test('without purchase links, the Crew card has no price and no web link', async () => {
   const { artist } = await scene.createCrew();
-  const session = await fixtures.createListener();
-  session.user.showPurchaseLinks = false;
-  const services = createServicesWithoutPurchaseLinks();
 
-  await renderLink(`crews/${artist.id}`, { session, services });
+  await renderWithoutPurchaseLinks('CrewBoard', { artistId: artist.id });
 
   expect(await screen.findByText('The Crew')).toBeVisible();
   expect(screen.queryByText(/a month|Manage on web/)).toBeNull();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/account';
-import { findPortId, renderDetailScreen, uploadPlay } from '../support/browse';
+import { findPortId, renderDetailScreen } from '../support/browse';
 import { user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 import { renderTab, scene } from '../support/scene';
@@ -8,7 +8,7 @@ import { renderTab, scene } from '../support/scene';
 async function createArtistShow({ name, portId, playedBy }) {
   const artist = await fixtures.createArtist({ name });
   if (playedBy) {
-    await uploadPlay(playedBy, artist.tracks[0]);
+    await fixtures.uploadPlay(playedBy, artist.tracks[0]);
   }
   return scene.createShow({ artist, portId });
 }
