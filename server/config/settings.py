@@ -94,12 +94,13 @@ TEMPLATES = [
         "DIRS": env.list("TEMPLATE_DIRECTORIES", default=[]),
         "APP_DIRS": True,
         "OPTIONS": {
+            "builtins": ["portside.common.template_filters"],
             "context_processors": [
                 "django.template.context_processors.request",
                 "django.contrib.auth.context_processors.auth",
                 "django.contrib.messages.context_processors.messages",
                 "portside.website.context_processors.get_site_context",
-            ]
+            ],
         },
     }
 ]

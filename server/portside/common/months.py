@@ -15,3 +15,8 @@ def add_months(month: str, month_count: int) -> str:
     start = get_month_start(month)
     year, month_index = divmod(start.year * 12 + start.month - 1 + month_count, 12)
     return f"{year:04d}-{month_index + 1:02d}"
+
+
+def format_month_name(month: str) -> str:
+    """Format 2027-01 as January 2027."""
+    return get_month_start(month).strftime("%B %Y")

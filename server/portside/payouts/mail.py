@@ -11,7 +11,7 @@ from django.db.models import QuerySet
 from django.template.loader import render_to_string
 from django.utils import timezone
 
-from portside.common.months import get_month_start
+from portside.common.months import format_month_name
 from portside.payouts.artist_selectors import find_payout_details, render_statements_csv
 from portside.payouts.chunks import ROW_CHUNK_SIZE
 from portside.payouts.models import MonthlyLedger, Statement
@@ -85,7 +85,3 @@ def create_statement_mail(statement: Statement) -> EmailMessage:
     content = render_statements_csv(artist=artist, month=statement.month)
     message.attach(f"portside-{statement.month}.csv", content, "text/csv")
     return message
-
-
-def format_month_name(month: str) -> str:
-    return get_month_start(month).strftime("%B %Y")

@@ -1,4 +1,4 @@
-"""{% load website %}: icons, artwork and the formats that every page shares."""
+"""{% load website %}: icons, artwork and the parts of a track row."""
 
 from functools import cache
 from typing import Any
@@ -8,12 +8,9 @@ from lucide.templatetags.lucide import lucide
 
 from portside.catalog.models import Track
 from portside.catalog.selectors import is_crew_only
-from portside.common.money import format_cents
-from portside.common.months import get_month_start
 from portside.media.signing import get_artwork_paths
 
 register = template.Library()
-register.filter("format_cents", format_cents)
 
 
 @register.simple_tag(name="icon")
@@ -46,16 +43,3 @@ def format_duration(total_seconds: int) -> str:
     total_minutes, seconds = divmod(total_seconds, 60)
     hours, minutes = divmod(total_minutes, 60)
     return f"{hours}:{minutes:02d}:{seconds:02d}" if hours else f"{minutes}:{seconds:02d}"
-
-
-@register.filter
-def format_listening_time(total_seconds: int) -> str:
-    """Format 25,260 as 7 h 01 min, and less than an hour as minutes only."""
-    hours, minutes = divmod((total_seconds + 30) // 60, 60)
-    return f"{hours} h {minutes:02d} min" if hours else f"{minutes} min"
-
-
-@register.filter
-def format_month_name(month: str) -> str:
-    """Format 2027-01 as January 2027."""
-    return get_month_start(month).strftime("%B %Y")
