@@ -10,9 +10,14 @@ INVISIBLE_CATEGORIES = {"Cc", "Cf", "Zl", "Zp", "Zs"}
 SURROGATE_CATEGORY = "Cs"
 
 
-def clean_text(text: str, *, field_name: str, max_length: int, is_required: bool = True) -> str:
-    """Return text trimmed and with LF line endings, or raise an error coded by field_name."""
-    label = field_name.replace("_", " ")
+def clean_text(
+    text: str, *, field_name: str, max_length: int, is_required: bool = True, label: str = ""
+) -> str:
+    """Return text trimmed and with LF line endings, or raise an error coded by field_name.
+
+    label names the field in the user's message, and defaults to the words of field_name.
+    """
+    label = label or field_name.replace("_", " ")
     text = text.replace("\r\n", "\n").strip()
     if len(text) > max_length:
         raise ServiceError(
@@ -30,6 +35,8 @@ def clean_text(text: str, *, field_name: str, max_length: int, is_required: bool
     return text
 
 
-def clean_line(text: str, *, field_name: str, max_length: int) -> str:
+def clean_line(text: str, *, field_name: str, max_length: int, label: str = "") -> str:
     """Like clean_text, for required text on one line."""
-    return clean_text(" ".join(text.split()), field_name=field_name, max_length=max_length)
+    return clean_text(
+        " ".join(text.split()), field_name=field_name, max_length=max_length, label=label
+    )

@@ -4,6 +4,7 @@ from django.utils import timezone
 
 from portside.catalog.models import Artist
 from portside.common.errors import ServiceError
+from portside.common.text import clean_line
 from portside.payouts.models import ACCOUNT_HOLDER_MAX_LENGTH, PayoutDetails
 
 SEPARATOR_PATTERN = re.compile(r"[\s.-]")
@@ -26,13 +27,7 @@ def save_payout_details(
 
 
 def normalize_account_holder(text: str) -> str:
-    account_holder = " ".join(text.split())
-    if not 0 < len(account_holder) <= ACCOUNT_HOLDER_MAX_LENGTH:
-        raise ServiceError(
-            code="account_holder_invalid",
-            message=f"Enter the account's name, in up to {ACCOUNT_HOLDER_MAX_LENGTH} characters.",
-        )
-    return account_holder
+    return clean_line(text, field_name="account_holder", max_length=ACCOUNT_HOLDER_MAX_LENGTH)
 
 
 def normalize_account_number(text: str) -> str:

@@ -31,6 +31,7 @@ def test_creating_a_profile_sets_the_role(role, expected):
     [
         ({"is_human_made": False}, "certification_required"),
         ({"name": " \n"}, "name_required"),
+        ({"name": "\u200b"}, "name_required"),
         ({"name": "a" * 121}, "name_too_long"),
         ({"bio": "a" * 2001}, "bio_too_long"),
     ],

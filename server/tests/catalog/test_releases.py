@@ -37,7 +37,7 @@ def test_each_release_needs_the_certification():
     ("attributes", "code"),
     [
         ({"audio_path": ""}, "audio_not_ready"),
-        ({"album__title": ""}, "name_required"),
+        ({"album__title": ""}, "title_required"),
         ({"artist__status": "suspended"}, "artist_suspended"),
     ],
 )

@@ -4,20 +4,20 @@ from django.db import transaction
 
 from portside.catalog.models import Album, Artist, Track
 from portside.catalog.services.indexing import index_album
-from portside.catalog.services.validation import clean_name, require_active_artist
+from portside.catalog.services.validation import clean_album_title, require_active_artist
 from portside.common.errors import ServiceError
 
 
 def create_album(*, artist: Artist, title: str = "") -> Album:
     """Create a draft. An empty title is filled from the tags of the first upload."""
     require_active_artist(artist_id=artist.id)
-    title = clean_name(title, label="album title") if title.strip() else ""
+    title = clean_album_title(title) if title.strip() else ""
     return Album.objects.create(artist=artist, title=title)
 
 
 @transaction.atomic
 def rename_album(*, album: Album, title: str) -> None:
-    album.title = clean_name(title, label="album title")
+    album.title = clean_album_title(title)
     album.save(update_fields=["title"])
     index_album(album=album)
 

@@ -2,9 +2,9 @@ from django.db import transaction
 from django.utils import timezone
 
 from portside.accounts.models import Role, User
-from portside.catalog.models import BIO_MAX_LENGTH, Artist
+from portside.catalog.models import Artist
 from portside.catalog.services.indexing import index_artist
-from portside.catalog.services.validation import clean_name, require_certification
+from portside.catalog.services.validation import clean_artist_name, clean_bio, require_certification
 from portside.common.errors import ServiceError
 from portside.ports.models import Port
 
@@ -20,7 +20,7 @@ def create_artist(
         )
     artist = Artist.objects.create(
         user=user,
-        name=clean_name(name, label="artist name"),
+        name=clean_artist_name(name),
         bio=clean_bio(bio),
         home_port=home_port,
         human_certified_at=timezone.now(),
@@ -35,19 +35,8 @@ def create_artist(
 
 @transaction.atomic
 def update_artist(*, artist: Artist, name: str, bio: str, home_port: Port) -> None:
-    artist.name = clean_name(name, label="artist name")
+    artist.name = clean_artist_name(name)
     artist.bio = clean_bio(bio)
     artist.home_port = home_port
     artist.save(update_fields=["name", "bio", "home_port"])
     index_artist(artist=artist)
-
-
-def clean_bio(value: str) -> str:
-    # Browsers submit line breaks as CRLF but count each as one character.
-    bio = value.replace("\r\n", "\n").strip()
-    if len(bio) > BIO_MAX_LENGTH:
-        raise ServiceError(
-            code="bio_too_long",
-            message=f"Shorten the bio to {BIO_MAX_LENGTH:,} characters or fewer.",
-        )
-    return bio

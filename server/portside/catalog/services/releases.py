@@ -9,7 +9,7 @@ from django.utils import timezone
 from portside.catalog.models import Album, Artist, Track, TrackStatus
 from portside.catalog.services.indexing import index_album
 from portside.catalog.services.validation import (
-    clean_name,
+    clean_album_title,
     require_active_artist,
     require_certification,
 )
@@ -32,7 +32,7 @@ def publish_album(
     require_active_artist(artist_id=album.artist_id)
     require_certification(is_human_made=is_human_made)
     album.refresh_from_db()
-    clean_name(album.title, label="album title")
+    clean_album_title(album.title)
     draft_tracks = list(album.tracks.filter(status=TrackStatus.DRAFT).order_by("position"))
     require_audio(tracks=draft_tracks)
 

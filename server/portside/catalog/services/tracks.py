@@ -4,7 +4,7 @@ from django.db.models import Max
 from portside.catalog.audio_files import delete_audio_files
 from portside.catalog.models import Album, Track
 from portside.catalog.services.indexing import index_album
-from portside.catalog.services.validation import clean_name, require_active_artist
+from portside.catalog.services.validation import clean_track_title, require_active_artist
 from portside.common.errors import ServiceError
 
 MAX_ALBUM_TRACK_COUNT = 100
@@ -22,14 +22,14 @@ def create_track(*, album: Album, title: str) -> Track:
     return Track.objects.create(
         artist_id=album.artist_id,
         album=album,
-        title=clean_name(title, label="track title"),
+        title=clean_track_title(title),
         position=last_position + 1,
     )
 
 
 @transaction.atomic
 def rename_track(*, track: Track, title: str) -> None:
-    track.title = clean_name(title, label="track title")
+    track.title = clean_track_title(title)
     track.save(update_fields=["title"])
     index_album(album=track.album)
 

@@ -1,18 +1,22 @@
-from portside.catalog.models import NAME_MAX_LENGTH, Artist, ArtistStatus
+from portside.catalog.models import BIO_MAX_LENGTH, NAME_MAX_LENGTH, Artist, ArtistStatus
 from portside.common.errors import ServiceError
+from portside.common.text import clean_line, clean_text
 
 
-def clean_name(value: str, *, label: str, max_length: int = NAME_MAX_LENGTH) -> str:
-    """Return value on one line. label names the field in the user's error message."""
-    name = " ".join(value.split())
-    if not name:
-        raise ServiceError(code="name_required", message=f"Enter the {label}.")
-    if len(name) > max_length:
-        raise ServiceError(
-            code="name_too_long",
-            message=f"Shorten the {label} to {max_length} characters or fewer.",
-        )
-    return name
+def clean_album_title(title: str) -> str:
+    return clean_line(title, field_name="title", max_length=NAME_MAX_LENGTH, label="album title")
+
+
+def clean_track_title(title: str) -> str:
+    return clean_line(title, field_name="title", max_length=NAME_MAX_LENGTH, label="track title")
+
+
+def clean_artist_name(name: str) -> str:
+    return clean_line(name, field_name="name", max_length=NAME_MAX_LENGTH, label="artist name")
+
+
+def clean_bio(bio: str) -> str:
+    return clean_text(bio, field_name="bio", max_length=BIO_MAX_LENGTH, is_required=False)
 
 
 def require_certification(*, is_human_made: bool) -> None:
@@ -27,6 +31,6 @@ def require_active_artist(*, artist_id: int) -> None:
     if not Artist.objects.filter(id=artist_id, status=ArtistStatus.ACTIVE).exists():
         raise ServiceError(
             code="artist_suspended",
-            message="You can’t add or release music while your profile is suspended.",
+            message="You can’t add music or shows while your profile is suspended.",
             status_code=403,
         )

@@ -3,8 +3,8 @@ from django.db.models import F, Max
 
 from portside.accounts.models import User
 from portside.catalog.selectors import get_visible_track
-from portside.catalog.services.validation import clean_name
 from portside.common.errors import ServiceError
+from portside.common.text import clean_line
 from portside.library.events import broadcast_library_change
 from portside.library.models import PLAYLIST_NAME_MAX_LENGTH, Playlist, PlaylistEntry
 from portside.library.selectors import get_playlist
@@ -92,4 +92,4 @@ def get_entry(*, playlist: Playlist, track_id: int) -> PlaylistEntry:
 
 
 def clean_playlist_name(name: str) -> str:
-    return clean_name(name, label="playlist name", max_length=PLAYLIST_NAME_MAX_LENGTH)
+    return clean_line(name, field_name="name", max_length=PLAYLIST_NAME_MAX_LENGTH)

@@ -5,7 +5,8 @@ from datetime import datetime, timedelta
 from django.db import transaction
 from django.utils import timezone
 
-from portside.catalog.models import Artist, ArtistStatus
+from portside.catalog.models import Artist
+from portside.catalog.services.validation import require_active_artist
 from portside.common.errors import ServiceError
 from portside.common.text import clean_line, clean_text
 from portside.notifications.models import NotificationKind
@@ -39,7 +40,7 @@ def create_show(
 
     coordinates is pasted text. When it is blank, the pin is the centre of port.
     """
-    check_artist_active(artist=artist)
+    require_active_artist(artist_id=artist.id)
     recent_shows = artist.shows.filter(created_at__gt=timezone.now() - timedelta(days=1))
     if recent_shows.count() >= MAX_NEW_SHOWS_PER_DAY:
         raise ServiceError(
@@ -71,7 +72,7 @@ def update_show(
     ticket_url: str = "",
 ) -> Show:
     """Edit or reschedule a show. A new time or venue is announced to those with an RSVP."""
-    check_artist_active(artist=artist)
+    require_active_artist(artist_id=artist.id)
     original = get_own_show(artist=artist, show_id=show_id)
     check_show_active(show=original)
 
@@ -118,15 +119,6 @@ def cancel_show(*, artist: Artist, show_id: int) -> Show:
 def erase_artist_shows(*, artist: Artist) -> None:
     """Erase the text of every show of artist, for account deletion. Others' comments stay."""
     artist.shows.update(venue_name="", description="", ticket_url="")
-
-
-def check_artist_active(*, artist: Artist) -> None:
-    if artist.status != ArtistStatus.ACTIVE:
-        raise ServiceError(
-            code="artist_suspended",
-            message="You can't list or edit shows while your profile is suspended.",
-            status_code=403,
-        )
 
 
 def check_not_duplicate(*, show: Show) -> None:
