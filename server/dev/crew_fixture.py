@@ -9,9 +9,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from portside.accounts.services import get_or_create_user
+from portside.accounts.services import broadcast_account_change, get_or_create_user
 from portside.achievements.top_listeners import rank_artist_chunk
-from portside.billing.access import broadcast_account_change
 from portside.billing.services import record_payment
 from portside.catalog.models import Artist
 from portside.common.serializers import Serializer

@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from portside.accounts.models import SESSION_LIFETIME, Block, DeviceSession, User, normalize_email
 from portside.common.broadcast import broadcast_event
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError, ServiceError
 
 # A private channel that every socket joins and that is never forwarded to clients.
 ACCESS_CHANNEL = "access"
@@ -64,9 +64,7 @@ def block_user(*, user: User, blocked_user_id: int) -> None:
     if blocked_user_id == user.id:
         raise ServiceError(code="self_block", message="You can't block yourself.")
     if not User.objects.filter(id=blocked_user_id, deleted_at=None).exists():
-        raise ServiceError(
-            code="not_found", message="This account no longer exists.", status_code=404
-        )
+        raise NotFoundError("This account no longer exists.")
     if user.blocks.exclude(blocked=blocked_user_id).count() >= MAX_BLOCK_COUNT:
         raise ServiceError(
             code="too_many_blocks",
@@ -80,3 +78,8 @@ def block_user(*, user: User, blocked_user_id: int) -> None:
 def unblock_user(*, user: User, blocked_user_id: int) -> None:
     user.blocks.filter(blocked=blocked_user_id).delete()
     refresh_socket_access(user_id=user.id)
+
+
+def broadcast_account_change(*, user_id: int) -> None:
+    """Make the user's clients fetch GET /me again."""
+    broadcast_event(channel="account", user_id=user_id, event_type="account.changed")

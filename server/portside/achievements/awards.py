@@ -10,6 +10,7 @@ from portside.accounts.models import User
 from portside.achievements.challenges import measure_challenge_progress
 from portside.achievements.models import BadgeAward, BadgeId
 from portside.achievements.streaks import STREAK_GOAL_SECONDS, count_best_streak_days
+from portside.common.weeks import get_monday
 from portside.plays.models import DailyTotal, PlayedArtist
 from portside.plays.selectors import get_port_time_zone
 
@@ -95,4 +96,4 @@ def find_challenge_awards(
 def get_possible_week_starts(local_date: date) -> set[date]:
     """The date in a traveller's port can be a day before or after the phone's local_date."""
     port_dates = (local_date - timedelta(days=1), local_date + timedelta(days=1))
-    return {port_date - timedelta(days=port_date.weekday()) for port_date in port_dates}
+    return {get_monday(port_date) for port_date in port_dates}

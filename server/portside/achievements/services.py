@@ -7,10 +7,10 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from portside.accounts.models import User
+from portside.accounts.services import broadcast_account_change
 from portside.achievements.awards import find_new_awards
 from portside.achievements.models import BadgeAward, BadgeScan
-from portside.common.batching import batch_transaction
-from portside.common.broadcast import broadcast_event
+from portside.common.batching import batch_transaction, iterate_chunks
 from portside.notifications.models import NotificationKind
 from portside.notifications.services import notify_users
 from portside.plays.models import DailyTotal
@@ -43,8 +43,8 @@ def award_pending_badges() -> None:
     changed_days = DailyTotal.objects.filter(updated_at__gte=changed_since)
     user_ids = sorted(set(changed_days.values_list("user_id", flat=True).iterator()))
     active_users = User.objects.filter(is_active=True).select_related("port")
-    for index in range(0, len(user_ids), USER_CHUNK_SIZE):
-        users = list(active_users.filter(id__in=user_ids[index : index + USER_CHUNK_SIZE]))
+    for chunk_ids in iterate_chunks(user_ids, USER_CHUNK_SIZE):
+        users = list(active_users.filter(id__in=chunk_ids))
         if new_awards := find_new_awards(users=users, changed_since=changed_since):
             with batch_transaction():
                 BadgeAward.objects.bulk_create(new_awards, ignore_conflicts=True)
@@ -67,7 +67,7 @@ def announce_pending_awards() -> None:
                 is_announced=True
             )
             for user_id in {award.user_id for award in awards}:
-                broadcast_event(channel="account", user_id=user_id, event_type="account.changed")
+                broadcast_account_change(user_id=user_id)
 
 
 def notify_award_holders(*, awards: Collection[BadgeAward]) -> None:

@@ -15,7 +15,7 @@ from portside.achievements.ranking import (
 )
 from portside.catalog.models import Artist
 from portside.catalog.selectors import list_visible_artists
-from portside.common.batching import batch_transaction
+from portside.common.batching import batch_transaction, iterate_chunks
 from portside.common.weeks import get_week_start
 from portside.crews.models import Crew, CrewMember, MembershipSource
 
@@ -61,8 +61,7 @@ def rank_artist_chunk(
         for user_id in select_top_listeners(artist_id=artist_id, seconds_by_user=seconds_by_user)
     ]
     valid_until = timezone.now() + AWARD_LIFETIME + RENEWAL_OVERLAP
-    for index in range(0, len(winners), WINNER_CHUNK_SIZE):
-        winner_chunk = winners[index : index + WINNER_CHUNK_SIZE]
+    for winner_chunk in iterate_chunks(winners, WINNER_CHUNK_SIZE):
         with batch_transaction():
             award_top_badges(winners=winner_chunk, valid_until=valid_until)
             grant_crew_access(winners=winner_chunk, valid_until=valid_until)

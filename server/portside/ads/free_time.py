@@ -7,8 +7,8 @@ from django.db import transaction
 from django.db.models import F
 
 from portside.accounts.models import Tier, User
+from portside.accounts.services import broadcast_account_change
 from portside.ads.models import RewardUsage
-from portside.common.broadcast import broadcast_event
 from portside.common.errors import ServiceError
 
 REWARD_SECONDS = 30 * 60
@@ -65,7 +65,7 @@ def grant_reward_time(*, user: User) -> None:
         user=user, defaults={"stream_url_count": 0, "tolerance_seconds_left": TOLERANCE_SECONDS}
     )
     user.refresh_from_db(fields=["free_seconds_left"])
-    broadcast_event(channel="account", user_id=user.id, event_type="account.changed")
+    broadcast_account_change(user_id=user.id)
 
 
 def authorize_free_stream(*, user: User) -> None:
@@ -89,4 +89,4 @@ def authorize_free_stream(*, user: User) -> None:
         if usage.stream_url_count >= MAX_STREAM_URLS_PER_REWARD:
             free_time.seconds_left = 0
             save_free_time(user=user, free_time=free_time)
-            broadcast_event(channel="account", user_id=user.id, event_type="account.changed")
+            broadcast_account_change(user_id=user.id)

@@ -8,7 +8,6 @@ from django.utils import timezone
 from portside.accounts.models import User
 from portside.ads.free_time import (
     FreeTime,
-    authorize_free_stream,
     get_free_time,
     grant_reward_time,
 )
@@ -20,8 +19,6 @@ from portside.ads.selectors import (
 )
 from portside.billing.booking import get_booking_month, get_last_closed_month
 from portside.common.errors import ServiceError
-
-__all__ = ["authorize_free_stream", "issue_ad_view", "verify_ad_view"]
 
 RESERVATION_LIFETIME = timedelta(minutes=15)
 

@@ -4,10 +4,10 @@ from django.db import transaction
 from django.utils import timezone
 
 from portside.accounts.models import User
+from portside.accounts.services import broadcast_account_change
 from portside.billing.models import Payment, Subscription
 from portside.billing.periods import compute_coverage
 from portside.common.batching import batch_transaction
-from portside.common.broadcast import broadcast_event
 from portside.crews.models import CrewMember, MembershipSource
 
 LAPSE_CHUNK_SIZE = 200
@@ -66,7 +66,3 @@ def broadcast_lapses() -> None:
             lapsed.filter(id__in=user_ids_by_id).update(is_lapse_broadcast=True)
             for user_id in set(user_ids_by_id.values()):
                 broadcast_account_change(user_id=user_id)
-
-
-def broadcast_account_change(*, user_id: int) -> None:
-    broadcast_event(channel="account", user_id=user_id, event_type="account.changed")

@@ -4,7 +4,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from portside.catalog.models import Album, Artist, ArtistStatus, Track, TrackStatus
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError
 
 
 class AlbumDetail(NamedTuple):
@@ -34,7 +34,7 @@ def list_visible_artists() -> QuerySet[Artist]:
 def get_visible_track(*, track_id: int) -> Track:
     track = list_visible_tracks().filter(id=track_id).first()
     if track is None:
-        raise ServiceError(code="not_found", message="This track isn’t available.", status_code=404)
+        raise NotFoundError("This track isn’t available.")
     return track
 
 
@@ -42,7 +42,7 @@ def get_album_detail(*, album_id: int) -> AlbumDetail:
     """Return a visible album with its visible tracks in track order."""
     tracks = list(list_visible_tracks().filter(album_id=album_id).order_by("position", "id"))
     if not tracks:
-        raise ServiceError(code="not_found", message="This album isn’t available.", status_code=404)
+        raise NotFoundError("This album isn’t available.")
     album = tracks[0].album
     album.artist = tracks[0].artist
     return AlbumDetail(album, tracks)

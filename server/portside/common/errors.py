@@ -17,6 +17,11 @@ class ServiceError(APIException):
         self.status_code = status_code
 
 
+class NotFoundError(ServiceError):
+    def __init__(self, message: str) -> None:
+        super().__init__(code="not_found", message=message, status_code=404)
+
+
 class CamelCaseExceptionFormatter(ExceptionFormatter):
     def get_errors(self) -> list[Error]:
         errors = super().get_errors()

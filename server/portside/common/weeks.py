@@ -4,9 +4,13 @@ from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 
+def get_monday(day: date) -> date:
+    """Return the first date of the week that contains day."""
+    return day - timedelta(days=day.weekday())
+
+
 def get_week_start(*, instant: datetime, time_zone: str) -> date:
-    local_date = instant.astimezone(ZoneInfo(time_zone)).date()
-    return local_date - timedelta(days=local_date.weekday())
+    return get_monday(instant.astimezone(ZoneInfo(time_zone)).date())
 
 
 def get_week_range(*, week_start: date, time_zone: str) -> tuple[datetime, datetime]:

@@ -4,7 +4,7 @@ from django.utils import timezone
 from portside.accounts.models import User
 from portside.catalog.models import Artist, Track
 from portside.catalog.selectors import list_visible_artists, list_visible_tracks
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError, ServiceError
 from portside.crews.models import CrewMember
 
 
@@ -27,7 +27,7 @@ def get_accessible_crew_artist(*, user: User, artist_id: int) -> Artist:
     """Return the artist of a Crew that user may enter, or raise a 404 or 403 ServiceError."""
     artist = list_visible_artists().filter(id=artist_id).first()
     if artist is None:
-        raise ServiceError(code="not_found", message="This Crew isn't available.", status_code=404)
+        raise NotFoundError("This Crew isn't available.")
     if not has_crew_access(user=user, artist_id=artist_id):
         raise ServiceError(
             code="crew_only", message=f"This is for {artist.name}'s Crew only.", status_code=403

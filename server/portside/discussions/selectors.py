@@ -4,7 +4,7 @@ from django.db.models import Count, Q, QuerySet
 
 from portside.accounts.models import Block, User
 from portside.catalog.models import Artist
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError
 from portside.crews.selectors import get_accessible_crew_artist
 from portside.discussions.models import Message, ParentType, TalkPost, TalkTag
 from portside.discussions.tags import normalize_tag
@@ -19,8 +19,8 @@ POPULAR_TAG_POST_COUNT = 300
 Parent = Show | TalkPost | Artist
 
 
-def create_not_found_error() -> ServiceError:
-    return ServiceError(code="not_found", message="This post isn't available.", status_code=404)
+def create_not_found_error() -> NotFoundError:
+    return NotFoundError("This post isn't available.")
 
 
 def create_unblocked_filter(*, user: User) -> Q:

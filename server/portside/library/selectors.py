@@ -7,7 +7,7 @@ from django.utils import timezone
 from portside.accounts.models import DeviceSession, User
 from portside.catalog.models import ArtistStatus, Track
 from portside.catalog.selectors import list_visible_tracks
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError
 from portside.crews.selectors import get_crew_artist_ids
 from portside.library.models import Download, DownloadAvailability, Like, Playlist
 
@@ -47,9 +47,7 @@ def list_playlists(*, user: User) -> QuerySet[Playlist]:
 def get_playlist(*, user: User, playlist_id: int) -> Playlist:
     playlist = user.playlists.filter(id=playlist_id).first()
     if playlist is None:
-        raise ServiceError(
-            code="not_found", message="This playlist no longer exists.", status_code=404
-        )
+        raise NotFoundError("This playlist no longer exists.")
     return playlist
 
 

@@ -10,7 +10,7 @@ from django.db.models import QuerySet
 from portside.accounts.models import User
 from portside.ads.models import SponsorAd
 from portside.catalog.models import Artist, ArtistStatus, Track, TrackStatus
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError
 from portside.discussions.models import Message, TalkPost
 from portside.moderation.models import TargetType
 from portside.shows.models import Show
@@ -122,5 +122,5 @@ def get_target(*, key: TargetKey) -> Target:
     return target
 
 
-def create_not_found_error() -> ServiceError:
-    return ServiceError(code="not_found", message="This is no longer available.", status_code=404)
+def create_not_found_error() -> NotFoundError:
+    return NotFoundError("This is no longer available.")

@@ -8,8 +8,7 @@ from django.db.models import Max
 from django.utils import timezone
 
 from portside.billing.models import ClosedMonth
-from portside.common.batching import batch_transaction
-from portside.payouts.chunks import iterate_chunks
+from portside.common.batching import batch_transaction, iterate_chunks
 from portside.payouts.earnings import sum_stored_earnings
 from portside.payouts.ledgers import compute_ledgers, iterate_user_id_chunks
 from portside.payouts.models import CrewFeeLine, DueRefund, MonthlyLedger, PayoutLine, Statement

@@ -10,9 +10,8 @@ from django.db.models import Count
 from django.utils import timezone
 
 from portside.accounts.models import User
-from portside.common.batching import batch_transaction
+from portside.common.batching import batch_transaction, iterate_chunks
 from portside.common.months import add_months, format_month
-from portside.payouts.chunks import iterate_chunks
 from portside.payouts.earnings import EarningsTotals, add_earnings
 from portside.payouts.ledgers import compute_ledgers, iterate_user_id_chunks
 from portside.payouts.models import ArtistEstimate, PortAudience

@@ -11,9 +11,9 @@ from django.db.models import QuerySet
 from django.template.loader import render_to_string
 from django.utils import timezone
 
+from portside.common.batching import ROW_CHUNK_SIZE
 from portside.common.months import format_month_name
 from portside.payouts.artist_selectors import find_payout_details, render_statements_csv
-from portside.payouts.chunks import ROW_CHUNK_SIZE
 from portside.payouts.models import MonthlyLedger, Statement
 from portside.payouts.selectors import get_ledger_detail
 

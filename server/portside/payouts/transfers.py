@@ -9,9 +9,8 @@ from django.db.models import F, Q, QuerySet, Sum
 from django.utils import timezone
 
 from portside.catalog.models import ArtistStatus
-from portside.common.batching import batch_transaction
+from portside.common.batching import batch_transaction, iterate_chunks
 from portside.common.money import format_decimal
-from portside.payouts.chunks import iterate_chunks
 from portside.payouts.models import PayoutDetails, Statement, Transfer, TransferStatus
 from portside.payouts.schedule import get_last_finished_month, get_month_end
 

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo, available_timezones
 
 from portside.accounts.models import User
 from portside.ads.free_time import FreeTime, get_free_time, save_free_time
-from portside.billing.booking import get_booking_month, get_last_closed_month
+from portside.billing.booking import get_booking_month, get_last_closed_month, is_month_closed
 from portside.plays.models import MIN_COUNTED_SECONDS, DailyTotal, PlayEvent, PlayExtension
 from portside.plays.reports import PlayReport
 from portside.plays.selectors import get_port_time_zone
@@ -126,7 +126,7 @@ class PlayBatch:
         return get_booking_month(occurred_at=started_at, last_closed_month=self.last_closed_month)
 
     def is_closed(self, month: str) -> bool:
-        return self.last_closed_month is not None and month <= self.last_closed_month
+        return is_month_closed(month=month, last_closed_month=self.last_closed_month)
 
     def is_paid_at(self, instant: datetime) -> bool:
         return any(start <= instant < end for start, end in self.paid_periods)

@@ -4,7 +4,7 @@ from typing import Any
 from django.db import transaction
 
 from portside.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
-from portside.billing.access import broadcast_account_change
+from portside.accounts.services import broadcast_account_change
 from portside.common.errors import ServiceError
 from portside.common.text import clean_line
 from portside.notifications.models import MUTABLE_KINDS

@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 from django.db import connection, transaction
 
+from portside.common.batching import iterate_chunks
 from portside.search.models import SearchEntry
 from portside.search.normalization import collect_indexed_tokens, join_words
 from portside.search.terms import KIND_CODES, Field, format_term
@@ -75,8 +76,7 @@ def index_documents(*, kind: str, documents: Iterable[Document]) -> None:
     document_ids = [row.document_id for row in rows]
     with transaction.atomic(), connection.cursor() as cursor:
         # SQLite limits the number of parameters in one statement.
-        for start in range(0, len(document_ids), DELETE_BATCH_SIZE):
-            batch_ids = document_ids[start : start + DELETE_BATCH_SIZE]
+        for batch_ids in iterate_chunks(document_ids, DELETE_BATCH_SIZE):
             SearchEntry.objects.filter(kind=kind, document_id__in=batch_ids).delete()
         cursor.execute(INSERT_SQL, [json.dumps(rows)])
 

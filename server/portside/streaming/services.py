@@ -8,7 +8,7 @@ from portside.accounts.models import User
 from portside.ads.free_time import authorize_free_stream
 from portside.catalog.audio_files import get_audio_storage_path
 from portside.catalog.models import AudioQuality, Track
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError
 from portside.library.access import get_downloadable_track, get_playable_track
 from portside.media.signing import FILE_URL_LIFETIME, SignedUrl, create_file_url
 
@@ -35,9 +35,7 @@ def create_download_url(
     try:
         byte_count = default_storage.size(storage_path)
     except FileNotFoundError as error:
-        raise ServiceError(
-            code="not_found", message="This track’s audio isn’t available.", status_code=404
-        ) from error
+        raise NotFoundError("This track’s audio isn’t available.") from error
     return DownloadUrl(*sign_audio_url(request=request, track=track, quality=quality), byte_count)
 
 

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from portside.catalog.models import Track
 from portside.catalog.selectors import list_visible_tracks
-from portside.common.batching import batch_transaction
+from portside.common.batching import batch_transaction, iterate_chunks
 from portside.crews.selectors import list_active_memberships
 from portside.notifications.models import NotificationKind
 from portside.notifications.services import notify_users
@@ -31,10 +31,10 @@ def notify_crew(*, tracks: list[Track]) -> None:
     memberships = list_active_memberships().filter(artist=artist).exclude(user=artist.user_id)
     user_ids = list(memberships.values_list("user_id", flat=True).distinct())
     is_single = len(tracks) == 1
-    for start in range(0, len(user_ids), RECIPIENT_CHUNK_SIZE):
+    for recipient_ids in iterate_chunks(user_ids, RECIPIENT_CHUNK_SIZE):
         with batch_transaction():
             notify_users(
-                user_ids=user_ids[start : start + RECIPIENT_CHUNK_SIZE],
+                user_ids=recipient_ids,
                 kind=NotificationKind.EARLY_TRACK,
                 title=f"Early {'track' if is_single else 'tracks'} from {artist.name}",
                 body=f"Hear “{first_track.title if is_single else first_track.album.title}” first.",

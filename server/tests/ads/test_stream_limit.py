@@ -1,8 +1,7 @@
 import pytest
 
-from portside.ads.free_time import get_free_time, grant_reward_time
+from portside.ads.free_time import authorize_free_stream, get_free_time, grant_reward_time
 from portside.ads.models import RewardUsage
-from portside.ads.services import authorize_free_stream
 from portside.common.errors import ServiceError
 from tests.ads.helpers import create_ad, get_unavailable_reason
 from tests.factories import UserFactory

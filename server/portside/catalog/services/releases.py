@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from django.db import transaction
 from django.utils import timezone
 
+from portside.catalog.events import broadcast_catalog_change
 from portside.catalog.models import Album, Artist, Track, TrackStatus
 from portside.catalog.services.indexing import index_album
 from portside.catalog.services.validation import (
@@ -13,7 +14,6 @@ from portside.catalog.services.validation import (
     require_active_artist,
     require_certification,
 )
-from portside.common.broadcast import broadcast_event
 from portside.common.errors import ServiceError
 
 MIN_RELEASE_YEAR = 1900
@@ -100,15 +100,11 @@ def change_track_status(
     tracks = album.tracks.filter(status=source)
     if track is not None:
         tracks = tracks.filter(id=track.id)
-    track_ids = [str(track_id) for track_id in tracks.values_list("id", flat=True)]
+    track_ids = list(tracks.values_list("id", flat=True))
     if not track_ids:
         return
     tracks.update(status=target)
-    broadcast_event(
-        channel="catalog",
-        event_type="catalog.changed",
-        data={"track_ids": track_ids, "artist_id": str(album.artist_id)},
-    )
+    broadcast_catalog_change(artist_id=album.artist_id, track_ids=track_ids)
 
 
 def require_audio(*, tracks: list[Track]) -> None:

@@ -12,7 +12,7 @@ from portside.catalog.selectors import (
     list_visible_artists,
     list_visible_tracks,
 )
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError
 from portside.common.money import format_cents
 from portside.crews.models import Crew
 from portside.crews.selectors import has_crew_access
@@ -45,9 +45,7 @@ def get_artist_profile(*, artist_id: int, viewer: User | None) -> ArtistProfile:
     """Without a viewer, crew and percentile are None and shows carry no viewer state."""
     artist = list_visible_artists().select_related("home_port").filter(id=artist_id).first()
     if artist is None:
-        raise ServiceError(
-            code="not_found", message="This artist isn’t available.", status_code=404
-        )
+        raise NotFoundError("This artist isn’t available.")
     tracks = list_visible_tracks().filter(artist=artist)
     albums = list_visible_albums().filter(artist=artist)
     shows = list_upcoming_shows().filter(artist=artist)

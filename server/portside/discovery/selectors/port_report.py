@@ -8,7 +8,7 @@ from django.utils import timezone
 from portside.accounts.models import User
 from portside.catalog.models import Artist, ArtistStatus
 from portside.common.errors import ServiceError
-from portside.common.weeks import get_week_range, get_week_start
+from portside.common.weeks import get_monday, get_week_range, get_week_start
 from portside.discovery.selectors.leaderboard import Leaderboard, get_leaderboard
 from portside.discussions.models import TalkPost
 from portside.discussions.selectors import list_posts
@@ -57,7 +57,7 @@ class PortReport:
 def get_port_report(*, port: Port, viewer: User, day: date | None = None) -> PortReport:
     """Return the report of the week that contains day, by default the current week of port."""
     current_week_start = get_week_start(instant=timezone.now(), time_zone=port.time_zone)
-    week_start = day - timedelta(days=day.weekday()) if day else current_week_start
+    week_start = get_monday(day) if day else current_week_start
     if not EARLIEST_DATE <= week_start <= current_week_start:
         raise ServiceError(code="week_out_of_range", message="There’s no report for that week.")
     starts_at, ends_at = get_week_range(week_start=week_start, time_zone=port.time_zone)

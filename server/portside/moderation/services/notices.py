@@ -13,13 +13,13 @@ RESTRICTION_TITLES: dict[str, str] = {
     Action.SUSPEND: "Your artist profile was suspended",
     Action.BAN: "You can no longer post on Portside",
 }
-RELEASE_TITLES: dict[str, str] = {
+LIFTED_RESTRICTION_TITLES: dict[str, str] = {
     Action.DISMISS: "We reviewed “{title}”, and it stays on Portside",
     Action.UNHIDE: "“{title}” is no longer hidden",
     Action.REINSTATE: "Your artist profile was reinstated",
     Action.UNBAN: "You can post on Portside again",
 }
-TITLES = RESTRICTION_TITLES | RELEASE_TITLES
+TITLES = RESTRICTION_TITLES | LIFTED_RESTRICTION_TITLES
 
 
 def notify_owner(*, decision: Decision, target: Target) -> None:

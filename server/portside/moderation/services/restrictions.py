@@ -1,13 +1,12 @@
 """The effect of each decision on the moderated rows."""
 
-from collections.abc import Iterable
-
 from django.utils import timezone
 
 from portside.accounts.models import User
+from portside.accounts.services import broadcast_account_change
 from portside.ads.models import SponsorAd
+from portside.catalog.events import broadcast_catalog_change
 from portside.catalog.models import Artist, ArtistStatus, Track, TrackStatus
-from portside.common.broadcast import broadcast_event
 from portside.discussions.models import Message, TalkPost
 from portside.discussions.services import erase_message, erase_post
 from portside.moderation.targets import TargetRow
@@ -41,7 +40,7 @@ def set_restriction(*, row: TargetRow, is_restricted: bool) -> None:
         case User():
             row.posting_banned_at = timezone.now() if is_restricted else None
             row.save(update_fields=["posting_banned_at"])
-            broadcast_event(channel="account", user_id=row.id, event_type="account.changed")
+            broadcast_account_change(user_id=row.id)
 
 
 def set_flag(*, row: TargetRow, is_flagged: bool) -> None:
@@ -49,11 +48,3 @@ def set_flag(*, row: TargetRow, is_flagged: bool) -> None:
     if isinstance(row, TalkPost | Message):
         row.flagged = is_flagged
         row.save(update_fields=["flagged"])
-
-
-def broadcast_catalog_change(*, artist_id: int, track_ids: Iterable[int]) -> None:
-    broadcast_event(
-        channel="catalog",
-        event_type="catalog.changed",
-        data={"track_ids": [str(track_id) for track_id in track_ids], "artist_id": str(artist_id)},
-    )

@@ -9,7 +9,7 @@ from django.views.decorators.http import require_POST, require_safe
 from portside.billing import services as billing
 from portside.catalog.models import Artist
 from portside.catalog.selectors import list_visible_artists
-from portside.common.errors import ServiceError
+from portside.common.errors import NotFoundError
 from portside.crews.models import Crew, MembershipSource
 from portside.crews.selectors import count_crew_members, list_active_memberships, list_early_tracks
 from portside.website.authentication import (
@@ -28,7 +28,7 @@ def show_crew(request: HttpRequest, artist_id: int) -> HttpResponse:
     crews = Crew.objects.filter(artist__in=list_visible_artists()).select_related("artist")
     crew = crews.filter(artist=artist_id).first()
     if crew is None:
-        raise ServiceError(code="not_found", message="This Crew isn’t available.", status_code=404)
+        raise NotFoundError("This Crew isn’t available.")
     user = find_signed_in_user(request)
     badge_memberships = list_active_memberships().filter(
         artist=crew.artist, source=MembershipSource.TOP_LISTENER
