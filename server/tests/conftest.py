@@ -3,7 +3,7 @@ import json
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import create_api_client, create_browser_client
+from tests.helpers import create_api_client, create_browser_client, parse_time
 
 
 @pytest.fixture(autouse=True)
@@ -35,3 +35,21 @@ def broadcasts(monkeypatch):
         lambda *, group_name, message: sent.append((group_name, json.loads(message["text"]))),
     )
     return sent
+
+
+@pytest.fixture
+def staff_client(client):
+    """A superuser who has logged in to the admin with a password."""
+    client.force_login(UserFactory(is_staff=True, is_superuser=True))
+    return client
+
+
+@pytest.fixture
+def set_time(time_machine):
+    """Freeze the clock on 15 January 2027, and return a function that moves it."""
+
+    def move_clock(text):
+        time_machine.move_to(parse_time(text), tick=False)
+
+    move_clock("2027-01-15")
+    return move_clock

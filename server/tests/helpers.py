@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime
 from threading import Barrier
 
 from django.db import connection
@@ -43,3 +44,7 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def parse_time(text):
+    return datetime.fromisoformat(text).replace(tzinfo=UTC)

@@ -1,13 +1,4 @@
-import pytest
-
-from portside.accounts.models import User
 from tests.factories import UserFactory
-
-
-@pytest.fixture
-def staff_client(client):
-    client.force_login(User.objects.create_superuser("staff@example.com"))
-    return client
 
 
 def test_staff_find_a_user_by_email(staff_client):

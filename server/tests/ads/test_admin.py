@@ -1,19 +1,11 @@
-import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from rest_framework.test import APIClient
 
 from dev.ads import generate_video
 from portside.ads.models import SponsorAd
 from tests.ads.helpers import create_ad, start_view
-from tests.factories import UserFactory
 
 AD_FIELDS = {"sponsor_name": "Pier Nine", "price_per_view_micros": 4000, "budget_micros": 80_000}
-
-
-@pytest.fixture
-def staff_client(client):
-    client.force_login(UserFactory(is_staff=True, is_superuser=True))
-    return client
 
 
 def upload_ad(staff_client, content):

@@ -1,11 +1,6 @@
-from datetime import UTC, datetime
 from uuid import uuid4
 
 from portside.billing.services import record_payment, record_refund
-
-
-def parse_time(text):
-    return datetime.fromisoformat(text).replace(tzinfo=UTC)
 
 
 def create_payment(user, amount_cents=1599, **options):

@@ -2,7 +2,8 @@ import pytest
 
 from portside.accounts.models import User
 from portside.billing.models import Payment
-from tests.billing.helpers import create_payment, create_refund, parse_time
+from tests.billing.helpers import create_payment, create_refund
+from tests.helpers import parse_time
 
 
 @pytest.fixture

@@ -8,9 +8,9 @@ from portside.common.errors import ServiceError
 from portside.common.immutable import ImmutableRowError
 from portside.crews.models import CrewMember
 from portside.crews.selectors import has_crew_access
-from tests.billing.helpers import create_payment, create_refund, parse_time
+from tests.billing.helpers import create_payment, create_refund
 from tests.factories import CrewFactory, CrewMemberFactory, UserFactory
-from tests.helpers import run_concurrently
+from tests.helpers import parse_time, run_concurrently
 
 
 def test_payment_gives_the_paid_tier_for_one_month(user):

@@ -9,8 +9,9 @@ from portside.billing.selectors import find_subscription, list_paid_tier_periods
 from portside.billing.services import cancel_subscription, start_checkout
 from portside.billing.tasks import maintain_subscriptions
 from portside.common.errors import ServiceError
-from tests.billing.helpers import create_payment, parse_time
+from tests.billing.helpers import create_payment
 from tests.factories import CrewFactory
+from tests.helpers import parse_time
 
 
 @pytest.fixture

@@ -8,8 +8,7 @@ from django.test import Client
 from portside.billing.models import Payment, PendingRefund
 from portside.billing.selectors import find_subscription, list_paid_tier_periods, list_payments
 from portside.billing.services import erase_references
-from tests.billing.helpers import parse_time
-from tests.helpers import get_error_code
+from tests.helpers import get_error_code, parse_time
 
 SECRET = "webhook-secret"
 

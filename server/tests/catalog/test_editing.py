@@ -104,10 +104,9 @@ def test_a_full_album_refuses_another_track(monkeypatch):
         create_track(album=album, title="Second")
 
 
-def test_a_title_corrected_in_the_admin_is_searchable(client, api_client):
+def test_a_title_corrected_in_the_admin_is_searchable(staff_client, api_client):
     track = TrackFactory()
-    client.force_login(UserFactory(is_staff=True, is_superuser=True))
 
-    client.post(f"/admin/catalog/track/{track.id}/change/", {"title": "Undertow"})
+    staff_client.post(f"/admin/catalog/track/{track.id}/change/", {"title": "Undertow"})
 
     assert search_ids(api_client, "tracks", "undertow") == [track.id]

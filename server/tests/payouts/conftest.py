@@ -1,9 +1,11 @@
 import pytest
 
-from tests.billing.conftest import set_time, staff_client
 from tests.factories import TrackFactory
 
-__all__ = ["set_time", "staff_client"]
+
+@pytest.fixture(autouse=True)
+def freeze_clock(set_time):
+    """Start every test on the date that set_time defines."""
 
 
 @pytest.fixture

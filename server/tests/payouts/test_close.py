@@ -4,8 +4,9 @@ from portside.billing.models import ClosedMonth
 from portside.common.immutable import ImmutableRowError
 from portside.payouts.models import MonthlyLedger, PayoutLine, Statement
 from portside.payouts.services import close_ledgers
-from tests.billing.helpers import create_payment, create_refund, parse_time
+from tests.billing.helpers import create_payment, create_refund
 from tests.factories import CrewMemberFactory
+from tests.helpers import parse_time
 from tests.payouts.helpers import (
     create_paying_listener,
     create_play,

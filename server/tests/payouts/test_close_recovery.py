@@ -10,8 +10,8 @@ from django.db import connection
 from portside.payouts import close
 from portside.payouts.models import MonthlyLedger, PayoutLine, Statement, Transfer
 from portside.payouts.services import close_ledgers
-from tests.billing.helpers import create_payment, parse_time
-from tests.helpers import run_concurrently
+from tests.billing.helpers import create_payment
+from tests.helpers import parse_time, run_concurrently
 from tests.payouts.helpers import create_paying_listener, create_play, get_line_cents, run_command
 
 LISTENER_COUNT = 5

@@ -6,7 +6,6 @@ from django.urls import reverse
 
 from portside.ports.models import Port
 from portside.ports.port_list import load_ports
-from tests.factories import UserFactory
 
 
 @pytest.fixture(scope="module", autouse=True)
@@ -99,10 +98,9 @@ def test_nearest_port_is_the_city_rather_than_a_district(api_client, lat, lng, c
     assert response.json()["city"] == city
 
 
-def test_admin_autocomplete_accepts_common_spellings(client):
-    client.force_login(UserFactory(is_staff=True, is_superuser=True))
+def test_admin_autocomplete_accepts_common_spellings(staff_client):
     field = {"app_label": "catalog", "model_name": "artist", "field_name": "home_port"}
 
-    response = client.get(reverse("admin:autocomplete"), {**field, "term": "munchen"})
+    response = staff_client.get(reverse("admin:autocomplete"), {**field, "term": "munchen"})
 
     assert response.json()["results"][0]["text"] == "Munich, Bavaria"

@@ -17,7 +17,6 @@ from portside.payouts.services import close_ledgers
 from portside.payouts.transfers import mark_transfer_paid
 from portside.profiles.deletion import delete_account
 from portside.shows.services import create_show
-from tests.billing.conftest import set_time
 from tests.billing.helpers import create_payment
 from tests.factories import CrewFactory, TrackFactory, UserFactory
 from tests.helpers import create_api_client
@@ -29,7 +28,7 @@ from tests.payouts.helpers import (
     run_command,
 )
 
-__all__ = ["set_time"]
+pytestmark = pytest.mark.usefixtures("set_time")
 
 # Every piece of the deleted user's text contains this.
 MARKER = "zqxjv"

@@ -1,12 +1,11 @@
 import pytest
 
 from portside.payouts.services import close_ledgers
-from tests.billing.conftest import set_time
 from tests.factories import ArtistFactory, TrackFactory
 from tests.helpers import create_browser_client
 from tests.payouts.helpers import create_paying_listener
 
-__all__ = ["set_time"]
+pytestmark = pytest.mark.usefixtures("set_time")
 
 PAYOUT_DETAILS = {
     "account_holder": "Ana Reyes",

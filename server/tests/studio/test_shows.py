@@ -3,9 +3,8 @@ from datetime import UTC, datetime
 import pytest
 
 from portside.shows.models import Show
-from tests.billing.conftest import set_time
 
-__all__ = ["set_time"]
+pytestmark = pytest.mark.usefixtures("set_time")
 
 LISTING = {"venue_name": "Lido", "port": "Berlin", "starts_at": "2027-07-10T20:00"}
 REPEATED_HOUR = {"starts_at": "2027-10-31T02:30"}
