@@ -104,6 +104,11 @@ test('empty lists', async ({ page }) => {
 test('web page', async ({ page }) => {
   await openApp(page, await createDemoSession('paid'));
   await openProfileMenuItem(page, 'Settings');
+  await pressButton(page, 'Manage on web');
+  await expect(page.getByTitle('Web page')).toBeVisible();
+  await captureScreen(page, 'web-page');
+
+  await page.getByRole('button', { name: 'Back' }).last().click();
   await interceptRequests(page, '**/auth/web-link');
   await pressButton(page, 'Manage on web');
   await captureScreen(page, 'web-page-loading', { isLoading: true });
@@ -112,10 +117,6 @@ test('web page', async ({ page }) => {
   await interceptRequests(page, '**/auth/web-link', 503);
   await pressButton(page, 'Manage on web');
   await captureScreen(page, 'web-page-error');
-
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await expect(page.getByTitle('Web page')).toBeVisible();
-  await captureScreen(page, 'web-page');
 });
 
 test('rose theme', async ({ page }) => {

@@ -20,13 +20,15 @@ async function openModeration(page) {
 }
 
 test('report AI', async ({ page }) => {
-  const artist = await fixtures.createArtist({
-    name: 'Glass Harbour',
-    tracks: [{ title: 'Endless Summer Mix', durationSec: 60 }],
-  });
-  await openApp(page, await fixtures.createListener());
-  await openLink(page, `artists/${artist.id}`);
-  await pressButton(page, /More.*Endless Summer Mix/);
+  const session = await fixtures.createListener();
+  const { artists } = await fixtures.callApi(
+    session,
+    'GET',
+    '/search?q=halcyon',
+  );
+  await openApp(page, session);
+  await openLink(page, `artists/${artists[0].id}`);
+  await pressButton(page, 'More for Focus Loop');
   await pressButton(page, 'Report AI');
   await page.getByRole('radio', { name: 'The vocals sound' }).click();
   await captureScreen(page, 'report-ai');

@@ -15,7 +15,7 @@ export async function closeSheet(page) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-/** Makes the next requests to urlPattern hang, or fail with status. */
+/** Answers requests to urlPattern with status. Without status, they stay pending. */
 export function interceptRequests(page, urlPattern, status) {
   return page.route(urlPattern, route => status && route.fulfill({ status }));
 }

@@ -100,8 +100,19 @@ export function ThemePicker() {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: 10, marginHorizontal: spacing.page },
-  option: { flex: 1, gap: 6 },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 12,
+    marginHorizontal: spacing.page,
+  },
+  option: { minWidth: '23%', alignItems: 'center', gap: 6 },
   ring: { padding: 2, borderRadius: radii.card, borderWidth: 2 },
-  swatch: { aspectRatio: 1, borderRadius: radii.input, overflow: 'hidden' },
+  swatch: {
+    width: 60,
+    height: 60,
+    borderRadius: radii.input,
+    overflow: 'hidden',
+  },
 });
