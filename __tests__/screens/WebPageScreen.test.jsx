@@ -116,14 +116,17 @@ describe('when the server hides purchase links', () => {
     expect(screen.getByText('Not available in the app')).toBeVisible();
   });
 
-  test('a legal page opens but cannot lead to the account page', async () => {
-    await renderWithoutPurchaseLinks('WebPage', { path: '/terms' });
-    const { shouldLoadUrl } = await findWebViewProps();
+  test.each(['/account', '/', '/crews/1'])(
+    'a legal page opens but cannot lead to %s',
+    async path => {
+      await renderWithoutPurchaseLinks('WebPage', { path: '/terms' });
+      const { shouldLoadUrl } = await findWebViewProps();
 
-    const isAllowed = await act(async () =>
-      shouldLoadUrl(`${serverUrl}/account`),
-    );
+      const isAllowed = await act(async () =>
+        shouldLoadUrl(`${serverUrl}${path}`),
+      );
 
-    expect(isAllowed).toBe(false);
-  });
+      expect(isAllowed).toBe(false);
+    },
+  );
 });

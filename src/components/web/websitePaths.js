@@ -1,7 +1,8 @@
 import { getServerUrl } from '../../api/client';
 
-// The pages that sell the paid tier or a Crew.
-const PURCHASE_PATH_PATTERN = /^\/(account|crews)([/?#]|$)/;
+// The pages that sell nothing. Any other page can show a price.
+const NON_SELLING_PATH_PATTERN =
+  /^\/(app-sign-in|contact|privacy|studio|terms)([/?#]|$)/;
 
 /** Returns the path and query of url, or null if url has another origin. */
 export function getWebsitePath(url) {
@@ -14,5 +15,5 @@ export function isSignInPath(path) {
 }
 
 export function isPathAllowed(path, { showPurchaseLinks }) {
-  return showPurchaseLinks || !PURCHASE_PATH_PATTERN.test(path);
+  return showPurchaseLinks || NON_SELLING_PATH_PATTERN.test(path);
 }
