@@ -80,7 +80,7 @@ test('an RSVP on Show Detail appears in the list after going back', async () => 
 });
 
 test('Touring shows lists an artist from another port', async () => {
-  const { portId, session } = await createPortListener('Aarhus');
+  const { portId, session } = await createPortListener('Szeged');
   await createArtistShow({ name: 'Visitor', portId });
 
   await renderDetailScreen('TouringShows', { session });

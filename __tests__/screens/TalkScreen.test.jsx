@@ -90,7 +90,7 @@ test('the replies to a deleted post stay readable', async () => {
 });
 
 test('earlier replies load on request', async () => {
-  const { session, neighbor } = await createPortListeners('Bilbao');
+  const { session, neighbor } = await createPortListeners('Debrecen');
   const post = await scene.createPost(neighbor);
   await scene.postNumberedMessages(
     { parentType: 'talk', parentId: post.id },
