@@ -137,7 +137,7 @@
 }
 
 .tabs a[aria-current] {
-  background: var(--surface);
+  background: var(--selected-tab);
   font-weight: 600;
 }
 

@@ -21,6 +21,10 @@
   letter-spacing: -0.03em;
 }
 
+.statistic + .muted {
+  margin-left: 4px;
+}
+
 .notice {
   display: flex;
   gap: 12px;
@@ -143,7 +147,7 @@
 }
 
 .dialog::backdrop {
-  background: rgb(25 21 17 / 60%);
+  background: var(--backdrop);
 }
 
 .dialog-actions {

@@ -79,6 +79,12 @@
     text-align: center;
   }
 
+  .crew-actions,
+  .crew-actions form {
+    display: grid;
+    justify-content: stretch;
+  }
+
   .hero-text {
     justify-items: center;
   }

@@ -176,7 +176,7 @@
 }
 
 @media (min-width: 900px) {
-  .columns {
+  .columns:has(> :nth-child(2) > *) {
     grid-template-columns: minmax(0, 1fr) 360px;
   }
 }

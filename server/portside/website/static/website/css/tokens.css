@@ -46,6 +46,8 @@
   --surface-variant: color-mix(in srgb, var(--on-surface) 8%, transparent);
   --divider: color-mix(in srgb, var(--on-surface) 11%, transparent);
   --outline: color-mix(in srgb, var(--on-surface) 26%, transparent);
+  --selected-tab: var(--surface);
+  --backdrop: rgb(25 21 17 / 60%);
   --shadow: 0 12px 36px rgb(25 21 17 / 14%);
   --page-margin: clamp(16px, 5vw, 32px);
   --page-width: 1120px;
@@ -74,6 +76,8 @@
     --chart-3: #e6c36a;
     --chart-4: #8fb0de;
     --chart-5: #de93a8;
+    --selected-tab: #463d34;
+    --backdrop: rgb(0 0 0 / 65%);
     --shadow: 0 12px 36px rgb(0 0 0 / 45%);
   }
 }

@@ -30,7 +30,7 @@
     {% endif %}
 
     {% if subscription or badge_membership %}
-      <div class="cluster cluster-between">
+      <div class="cluster cluster-between crew-actions">
         <a class="button button-tonal" href="portside://crews/{{ artist.id }}">{% icon "messages-square" 18 %}Open the board in the app</a>
         {% if subscription.will_renew %}{% include "website/includes/cancel_crew_form.html" with action_text="Cancel membership" %}{% endif %}
       </div>

@@ -16,6 +16,6 @@
       <p class="caption">And {{ ledger.lines|length|add:"-5" }} more, under My Money in the app.</p>
     {% endif %}
   {% else %}
-    <p class="caption text-center">An artist appears here after 30 seconds of play.</p>
+    <p class="caption text-center">Play an artist and they appear here.</p>
   {% endif %}
 </section>
