@@ -2,22 +2,25 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { services } from '../services/registry';
 import { api } from './client';
-import { useConnectionStore } from './connectionStore';
+import { selectIsOnline, useConnectionStore } from './connectionStore';
 import { queryClient } from './queryClient';
 
 const HEALTH_CHECK_INTERVAL_MS = 5000;
 
-async function checkServerIfUnreachable() {
+/** Probes an unreachable server, and retries the failed queries once it answers. */
+async function recoverFromOutage() {
   const { isConnected, isServerReachable } = useConnectionStore.getState();
-  if (!isConnected || isServerReachable) {
-    return;
+  if (isConnected && !isServerReachable) {
+    await Promise.allSettled([api.get('/health')]);
   }
-  const [healthCheck] = await Promise.allSettled([api.get('/health')]);
-  if (healthCheck.status === 'fulfilled') {
-    queryClient.refetchQueries({
-      type: 'active',
-      predicate: query => query.state.error?.isTransient === true,
-    });
+  if (selectIsOnline(useConnectionStore.getState())) {
+    queryClient.refetchQueries(
+      {
+        type: 'active',
+        predicate: query => query.state.error?.isTransient === true,
+      },
+      { cancelRefetch: false },
+    );
   }
 }
 
@@ -26,12 +29,12 @@ export function startConnectionMonitor() {
   const unsubscribe = services.network.subscribe(({ isConnected, isWifi }) => {
     useConnectionStore.setState({ isConnected, isWifi });
     onlineManager.setOnline(isConnected);
-    checkServerIfUnreachable();
+    recoverFromOutage();
   });
   const appStateSubscription = AppState.addEventListener('change', appState =>
     focusManager.setFocused(appState === 'active'),
   );
-  const timer = setInterval(checkServerIfUnreachable, HEALTH_CHECK_INTERVAL_MS);
+  const timer = setInterval(recoverFromOutage, HEALTH_CHECK_INTERVAL_MS);
 
   return () => {
     unsubscribe();

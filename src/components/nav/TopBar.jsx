@@ -1,6 +1,6 @@
 import Anchor from 'lucide-react-native/icons/anchor';
 import Bell from 'lucide-react-native/icons/bell';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMe } from '../../api/me';
 import { openScreen } from '../../navigation/actions';
 import { openOverlay } from '../../navigation/overlayStore';
@@ -14,7 +14,11 @@ import { Touchable } from '../ui/Touchable';
 import { Capsule } from './Capsule';
 import { Wordmark } from './Wordmark';
 
+// On a narrower screen, the port's name needs the width of its icon.
+const MIN_WIDTH_FOR_PORT_ICON = 360;
+
 export function TopBar() {
+  const { width } = useWindowDimensions();
   const colors = useColors();
   const { port, displayName, unreadNotificationCount: unreadCount } = useMe();
 
@@ -28,7 +32,7 @@ export function TopBar() {
         onPress={() => openScreen('ChangePort')}
         style={[styles.port, { borderColor: colors.outline }]}
       >
-        <Icon source={Anchor} size={14} />
+        {width >= MIN_WIDTH_FOR_PORT_ICON && <Icon source={Anchor} size={14} />}
         <Text
           variant="caption"
           weight="semibold"

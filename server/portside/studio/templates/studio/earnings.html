@@ -22,7 +22,7 @@
     <p class="card stack stack-tight">
       <span class="overline">Paid to</span>
       {% if payout_details %}
-        <span class="statistic">•••• {{ payout_details.account_number|slice:"-4:" }}</span>
+        <span class="statistic">Ends in {{ payout_details.account_number|slice:"-4:" }}</span>
         <a href="{% url 'studio:payout-details' %}">Change payout details</a>
       {% else %}
         <span class="statistic">No account</span>
