@@ -27,7 +27,9 @@ PUBLIC_URL = env.str("PUBLIC_URL", default="https://portside.fm").rstrip("/")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
 
 INSTALLED_APPS = [
-    "django.contrib.admin",
+    # Precedes the admin, whose base template it extends.
+    "portside.staff",
+    "portside.staff.admin_config.StaffAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.humanize",
@@ -83,6 +85,14 @@ APPEND_SLASH = False
 # Limits every request body, except for the files of a website upload.
 DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
 AUTH_USER_MODEL = "accounts.User"
+# Only staff have a password, for the admin.
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 12},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+]
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
 USE_I18N = False

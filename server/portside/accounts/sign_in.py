@@ -13,6 +13,7 @@ from django.utils.crypto import constant_time_compare, get_random_string
 from portside.accounts.mail import send_templated_mail
 from portside.accounts.models import SignInCode, User, normalize_email
 from portside.accounts.services import get_or_create_user
+from portside.accounts.throttles import LONGEST_THROTTLE_WINDOW, Throttle, create_throttled_row
 from portside.accounts.tokens import hash_secret
 from portside.common.errors import ServiceError
 
@@ -21,13 +22,11 @@ logger = logging.getLogger(__name__)
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
-LONGEST_THROTTLE_WINDOW = timedelta(days=1)
-# (SignInCode field, window, maximum code count, when to retry). Many phones can share one
-# client address, so its limit is the highest.
+# Many phones can share one client address, so its limit is the highest.
 THROTTLES = [
-    ("email_hash", LONGEST_THROTTLE_WINDOW, 20, "tomorrow"),
-    ("client_hash", timedelta(hours=1), 60, "in an hour"),
-    ("email_hash", timedelta(minutes=15), 5, "in 15 minutes"),
+    Throttle("email_hash", LONGEST_THROTTLE_WINDOW, 20, "tomorrow"),
+    Throttle("client_hash", timedelta(hours=1), 60, "in an hour"),
+    Throttle("email_hash", timedelta(minutes=15), 5, "in 15 minutes"),
 ]
 
 
@@ -38,10 +37,14 @@ def send_sign_in_code(*, email: str, client_address: str) -> None:
     """
     email = normalize_email(email)
     code = get_random_string(CODE_LENGTH, digits)
-    hashes = {"email_hash": hash_secret(email), "client_hash": hash_secret(client_address)}
-    with transaction.atomic():
-        check_throttles(hashes=hashes)
-        sign_in_code = SignInCode.objects.create(code_hash=hash_secret(email + code), **hashes)
+    sign_in_code = create_throttled_row(
+        model=SignInCode,
+        throttles=THROTTLES,
+        message="Too many codes were requested.",
+        email=email,
+        client_address=client_address,
+        code_hash=hash_secret(email + code),
+    )
 
     try:
         send_templated_mail(
@@ -60,19 +63,6 @@ def send_sign_in_code(*, email: str, client_address: str) -> None:
             # The mail server also refuses bad addresses, and clients treat a 5xx as offline.
             status_code=424,
         ) from None
-
-
-def check_throttles(*, hashes: dict[str, str]) -> None:
-    for field_name, window, max_count, retry_text in THROTTLES:
-        recent_codes = SignInCode.objects.filter(
-            created_at__gt=timezone.now() - window, **{field_name: hashes[field_name]}
-        )
-        if recent_codes.count() >= max_count:
-            raise ServiceError(
-                code="throttled",
-                message=f"Too many codes were requested. Try again {retry_text}.",
-                status_code=429,
-            )
 
 
 def verify_sign_in_code(*, email: str, code: str) -> User:

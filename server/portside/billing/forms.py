@@ -9,7 +9,7 @@ from portside.billing.models import Payment, Refund
 from portside.billing.selectors import find_payment, find_refund
 from portside.billing.services import validate_refund_amount
 from portside.billing.validators import MAX_AMOUNT_CENTS, validate_event_time
-from portside.common.errors import ServiceError
+from portside.common.errors import convert_to_validation_error
 
 AMOUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(MAX_AMOUNT_CENTS)]
 
@@ -61,8 +61,6 @@ class RefundForm(forms.ModelForm[Refund]):
     def clean_amount_cents(self) -> int:
         amount_cents: int = self.cleaned_data["amount_cents"]
         if payment := self.cleaned_data.get("payment"):
-            try:
+            with convert_to_validation_error():
                 validate_refund_amount(payment=payment, amount_cents=amount_cents)
-            except ServiceError as error:
-                raise forms.ValidationError(error.message) from error
         return amount_cents

@@ -1,5 +1,9 @@
 """The API's one error shape: {"type", "errors": [{"code", "detail", "attr"}]}."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from django.core.exceptions import ValidationError
 from drf_standardized_errors.formatter import ExceptionFormatter
 from drf_standardized_errors.types import Error
 from rest_framework.exceptions import APIException
@@ -20,6 +24,15 @@ class ServiceError(APIException):
 class NotFoundError(ServiceError):
     def __init__(self, message: str) -> None:
         super().__init__(code="not_found", message=message, status_code=404)
+
+
+@contextmanager
+def convert_to_validation_error() -> Iterator[None]:
+    """Let a form's clean method report the ServiceError of a service's rule."""
+    try:
+        yield
+    except ServiceError as error:
+        raise ValidationError(error.message, code=error.code) from error
 
 
 class CamelCaseExceptionFormatter(ExceptionFormatter):

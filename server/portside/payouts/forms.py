@@ -2,7 +2,7 @@ from collections.abc import Callable
 
 from django import forms
 
-from portside.common.errors import ServiceError
+from portside.common.errors import convert_to_validation_error
 from portside.payouts.models import PayoutDetails
 from portside.payouts.payout_details import (
     normalize_account_holder,
@@ -30,7 +30,5 @@ class PayoutDetailsForm(forms.ModelForm[PayoutDetails]):
         return self.normalize_field("bank_code", normalize_bank_code)
 
     def normalize_field(self, name: str, normalize: Callable[[str], str]) -> str:
-        try:
+        with convert_to_validation_error():
             return normalize(self.cleaned_data[name])
-        except ServiceError as error:
-            raise forms.ValidationError(error.message) from error

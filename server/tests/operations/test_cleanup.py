@@ -9,10 +9,11 @@ from portside.accounts.sign_in import send_sign_in_code
 from portside.accounts.web_links import create_web_link_token
 from portside.notifications.models import Notification
 from portside.operations.tasks import delete_expired_rows
+from portside.staff.models import LoginAttempt
 from tests.accounts.helpers import create_browser_client
 from tests.factories import DeviceSessionFactory
 
-MODELS = [WebLink, SignInCode, DeviceSession, Session, Notification]
+MODELS = [WebLink, SignInCode, LoginAttempt, DeviceSession, Session, Notification]
 
 
 def create_one_row_of_each_model():
@@ -20,6 +21,7 @@ def create_one_row_of_each_model():
     create_web_link_token(session=session)
     create_browser_client(session)
     send_sign_in_code(email=session.user.email, client_address="192.0.2.1")
+    LoginAttempt.objects.create()
     Notification.objects.create(user=session.user, kind="badge")
 
 
@@ -27,7 +29,7 @@ def create_one_row_of_each_model():
     ("age", "expected_models"),
     [
         (timedelta(0), MODELS),
-        (timedelta(hours=23), [SignInCode, DeviceSession, Session, Notification]),
+        (timedelta(hours=23), [SignInCode, LoginAttempt, DeviceSession, Session, Notification]),
         (timedelta(days=1), [DeviceSession, Session, Notification]),
         (timedelta(days=90), [Notification]),
         (timedelta(days=180), []),

@@ -1,0 +1,1 @@
+"""The Django admin site: its password login and its look. Each app registers its own models."""

@@ -1,0 +1,29 @@
+from typing import Any
+
+from django.contrib import admin
+from django.contrib.auth.models import AnonymousUser
+from django.http import HttpRequest, HttpResponse
+
+from portside.accounts.browser import log_out_browser
+from portside.accounts.tokens import DEVICE_SESSION_KEY
+from portside.staff.forms import ThrottledLoginForm
+
+
+class StaffAdminSite(admin.AdminSite):
+    site_header = "Portside admin"
+    site_title = "Portside admin"
+    index_title = "Overview"
+    login_form = ThrottledLoginForm
+
+    def has_permission(self, request: HttpRequest) -> bool:
+        """Refuse a website sign-in, which needs only the mailbox or the unlocked phone."""
+        return DEVICE_SESSION_KEY not in request.session and super().has_permission(request)
+
+    def login(
+        self, request: HttpRequest, extra_context: dict[str, Any] | None = None
+    ) -> HttpResponse:
+        # Django keeps the session's data when the same user logs in again.
+        if request.method == "POST":
+            log_out_browser(request)
+        # The page would otherwise tell a website user that their account lacks access.
+        return super().login(request, {"user": AnonymousUser(), **(extra_context or {})})
