@@ -17,3 +17,4 @@ class BadgeAwardAdmin(ReadOnlyMixin, admin.ModelAdmin[BadgeAward]):
     list_filter = ["badge"]
     list_select_related = ["user", "badge", "artist", "challenge"]
     search_fields = ["user__email__exact", "artist__name"]
+    search_help_text = "The listener's full email address, or an artist name."

@@ -1,43 +1,14 @@
 from typing import Any
 
-from django import forms
 from django.contrib import admin
-from django.core.exceptions import ValidationError
+from django.http import HttpRequest
+from django.utils.html import format_html
 
+from portside.ads.forms import SponsorAdForm
 from portside.ads.models import AdReward, SponsorAd
-from portside.ads.selectors import get_reserved_micros
-from portside.ads.video import read_video_duration
 from portside.common.admin_mixins import ReadOnlyMixin
-
-
-class SponsorAdForm(forms.ModelForm[SponsorAd]):
-    class Meta:
-        model = SponsorAd
-        fields = [
-            "sponsor_name",
-            "video",
-            "price_per_view_micros",
-            "budget_micros",
-            "port",
-            "is_active",
-        ]
-
-    def clean_video(self) -> Any:
-        video = self.cleaned_data["video"]
-        if "video" in self.changed_data:
-            self.instance.duration_sec = read_video_duration(video=video)
-        return video
-
-    def clean_budget_micros(self) -> int:
-        budget_micros: int = self.cleaned_data["budget_micros"]
-        if self.instance.pk is None:
-            return budget_micros
-        committed_micros = self.instance.spent_micros + get_reserved_micros(ad=self.instance)
-        if budget_micros < committed_micros:
-            raise ValidationError(
-                f"{committed_micros} is already spent or reserved. Deactivate the ad to stop it."
-            )
-        return budget_micros
+from portside.common.money import format_micros
+from portside.media.signing import create_file_url
 
 
 @admin.register(SponsorAd)
@@ -48,20 +19,37 @@ class SponsorAdAdmin(admin.ModelAdmin[SponsorAd]):
         "port",
         "is_active",
         "duration_sec",
-        "price_per_view_micros",
-        "spent_micros",
-        "budget_micros",
+        "format_price",
+        "format_spend",
     ]
     list_filter = ["is_active"]
     list_select_related = ["port"]
     search_fields = ["sponsor_name"]
-    raw_id_fields = ["port"]
-    readonly_fields = ["duration_sec", "spent_micros", "created_at"]
+    autocomplete_fields = ["port"]
+    readonly_fields = ["duration_sec", "format_spend", "created_at"]
+
+    def get_form(
+        self, request: HttpRequest, obj: SponsorAd | None = None, *args: Any, **kwargs: Any
+    ) -> Any:
+        if obj is not None:
+            url = create_file_url(request=request, storage_path=str(obj.video)).url
+            link = format_html('<a href="{}">Play the current video</a>, or replace it.', url)
+            kwargs["help_texts"] = {"video": link}
+        return super().get_form(request, obj, *args, **kwargs)
+
+    @admin.display(description="Price per 1,000 views", ordering="price_per_view_micros")
+    def format_price(self, ad: SponsorAd) -> str:
+        return format_micros(1000 * ad.price_per_view_micros)
+
+    @admin.display(description="Spent", ordering="spent_micros")
+    def format_spend(self, ad: SponsorAd) -> str:
+        return f"{format_micros(ad.spent_micros)} of {format_micros(ad.budget_micros or 0)}"
 
 
 @admin.register(AdReward)
 class AdRewardAdmin(ReadOnlyMixin, admin.ModelAdmin[AdReward]):
     list_display = ["network_txn_id", "user", "ad", "revenue_micros", "month", "granted_at"]
-    list_filter = ["ad"]
+    list_filter = ["month"]
     list_select_related = ["user", "ad"]
-    search_fields = ["network_txn_id__exact", "user__email__exact"]
+    search_fields = ["network_txn_id__exact", "user__email__exact", "ad__sponsor_name"]
+    search_help_text = "A sponsor name, a full transaction ID or a full email address."

@@ -8,23 +8,20 @@ from django.utils import timezone
 from portside.billing.forms import PaymentForm, RefundForm
 from portside.billing.models import ClosedMonth, Payment, PendingRefund, Refund, Subscription
 from portside.billing.services import cancel_subscription, record_payment, record_refund
+from portside.common.admin_columns import AMOUNT_COLUMN
 from portside.common.admin_mixins import AppendOnlyMixin, ProcessActionsMixin, ReadOnlyMixin
-from portside.common.money import format_cents
-
-
-@admin.display(description="Amount", ordering="amount_cents")
-def format_amount(row: Any) -> str:
-    return format_cents(row.amount_cents)
 
 
 @admin.register(Payment)
 class PaymentAdmin(AppendOnlyMixin, admin.ModelAdmin[Payment]):
     form = PaymentForm
-    list_display = ["reference", "user", "crew_artist", format_amount, "received_at", "month"]
+    ordering = ["-id"]
+    list_display = ["reference", "user", "crew_artist", AMOUNT_COLUMN, "received_at", "month"]
     list_filter = ["month", ("crew_artist", admin.EmptyFieldListFilter)]
     list_select_related = ["user", "crew_artist"]
-    raw_id_fields = ["user", "crew_artist"]
+    autocomplete_fields = ["user", "crew_artist"]
     search_fields = ["reference", "user__email"]
+    search_help_text = "Payment reference or email address."
 
     def get_fields(self, request: HttpRequest, obj: Payment | None = None) -> Any:
         derived_fields = ["period_start", "period_end", "access_ends_at", "will_renew", "month"]
@@ -40,10 +37,10 @@ class PaymentAdmin(AppendOnlyMixin, admin.ModelAdmin[Payment]):
 @admin.register(Refund)
 class RefundAdmin(AppendOnlyMixin, admin.ModelAdmin[Refund]):
     form = RefundForm
-    list_display = ["reference", "payment", format_amount, "refunded_at", "month", "is_late"]
+    list_display = ["reference", "payment", AMOUNT_COLUMN, "refunded_at", "month", "is_late"]
     list_filter = ["is_late", "month"]
     list_select_related = ["payment"]
-    raw_id_fields = ["payment"]
+    autocomplete_fields = ["payment"]
     search_fields = ["reference", "payment__reference", "payment__user__email"]
 
     def save_model(self, request: HttpRequest, obj: Refund, form: Any, change: bool) -> None:
@@ -52,7 +49,7 @@ class RefundAdmin(AppendOnlyMixin, admin.ModelAdmin[Refund]):
 
 @admin.register(PendingRefund)
 class PendingRefundAdmin(admin.ModelAdmin[PendingRefund]):
-    list_display = ["reference", "payment_reference", format_amount, "refunded_at"]
+    list_display = ["reference", "payment_reference", AMOUNT_COLUMN, "refunded_at"]
     readonly_fields = ["reference", "payment_reference", "amount_cents", "refunded_at"]
     search_fields = ["reference", "payment_reference"]
 

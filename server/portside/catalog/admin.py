@@ -10,6 +10,7 @@ from portside.catalog.services.indexing import index_artist
 class CatalogAdmin(admin.ModelAdmin[Any]):
     """Lets staff correct text. Artists create the rows, and moderation hides or suspends them."""
 
+    ordering = ["-id"]
     show_full_result_count = False
 
     def has_add_permission(self, request: HttpRequest) -> bool:
@@ -25,11 +26,13 @@ class CatalogAdmin(admin.ModelAdmin[Any]):
 
 @admin.register(Artist)
 class ArtistAdmin(CatalogAdmin):
-    list_display = ["name", "home_port", "status", "created_at"]
+    list_display = ["name", "user", "home_port", "status", "created_at"]
     list_filter = ["status"]
     search_fields = ["name", "user__email"]
-    raw_id_fields = ["home_port"]
-    readonly_fields = ["user", "status", "artwork_key", "human_certified_at", "created_at"]
+    search_help_text = "Artist name or email address."
+    autocomplete_fields = ["home_port"]
+    readonly_fields = ["user", "status", "human_certified_at", "created_at"]
+    fields = ["name", "bio", "home_port", *readonly_fields]
 
 
 @admin.register(Album)

@@ -6,7 +6,7 @@ from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
 from django.utils.http import content_disposition_header
 
-from portside.billing.admin import format_amount
+from portside.common.admin_columns import AMOUNT_COLUMN, create_cents_column
 from portside.common.admin_mixins import ProcessActionsMixin, ReadOnlyMixin
 from portside.common.money import format_cents
 from portside.payouts import transfers
@@ -20,6 +20,7 @@ from portside.payouts.models import (
     PayoutLine,
     Statement,
     Transfer,
+    TransferStatus,
 )
 from portside.payouts.payout_details import save_payout_details
 
@@ -40,16 +41,29 @@ class CrewFeeLineInline(LineInline):
 @admin.register(MonthlyLedger)
 class MonthlyLedgerAdmin(ReadOnlyMixin, admin.ModelAdmin[MonthlyLedger]):
     inlines = [PayoutLineInline, CrewFeeLineInline]
-    list_display = ["month", "user", "revenue_cents", "artist_pool_cents", "carry_out_cents"]
+    list_display = [
+        "month",
+        "user",
+        create_cents_column("revenue_cents", description="Revenue"),
+        create_cents_column("artist_pool_cents", description="Artist pool"),
+        create_cents_column("carry_out_cents", description="Carried over"),
+    ]
     list_filter = ["month"]
     list_select_related = ["user"]
     search_fields = ["=user__email", "=user__id"]
+    search_help_text = "The listener's full email address or user ID."
     show_full_result_count = False
 
 
 @admin.register(Statement)
 class StatementAdmin(ReadOnlyMixin, admin.ModelAdmin[Statement]):
-    list_display = ["month", "artist", "streaming_cents", "crew_cents", "transfer"]
+    list_display = [
+        "month",
+        "artist",
+        create_cents_column("streaming_cents", description="Listening"),
+        create_cents_column("crew_cents", description="Crew"),
+        "transfer",
+    ]
     list_filter = ["month", "transfer__status"]
     list_select_related = ["artist", "transfer"]
     search_fields = ["artist__name"]
@@ -57,8 +71,8 @@ class StatementAdmin(ReadOnlyMixin, admin.ModelAdmin[Statement]):
 
 @admin.register(Transfer)
 class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfer]):
-    actions = ["export_bank_csv", "mark_paid", "mark_failed"]
-    list_display = ["reference", "artist", format_amount, "status", "created_at", "exported_at"]
+    actions = ["export_bank_csv", "export_bank_csv_again", "mark_paid", "mark_failed"]
+    list_display = ["reference", "artist", AMOUNT_COLUMN, "status", "created_at", "exported_at"]
     list_filter = [
         "status",
         ("exported_at", admin.EmptyFieldListFilter),
@@ -67,6 +81,7 @@ class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfe
     ]
     list_select_related = ["artist"]
     search_fields = ["=id", "artist__name"]
+    search_help_text = "Transfer reference or artist name."
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Transfer], search_term: str
@@ -76,30 +91,53 @@ class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfe
 
     @admin.action(description="Export for the bank (CSV)", permissions=["process"])
     def export_bank_csv(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> HttpResponse:
-        filename = f"portside-transfers-{timezone.now():%Y-%m-%d}.csv"
-        return HttpResponse(
-            transfers.export_transfers(transfers=queryset),
-            content_type="text/csv; charset=utf-8",
-            headers={"Content-Disposition": content_disposition_header(True, filename)},
-        )
+        """Skip exported transfers, which the bank would pay a second time."""
+        return create_bank_csv_response(queryset=queryset.filter(exported_at=None))
+
+    @admin.action(description="Export again, to replace a lost file", permissions=["process"])
+    def export_bank_csv_again(
+        self, request: HttpRequest, queryset: QuerySet[Transfer]
+    ) -> HttpResponse:
+        return create_bank_csv_response(queryset=queryset.exclude(exported_at=None))
 
     @admin.action(description="Mark as paid", permissions=["process"])
     def mark_paid(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> None:
         """Skip unexported transfers, so that "select all" cannot mark a waiting one as paid."""
-        selected = list(queryset)
-        paid_count = sum(
-            transfers.mark_transfer_paid(transfer=row) for row in selected if row.exported_at
-        )
-        self.message_user(request, f"Marked {paid_count} of {len(selected)} as paid.")
-        if paid_count < len(selected):
+        selected_count = queryset.count()
+        paid_count = 0
+        for transfer in queryset.exclude(exported_at=None):
+            if transfers.mark_transfer_paid(transfer=transfer):
+                self.log_change(request, transfer, "Marked as paid.")
+                paid_count += 1
+        self.message_user(request, f"Marked {paid_count} of {selected_count} as paid.")
+        if paid_count < selected_count:
             self.message_user(
                 request, "Only pending transfers that were exported can be paid.", messages.WARNING
             )
 
     @admin.action(description="Mark as failed", permissions=["process"])
     def mark_failed(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> None:
-        failed_count = sum(transfers.mark_transfer_failed(transfer=row) for row in queryset)
+        """A failed transfer is sent again, so "select all" must not include paid ones."""
+        if queryset.count() > 1 and queryset.filter(status=TransferStatus.PAID).exists():
+            self.message_user(
+                request, "Select a paid transfer alone to mark it as failed.", messages.ERROR
+            )
+            return
+        failed_count = 0
+        for transfer in queryset:
+            if transfers.mark_transfer_failed(transfer=transfer):
+                self.log_change(request, transfer, "Marked as failed.")
+                failed_count += 1
         self.message_user(request, f"Marked {failed_count} as failed and restored the balances.")
+
+
+def create_bank_csv_response(*, queryset: QuerySet[Transfer]) -> HttpResponse:
+    filename = f"portside-transfers-{timezone.now():%Y-%m-%d}.csv"
+    return HttpResponse(
+        transfers.export_transfers(transfers=queryset),
+        content_type="text/csv; charset=utf-8",
+        headers={"Content-Disposition": content_disposition_header(True, filename)},
+    )
 
 
 @admin.register(PayoutDetails)
@@ -108,7 +146,7 @@ class PayoutDetailsAdmin(admin.ModelAdmin[PayoutDetails]):
     list_display = ["artist", "needs_review", "updated_at"]
     list_filter = ["needs_review"]
     list_select_related = ["artist"]
-    raw_id_fields = ["artist"]
+    autocomplete_fields = ["artist"]
     search_fields = ["artist__name"]
 
     def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:

@@ -4,8 +4,9 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
+from portside.common.money import MICROS_PER_CENT
+
 ARTIST_SHARE_PERCENT = 70
-MICROS_PER_CENT = 10_000
 
 
 class Line(NamedTuple):

@@ -2,6 +2,7 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
+from portside.common.admin_mixins import ReadOnlyMixin
 from portside.ports.models import Port
 from portside.ports.selectors import search_ports
 
@@ -9,11 +10,10 @@ SEARCH_RESULT_COUNT = 100
 
 
 @admin.register(Port)
-class PortAdmin(admin.ModelAdmin[Port]):
+class PortAdmin(ReadOnlyMixin, admin.ModelAdmin[Port]):
     """Read-only, because the bundled list is the source of ports and of their search entries."""
 
     list_display = ["city", "region", "country", "time_zone", "population"]
-    list_filter = ["country"]
     ordering = ["-population"]
     # Autocomplete fields require this option. get_search_results does the search.
     search_fields = ["city"]
@@ -25,12 +25,3 @@ class PortAdmin(admin.ModelAdmin[Port]):
             return queryset, False
         ports = search_ports(query=search_term, limit=SEARCH_RESULT_COUNT)
         return queryset.filter(id__in=[port.id for port in ports]), False
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Port | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Port | None = None) -> bool:
-        return False

@@ -16,7 +16,6 @@ from portside.billing.models import Payment, Refund
 from portside.catalog.models import Album, Artist, Track
 from portside.crews.models import CrewMember
 from portside.crews.services import disable_crew
-from portside.discussions.models import Message, TalkPost
 from portside.discussions.services import erase_user_content
 from portside.library.models import Like, Playlist
 from portside.moderation.services import erase_moderation_text
@@ -24,7 +23,6 @@ from portside.notifications.models import Notification
 from portside.payouts.models import PayoutDetails
 from portside.payouts.services import anonymise_listener
 from portside.plays.models import DailyTotal, PlayedArtist, WeeklyListenerTotal
-from portside.shows.models import Show
 from portside.shows.services import erase_artist_shows, remove_user_attendance
 from portside.uploads.artist_deletion import delete_artist_catalog
 
@@ -71,10 +69,6 @@ def erase_admin_log_labels(*, user: User) -> None:
         Artist.objects.filter(user=user),
         Album.objects.filter(artist__user=user),
         Track.objects.filter(artist__user=user),
-        Show.objects.filter(artist__user=user),
-        TalkPost.objects.filter(author=user),
-        Message.objects.filter(author=user),
-        Playlist.objects.filter(user=user),
         Payment.objects.filter(user=user),
         Refund.objects.filter(payment__user=user),
         PayoutDetails.objects.filter(artist__user=user),

@@ -1,3 +1,7 @@
+import pytest
+from django.contrib.auth.models import Permission
+from django.utils import timezone
+
 from tests.factories import UserFactory
 
 
@@ -30,3 +34,37 @@ def test_staff_sign_a_user_out_of_every_device(staff_client, user, api_client):
     staff_client.post("/admin/accounts/user/", form)
 
     assert api_client.get("/api/v1/me").status_code == 401
+
+
+@pytest.fixture
+def support_client(client):
+    """Staff who may change users, but are not superusers."""
+    support_user = UserFactory(is_staff=True)
+    support_user.user_permissions.add(Permission.objects.get(codename="change_user"))
+    client.force_login(support_user)
+    return client
+
+
+def test_only_a_superuser_grants_staff_access(support_client, user):
+    form = {"email": user.email, "role": "artist", "is_staff": "on", "is_superuser": "on"}
+
+    support_client.post(f"/admin/accounts/user/{user.id}/change/", form)
+
+    user.refresh_from_db()
+    assert (user.role, user.is_staff, user.is_superuser) == ("artist", False, False)
+
+
+def test_only_a_superuser_sets_the_password_of_staff(support_client):
+    superuser = UserFactory(is_staff=True, is_superuser=True)
+
+    response = support_client.get(f"/admin/accounts/user/{superuser.id}/password/")
+
+    assert response.status_code == 403
+
+
+def test_a_deleted_account_cannot_be_changed(staff_client):
+    user = UserFactory(deleted_at=timezone.now())
+
+    response = staff_client.post(f"/admin/accounts/user/{user.id}/change/", {"is_active": "on"})
+
+    assert response.status_code == 403

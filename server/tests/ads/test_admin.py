@@ -47,3 +47,9 @@ def test_the_dev_fixture_creates_a_two_second_ad(api_client):
     APIClient().post("/dev/ads", {})
 
     assert api_client.post("/api/v1/ads/views").json()["durationSec"] == 2
+
+
+def test_the_change_page_links_to_a_signed_video_url(staff_client):
+    response = staff_client.get(f"/admin/ads/sponsorad/{create_ad().id}/change/")
+
+    assert 'href="http://testserver/media/files/' in response.text
