@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -19,7 +18,8 @@ export function formatFollowingMonth(month) {
 }
 
 export function formatCloseDate({ closesAt }) {
-  return format(closesAt, 'MMM d', { in: tz('UTC') });
+  const utcDate = new Date(closesAt).toISOString().slice(0, 10);
+  return format(parseISO(utcDate), 'MMM d');
 }
 
 /** 4000 becomes "0.4¢". It rounds down, so that 9999 is not shown as a whole cent. */

@@ -12,8 +12,32 @@ const DATE_FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
 };
 
+// Hermes accepts only the zone names that the phone's own database lists.
+const FALLBACK_TIME_ZONES = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 // Constructing a formatter is a slow native call on Hermes.
 const formatters = new Map();
+
+/** For a timeZone that is unknown and has no fallback, it uses the phone's zone. */
+function createFormatter(options, timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', {
+      ...options,
+      timeZone: FALLBACK_TIME_ZONES[timeZone],
+    });
+  }
+}
 
 /**
  * Formats instant in the venue's time zone. It uses Intl, because date-fns
@@ -25,8 +49,10 @@ export function formatVenueTime(show, formatName, instant = show.startsAt) {
   const { timeZone } = show;
   const cacheKey = `${timeZone} ${formatName}`;
   if (!formatters.has(cacheKey)) {
-    const options = { ...DATE_FORMATS[formatName], timeZone };
-    formatters.set(cacheKey, new Intl.DateTimeFormat('en-US', options));
+    formatters.set(
+      cacheKey,
+      createFormatter(DATE_FORMATS[formatName], timeZone),
+    );
   }
   return formatters.get(cacheKey).format(new Date(instant));
 }
