@@ -119,6 +119,12 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       tags:
       - artists
       security:
@@ -3461,7 +3467,6 @@ components:
           format: double
         hasVenueCoordinates:
           type: boolean
-          readOnly: true
           description: False when lat and lng are the port's centre, because the artist
             gave none.
         chatOpensAt:

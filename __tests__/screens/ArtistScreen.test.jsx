@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { Share } from 'react-native';
 import { PORTLAND_PORT_ID } from '../../dev/createFixtureClient';
@@ -29,13 +29,15 @@ test('the profile shows the certification and the home port', async () => {
   expect(screen.getByText('Portland, Oregon')).toBeVisible();
 });
 
-test('Play also queues the tracks that the profile does not list', async () => {
-  await renderArtist(await fixtures.createArtist({ tracks: createTracks(7) }));
+test('Play also queues the tracks beyond the first page', async () => {
+  await renderArtist(await fixtures.createArtist({ tracks: createTracks(35) }));
 
   await user.press(await screen.findByRole('button', { name: 'Play' }));
 
   await waitUntilAudible();
-  expect(useQueueStore.getState().entries).toHaveLength(7);
+  await waitFor(() =>
+    expect(useQueueStore.getState().entries).toHaveLength(35),
+  );
 });
 
 test('"See all" lists every track', async () => {

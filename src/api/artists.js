@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { createPagedQuery } from './pagination';
+import { createPagedQuery, MAX_PAGE_SIZE } from './pagination';
 
 /** @typedef {import('./schema').components['schemas']['ArtistProfile']} ArtistProfile */
 
@@ -12,15 +12,23 @@ export function useArtist(artistId) {
   });
 }
 
-export function useArtistTracks(artistId, options) {
-  return useInfiniteQuery({
-    ...createPagedQuery({
+export function useArtistTracks(artistId) {
+  return useInfiniteQuery(
+    createPagedQuery({
       queryKey: ['artists', artistId, 'tracks'],
       route: '/artists/{artistId}/tracks',
       path: { artistId },
     }),
-    ...options,
+  );
+}
+
+/** Resolves to the artist's first MAX_PAGE_SIZE tracks. */
+export async function fetchArtistTracks(artistId) {
+  const page = await api.get('/artists/{artistId}/tracks', {
+    path: { artistId },
+    query: { limit: MAX_PAGE_SIZE },
   });
+  return page.results;
 }
 
 export function usePortArtists(portId) {

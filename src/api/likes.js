@@ -3,13 +3,12 @@ import { useMemo } from 'react';
 import { createStore } from '../storage/createStore';
 import { STORAGE_KEYS } from '../storage/keys';
 import { api } from './client';
-import { createPagedQuery } from './pagination';
+import { createPagedQuery, MAX_PAGE_SIZE } from './pagination';
 import { PERSISTED, queryClient } from './queryClient';
 
 /** @typedef {import('./schema').components['schemas']['Track']} Track */
 
 const PAGE_SIZE = 100;
-const MAX_PAGE_SIZE = 500;
 
 export const LIKES_KEY = ['library', 'likes'];
 

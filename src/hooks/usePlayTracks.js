@@ -1,9 +1,26 @@
+import { useIsOnline } from '../api/connectionStore';
+import { hasTrackAccess } from '../downloads/rules';
 import { playTracks } from '../playback/controller';
+import { extendQueue } from '../playback/queueCommands';
 import { showSnackbar } from '../utils/snackbar';
 import { useTrackRestriction } from './useTrackRestriction';
 
-/** Returns a function that queues the playable tracks. It takes { startTrack, isShuffled }. */
-export function usePlayTracks({ tracks, sourceName }) {
+async function enqueueRemainingTracks({ fetchRemainingTracks, sourceName }) {
+  try {
+    const tracks = (await fetchRemainingTracks()).filter(hasTrackAccess);
+    await extendQueue({ tracks, sourceName });
+  } catch {
+    showSnackbar("Couldn't add the rest of the tracks to the queue.");
+  }
+}
+
+/**
+ * Returns a function that queues the playable tracks. It takes { startTrack, isShuffled }.
+ * For a partly loaded list, playback starts at once and the result of
+ * fetchRemainingTracks is appended.
+ */
+export function usePlayTracks({ tracks, sourceName, fetchRemainingTracks }) {
+  const isOnline = useIsOnline();
   const getRestriction = useTrackRestriction();
 
   return function startPlaying({ startTrack, isShuffled } = {}) {
@@ -23,5 +40,8 @@ export function usePlayTracks({ tracks, sourceName }) {
         startTrack &&
         playableTracks.findIndex(({ id }) => id === startTrack.id),
     });
+    if (fetchRemainingTracks && isOnline) {
+      enqueueRemainingTracks({ fetchRemainingTracks, sourceName });
+    }
   };
 }

@@ -1,5 +1,5 @@
 import Music from 'lucide-react-native/icons/music';
-import { useArtist, useArtistTracks } from '../api/artists';
+import { fetchArtistTracks, useArtist, useArtistTracks } from '../api/artists';
 import { ArtistTrackListItem } from '../components/artists/ArtistTrackListItem';
 import { DetailScreen } from '../components/nav/DetailScreen';
 import { PlayButtons } from '../components/tracks/PlayButtons';
@@ -14,7 +14,12 @@ export function ArtistTracksScreen({ route }) {
   const artist = useArtist(artistId).data;
   const query = useArtistTracks(artistId);
   const tracks = query.data ?? [];
-  const startPlaying = usePlayTracks({ tracks, sourceName: artist?.name });
+  const startPlaying = usePlayTracks({
+    tracks,
+    sourceName: artist?.name,
+    fetchRemainingTracks:
+      query.hasNextPage && (() => fetchArtistTracks(artistId)),
+  });
 
   return (
     <DetailScreen title={artist?.name}>

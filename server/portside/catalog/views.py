@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 from portside.catalog import selectors
 from portside.catalog.models import Track
 from portside.catalog.serializers import AlbumSerializer, TrackSerializer
-from portside.common.pagination import CursorPagination
+from portside.common.pagination import TrackPagination
 
 
 class AlbumView(APIView):
@@ -24,7 +24,7 @@ class TrackView(APIView):
         return Response(TrackSerializer(selectors.get_visible_track(track_id=track_id)).data)
 
 
-class ArtistTrackPagination(CursorPagination):
+class ArtistTrackPagination(TrackPagination):
     # The latest album first, each in track order.
     ordering = ("-album_id", "position", "id")
 

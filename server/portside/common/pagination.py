@@ -33,3 +33,10 @@ class CursorPagination(pagination.CursorPagination):
             "required": ["results", "next"],
             "properties": {"results": schema, "next": {"type": "string", "nullable": True}},
         }
+
+
+class TrackPagination(CursorPagination):
+    """The app raises limit to fill the play queue in one request."""
+
+    page_size_query_param = "limit"
+    max_page_size = 500

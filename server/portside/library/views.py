@@ -7,7 +7,7 @@ from rest_framework.views import APIView
 
 from portside.accounts.authentication import get_device_session, get_user
 from portside.catalog.serializers import TrackSerializer
-from portside.common.pagination import CursorPagination
+from portside.common.pagination import TrackPagination
 from portside.library import selectors, serializers
 from portside.library.models import Like, Playlist
 from portside.library.services import downloads, likes, playlists
@@ -26,15 +26,8 @@ def read_playlist_name(request: Request) -> str:
     return str(serializer.validated_data["name"])
 
 
-class LikePagination(CursorPagination):
-    """The app raises limit to fill the play queue in one request."""
-
-    page_size_query_param = "limit"
-    max_page_size = 500
-
-
 class LikeListView(GenericAPIView[Like]):
-    pagination_class = LikePagination
+    pagination_class = TrackPagination
 
     @extend_schema(operation_id="list_likes", responses=TrackSerializer(many=True))
     def get(self, request: Request) -> Response:

@@ -1,6 +1,6 @@
 import Music from 'lucide-react-native/icons/music';
 import { StyleSheet } from 'react-native';
-import { useArtistTracks } from '../../api/artists';
+import { fetchArtistTracks } from '../../api/artists';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
@@ -16,19 +16,14 @@ import { ArtistTrackListItem } from './ArtistTrackListItem';
 
 const LISTED_TRACK_COUNT = 4;
 
-/** Returns the tracks to queue: the profile's first ones, then further ones once loaded. */
-function useQueueableTracks({ id, tracks, trackCount }) {
-  const query = useArtistTracks(id, { enabled: trackCount > tracks.length });
-  const profileTrackIds = new Set(tracks.map(track => track.id));
-  const furtherTracks = (query.data ?? []).filter(
-    track => !profileTrackIds.has(track.id),
-  );
-  return [...tracks, ...furtherTracks];
-}
-
 export function ArtistProfile({ artist }) {
-  const tracks = useQueueableTracks(artist);
-  const startPlaying = usePlayTracks({ tracks, sourceName: artist.name });
+  const startPlaying = usePlayTracks({
+    tracks: artist.tracks,
+    sourceName: artist.name,
+    fetchRemainingTracks:
+      artist.trackCount > artist.tracks.length &&
+      (() => fetchArtistTracks(artist.id)),
+  });
   const hasTracks = artist.trackCount > 0;
   const openTracks = () => openScreen('ArtistTracks', { artistId: artist.id });
 

@@ -1,29 +1,15 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useIsOnline } from '../../api/connectionStore';
 import { fetchUnloadedLikes, useLikedTracks } from '../../api/likes';
-import { hasTrackAccess } from '../../downloads/rules';
 import { useDownloadedTracks } from '../../downloads/useDownload';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
 import { openTab } from '../../navigation/actions';
-import { extendQueue } from '../../playback/queueCommands';
 import { formatCount } from '../../utils/format';
-import { showSnackbar } from '../../utils/snackbar';
 import { PlayButtons } from '../tracks/PlayButtons';
 import { TrackListItem } from '../tracks/TrackListItem';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryList } from '../ui/QueryList';
 import { ListSummary } from './ListSummary';
-
-const SOURCE_NAME = 'Liked tracks';
-
-async function enqueueUnloadedLikes() {
-  try {
-    const tracks = (await fetchUnloadedLikes()).filter(hasTrackAccess);
-    await extendQueue({ tracks, sourceName: SOURCE_NAME });
-  } catch {
-    showSnackbar("Couldn't add your older likes to the queue.");
-  }
-}
 
 export function LikedTrackList({ header }) {
   const isOnline = useIsOnline();
@@ -31,15 +17,11 @@ export function LikedTrackList({ header }) {
   const { query, tracks, trackCount } = useLikedTracks({
     fallbackTracks: isOnline ? undefined : downloadedTracks,
   });
-  const playLoadedTracks = usePlayTracks({ tracks, sourceName: SOURCE_NAME });
-
-  // The music starts from the loaded pages, without waiting for the rest.
-  function startPlaying(options) {
-    playLoadedTracks(options);
-    if (query.hasNextPage && isOnline) {
-      enqueueUnloadedLikes();
-    }
-  }
+  const startPlaying = usePlayTracks({
+    tracks,
+    sourceName: 'Liked tracks',
+    fetchRemainingTracks: query.hasNextPage && fetchUnloadedLikes,
+  });
 
   return (
     <QueryList
