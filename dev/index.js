@@ -1,6 +1,7 @@
 // The entry point of debug builds on a phone. It keeps every native adapter.
 import { registerApp } from '../src/registerApp';
 import { createNativeServices } from '../src/services/createNativeServices';
+import { addDevMenuTestLogins } from './addDevMenuTestLogins';
 import { createDevMenuAdService } from './createDevMenuAdService';
 import { createDevMenuEntitlementService } from './createDevMenuEntitlementService';
 import { createDevMenuPushService } from './createDevMenuPushService';
@@ -13,3 +14,5 @@ registerApp({
   entitlements: createDevMenuEntitlementService(),
   push: createDevMenuPushService(),
 });
+
+addDevMenuTestLogins(serverUrl);

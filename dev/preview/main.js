@@ -3,8 +3,7 @@ import { AppRegistry } from 'react-native';
 import appManifest from '../../app.json';
 import { openLinkPath } from '../../src/navigation/links';
 import { registerApp } from '../../src/registerApp';
-import { signOut, startSession } from '../../src/session/authentication';
-import { useSessionStore } from '../../src/session/sessionStore';
+import { switchSession } from '../switchSession';
 import { createPreviewServices } from './createPreviewServices';
 
 const services = createPreviewServices();
@@ -19,10 +18,5 @@ services.files.restoreFiles().finally(() => {
 window.preview = {
   services,
   openLinkPath,
-  async switchSession(session) {
-    if (useSessionStore.getState().status === 'signedIn') {
-      await signOut();
-    }
-    await startSession(session);
-  },
+  switchSession,
 };
