@@ -3,7 +3,7 @@ import { api } from '../api/client';
 import { meQuery } from '../api/me';
 import { queryClient } from '../api/queryClient';
 import { services } from '../services/registry';
-import { clearSession, saveSession, useSessionStore } from './sessionStore';
+import { clearSession, setSession, useSessionStore } from './sessionStore';
 
 const RENEWAL_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -19,8 +19,10 @@ export async function signIn({ email, code }) {
 }
 
 export async function startSession({ token, user }) {
+  // First, so that a keychain failure leaves nothing of user in the stored cache.
+  await services.keychain.setToken(token);
   queryClient.setQueryData(meQuery.queryKey, user);
-  await saveSession({ token, userId: user.id });
+  setSession({ token, userId: user.id });
 }
 
 /** Signs out on this phone even when the server cannot be reached. */
@@ -35,8 +37,13 @@ async function renewTokenIfDue() {
   }
   // The token stays valid for weeks, so a failure waits for the next foreground.
   const renewal = await api.post('/auth/renewal').catch(() => null);
-  if (renewal && useSessionStore.getState().userId === userId) {
-    await saveSession({ token: renewal.token, userId });
+  const isSameUser = () => useSessionStore.getState().userId === userId;
+  if (!renewal || !isSameUser()) {
+    return;
+  }
+  await services.keychain.setToken(renewal.token);
+  if (isSameUser()) {
+    setSession({ token: renewal.token, userId });
   }
 }
 

@@ -25,8 +25,8 @@ export async function restoreSession() {
   );
 }
 
-export async function saveSession({ token, userId }) {
-  await services.keychain.setToken(token);
+/** Call it once the keychain holds token. */
+export function setSession({ token, userId }) {
   useSessionStore.setState({
     status: 'signedIn',
     token,
