@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { invalidateResources } from './queryClient';
+import { invalidateResources, PERSISTED } from './queryClient';
 
 /** @typedef {import('./schema').components['schemas']['Achievements']} Achievements */
 
@@ -9,6 +9,7 @@ export function useAchievements() {
   return useQuery({
     queryKey: ['achievements'],
     queryFn: () => api.get('/me/achievements'),
+    ...PERSISTED,
   });
 }
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { PERSISTED } from './queryClient';
 import { getServerTime } from './serverClock';
 
 /** @typedef {import('./schema').components['schemas']['Ledger']} Ledger */
@@ -15,6 +16,7 @@ export function useLedger(month = getCurrentMonth()) {
   return useQuery({
     queryKey: ['ledgers', month],
     queryFn: () => api.get('/me/ledgers/{month}', { path: { month } }),
+    ...PERSISTED,
   });
 }
 
@@ -23,5 +25,6 @@ export function useLedgerSummaries() {
   return useQuery({
     queryKey: ['ledgers', 'summaries'],
     queryFn: async () => (await api.get('/me/ledgers')).results,
+    ...PERSISTED,
   });
 }
