@@ -10,6 +10,8 @@ const REQUEST_TIMEOUT_MS = 15 * 1000;
 /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
 const client = createClient({
   fetch: request => services.network.fetch(request),
+  // Android shares the web view's cookies with fetch, and the server would accept that session.
+  credentials: 'omit',
 });
 
 async function sendWithTimeout(method, route, options) {

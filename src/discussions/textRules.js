@@ -4,7 +4,7 @@ import { formatCount } from '../utils/format';
 export const MESSAGE_MAX_LENGTH = 2000;
 export const POST_TITLE_MAX_LENGTH = 120;
 export const POST_BODY_MAX_LENGTH = 5000;
-export const TAG_MAX_LENGTH = 30;
+const TAG_MAX_LENGTH = 30;
 export const MAX_TAG_COUNT = 3;
 
 export function cleanText(text) {

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { meQuery } from '../api/me';
+import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { QueryView } from '../components/ui/QueryView';
 import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { PortSetupScreen } from '../screens/PortSetupScreen';
@@ -11,6 +12,7 @@ import { useSessionStore } from '../session/sessionStore';
 import { navigationRef } from './actions';
 import { useLinkListener } from './links';
 import { MainNavigator } from './MainNavigator';
+import { removeAllOverlays } from './overlayStore';
 
 function SignedInContent() {
   const query = useQuery(meQuery);
@@ -37,10 +39,12 @@ export function AppNavigator({ children }) {
   }
   return (
     <View style={styles.fill}>
-      {/* The key discards the navigation state of the previous session. */}
-      <NavigationContainer key={status} ref={navigationRef} theme={theme}>
-        {status === 'signedIn' ? <SignedInContent /> : <SignInScreen />}
-      </NavigationContainer>
+      <ErrorBoundary onRetry={removeAllOverlays}>
+        {/* The key discards the navigation state of the previous session. */}
+        <NavigationContainer key={status} ref={navigationRef} theme={theme}>
+          {status === 'signedIn' ? <SignedInContent /> : <SignInScreen />}
+        </NavigationContainer>
+      </ErrorBoundary>
       {children}
     </View>
   );

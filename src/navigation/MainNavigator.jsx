@@ -22,7 +22,8 @@ function MainLayout({ state, children }) {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={hasOverlay} style={styles.fill}>
+      {/* Fabric would flatten this view between overlays, and re-parent the native stack each time. */}
+      <View aria-hidden={hasOverlay} collapsable={false} style={styles.fill}>
         {children}
         {!route?.hidesBottomBars && !isKeyboardVisible && (
           <BottomBars activeTabName={activeTabName} />

@@ -2,6 +2,7 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { closeAllOverlays } from './overlayStore';
 
 export const navigationRef = createNavigationContainerRef();
@@ -16,6 +17,7 @@ function isCurrentRoute(name, params) {
 
 /** Pushes a detail screen from anywhere, overlays included. A double tap pushes one. */
 export function openScreen(name, params) {
+  Keyboard.dismiss();
   closeAllOverlays();
   if (!isCurrentRoute(name, params)) {
     navigationRef.dispatch(StackActions.push(name, params));

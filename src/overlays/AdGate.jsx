@@ -30,7 +30,7 @@ export function AdGate({ hasPausedPlayback }) {
           {title}
         </Text>
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           color="onSurfaceVariant"
           align="center"
           style={styles.message}

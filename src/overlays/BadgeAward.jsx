@@ -34,7 +34,7 @@ export function BadgeAward({ badges }) {
         </Text>
         <Text
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="pageTitle"
           align="center"
         >

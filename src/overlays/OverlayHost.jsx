@@ -1,9 +1,11 @@
 import { useEffect, useMemo } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../hooks/useBackButton';
 import { OverlayContext } from '../hooks/useOverlay';
 import {
   closeOverlay,
   removeOverlay,
+  selectTopOverlay,
   useOverlayStore,
 } from '../navigation/overlayStore';
 import { motion } from '../theme/tokens';
@@ -16,21 +18,14 @@ function OverlayLayer({ overlay: { id, name, props, isClosing }, isTop }) {
     [isClosing, name],
   );
 
+  useBackButton(context.close, { isEnabled: !isClosing });
+
   useEffect(() => {
     if (isClosing) {
       const timer = setTimeout(() => removeOverlay(id), motion.exitDurationMs);
       return () => clearTimeout(timer);
     }
-    // Android calls the newest handler first, which is the top overlay's.
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        closeOverlay(name);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [id, name, isClosing]);
+  }, [id, isClosing]);
 
   return (
     <View
@@ -49,7 +44,7 @@ function OverlayLayer({ overlay: { id, name, props, isClosing }, isTop }) {
 
 export function OverlayHost() {
   const overlays = useOverlayStore(state => state.overlays);
-  const topOverlay = overlays.filter(overlay => !overlay.isClosing).pop();
+  const topOverlay = useOverlayStore(selectTopOverlay);
   return overlays.map(overlay => (
     <OverlayLayer
       key={overlay.id}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../api/me';
 import { createWebLink } from '../api/webLinks';
 import { DetailScreen } from '../components/nav/DetailScreen';
@@ -12,6 +12,7 @@ import { isPathAllowed } from '../components/web/websitePaths';
 import { WebsiteView } from '../components/web/WebsiteView';
 import { useSafeBottomInset } from '../hooks/useBottomInset';
 import { refreshAccount } from '../realtime/accountSync';
+import { openUrl } from '../utils/openUrl';
 
 export function WebPageScreen({ navigation, route }) {
   const { path, title } = route.params;
@@ -20,8 +21,7 @@ export function WebPageScreen({ navigation, route }) {
   const [currentPath, setCurrentPath] = useState(path);
   const [attempt, setAttempt] = useState({ number: 1, path });
   const browserOpening = useMutation({
-    mutationFn: async pagePath =>
-      Linking.openURL(await createWebLink(pagePath)),
+    mutationFn: async pagePath => openUrl(await createWebLink(pagePath)),
   });
 
   useEffect(

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
+import { useBackButton } from '../hooks/useBackButton';
 
 // The library opens any URL outside this list itself, bypassing shouldLoadUrl.
 const ALL_ORIGINS = ['*'];
@@ -27,18 +28,8 @@ export function WebView({
   const webViewRef = useRef(null);
   const [canGoBack, setCanGoBack] = useState(false);
 
-  useEffect(() => {
-    if (handlesBackButton && canGoBack) {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          webViewRef.current.goBack();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }
-  }, [handlesBackButton, canGoBack]);
+  const goBack = useCallback(() => webViewRef.current.goBack(), []);
+  useBackButton(goBack, { isEnabled: handlesBackButton && canGoBack });
 
   return (
     <NativeWebView

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
-import { useOverlayStore } from '../../navigation/overlayStore';
+import {
+  selectTopOverlay,
+  useOverlayStore,
+} from '../../navigation/overlayStore';
 import { pausePlayback } from '../../playback/controller';
 import { usePlayerStore } from '../../playback/stores';
 
-function selectIsVideoCovered({ overlays }) {
-  const topOverlay = overlays.filter(overlay => !overlay.isClosing).pop();
-  return topOverlay?.name !== 'SponsorVideo';
+function selectIsVideoCovered(state) {
+  return selectTopOverlay(state)?.name !== 'SponsorVideo';
 }
 
 /** The sponsor video plays only while it can be seen and no music is playing. */

@@ -1,9 +1,17 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../ui/Text';
 
 export function FormError({ message }) {
+  useAnnouncement(message);
+
   return (
     Boolean(message) && (
-      <Text role="alert" aria-live="polite" variant="caption" color="error">
+      <Text
+        role="alert"
+        accessibilityLiveRegion="polite"
+        variant="caption"
+        color="error"
+      >
         {message}
       </Text>
     )

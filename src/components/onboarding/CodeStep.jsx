@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { requestSignInCode, signIn } from '../../session/authentication';
 import { showSnackbar } from '../../utils/snackbar';
 import { CODE_LENGTH, CodeField } from '../form/CodeField';
@@ -23,16 +24,7 @@ export function CodeStep({ email, onBack }) {
     },
   });
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackButton(onBack);
 
   function handleChange(nextCode) {
     setCode(nextCode);

@@ -1,8 +1,9 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Mail from 'lucide-react-native/icons/mail';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getServerUrl } from '../../api/client';
 import { requestSignInCode } from '../../session/authentication';
+import { openUrl } from '../../utils/openUrl';
 import { FormError } from '../form/FormError';
 import { FormField } from '../form/FormField';
 import { useServerForm } from '../form/useServerForm';
@@ -17,7 +18,7 @@ function LegalLink({ urlPath, children }) {
       role="link"
       variant="caption"
       color="onSurfaceVariant"
-      onPress={() => Linking.openURL(getServerUrl(urlPath))}
+      onPress={() => openUrl(getServerUrl(urlPath))}
       style={styles.link}
     >
       {children}

@@ -4,10 +4,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
-import { Linking } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { openOverlay } from '../../navigation/overlayStore';
 import { services } from '../../services/registry';
+import { openUrl } from '../../utils/openUrl';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
@@ -41,7 +41,7 @@ function openCredits() {
     options: CREDITS.map(({ url, ...texts }) => ({
       ...texts,
       icon: ExternalLink,
-      onPress: () => Linking.openURL(url),
+      onPress: () => openUrl(url),
     })),
   });
 }

@@ -1,5 +1,5 @@
-import { Linking, Platform } from 'react-native';
-import { showSnackbar } from '../../utils/snackbar';
+import { Platform } from 'react-native';
+import { openUrl } from '../../utils/openUrl';
 
 function getDirectionsUrl(show) {
   const destination = show.hasVenueCoordinates
@@ -8,14 +8,6 @@ function getDirectionsUrl(show) {
   return Platform.OS === 'android'
     ? `geo:0,0?q=${destination}`
     : `https://maps.apple.com/?daddr=${destination}`;
-}
-
-async function openUrl(url, failureMessage) {
-  try {
-    await Linking.openURL(url);
-  } catch {
-    showSnackbar(failureMessage);
-  }
 }
 
 export function openDirections(show) {

@@ -1,7 +1,8 @@
 import Music from 'lucide-react-native/icons/music';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { getArtworkUrl } from '../../api/artwork';
+import { useIsOnline } from '../../api/connectionStore';
 import { radii } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
@@ -18,6 +19,10 @@ export function Artwork({ artwork, size, isRound, style }) {
   const colors = useColors();
   const [failedUri, setFailedUri] = useState(null);
   const uri = getArtworkUrl(artwork, getVariant(size));
+  const isOnline = useIsOnline();
+  // An image that failed offline is requested again after the reconnection.
+  useEffect(() => setFailedUri(null), [isOnline]);
+
   const frameStyle = {
     width: size,
     height: size,

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInset, useSafeBottomInset } from '../../hooks/useBottomInset';
 import { useHasOverlay } from '../../navigation/overlayStore';
 import { radii, typography } from '../../theme/tokens';
@@ -14,6 +15,8 @@ export function SnackbarHost() {
   const safeInset = useSafeBottomInset();
   // An overlay covers the bottom bars.
   const paddingBottom = useHasOverlay() ? safeInset : barsInset;
+  useAnnouncement(snackbar?.message);
+
   if (!snackbar) {
     return null;
   }

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
 import { useWebLink } from '../../api/webLinks';
 import { services } from '../../services/registry';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { openUrl } from '../../utils/openUrl';
 import { showSnackbar } from '../../utils/snackbar';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
@@ -32,9 +33,7 @@ function PageSkeleton() {
 
 function openExternalUrl(url) {
   if (EXTERNAL_URL_PATTERN.test(url)) {
-    Linking.openURL(url).catch(() =>
-      showSnackbar('No app on this phone can open that link.'),
-    );
+    openUrl(url);
   }
 }
 
