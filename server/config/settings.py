@@ -127,7 +127,10 @@ DATABASES = {
             # are serialized and none fails halfway.
             "transaction_mode": "IMMEDIATE",
             "timeout": 30,
-            "init_command": "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL",
+            # A negative cache_size is in KiB. The cache grows to this limit on demand.
+            "init_command": (
+                "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL; PRAGMA cache_size=-32000"
+            ),
         },
     }
 }

@@ -57,6 +57,20 @@ class User(AbstractBaseUser, PermissionsMixin):
     USERNAME_FIELD = "email"
     objects = UserManager()
 
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["id"],
+                condition=models.Q(is_on_leaderboards=False) | models.Q(is_active=False),
+                name="user_unranked",
+            ),
+            models.Index(
+                fields=["id"],
+                condition=models.Q(posting_banned_at__isnull=False),
+                name="user_banned",
+            ),
+        ]
+
     def __str__(self) -> str:
         return self.email or f"Deleted user {self.pk}"
 

@@ -77,8 +77,10 @@ def get_listener_percentile(*, user: User, artist: Artist) -> int | None:
         return None
     if user.badge_awards.filter(artist=artist, valid_until__gt=timezone.now()).exists():
         return TOP_PERCENTILE
-    # Filtering by user alone keeps the query off the artist index, whose range is unbounded.
-    totals = sum_counted_seconds(user=user.id, started_at__gte=get_window_start())
+    # The user's index holds the track. The artist's index would be read for all listeners.
+    totals = sum_counted_seconds(
+        user=user.id, started_at__gte=get_window_start(), track__in=artist.tracks.values("id")
+    )
     seconds = totals.get((user.id, artist.id))
     if seconds is None:
         return None

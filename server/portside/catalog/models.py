@@ -33,6 +33,12 @@ class Artist(models.Model):
     status = models.CharField(max_length=16, choices=ArtistStatus, default=ArtistStatus.ACTIVE)
     created_at = models.DateTimeField(default=timezone.now)
 
+    class Meta:
+        indexes = [
+            models.Index(fields=["home_port", "status"]),
+            models.Index(fields=["home_port", "status", "created_at"]),
+        ]
+
     def __str__(self) -> str:
         return self.name
 
@@ -73,6 +79,7 @@ class Track(models.Model):
     class Meta:
         indexes = [
             models.Index(fields=["artist", "-release_at"]),
+            models.Index(fields=["id"], condition=models.Q(hidden=True), name="track_hidden"),
             models.Index(
                 fields=["early_crew_until"],
                 condition=models.Q(early_crew_until__isnull=False),

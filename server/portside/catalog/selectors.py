@@ -6,6 +6,22 @@ from django.utils import timezone
 from portside.catalog.models import Album, Artist, ArtistStatus, Track, TrackStatus
 from portside.common.errors import NotFoundError
 
+# The columns that lists display. Converting the others costs more than the query itself.
+ARTIST_SUMMARY_FIELDS = ["name", "artwork_key"]
+ALBUM_SUMMARY_FIELDS = ["title", "artwork_key", "release_date", "artist__name"]
+TRACK_SUMMARY_FIELDS = [
+    "title",
+    "duration_sec",
+    "early_crew_until",
+    "artist__name",
+    "album__title",
+    "album__artwork_key",
+]
+
+
+def prefix_fields(relation_name: str, field_names: list[str]) -> list[str]:
+    return [f"{relation_name}__{field_name}" for field_name in field_names]
+
 
 class AlbumDetail(NamedTuple):
     album: Album

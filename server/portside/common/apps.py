@@ -1,5 +1,8 @@
 from django.apps import AppConfig
+from django.db.backends.signals import connection_created
 from django.urls import register_converter
+
+from portside.common.write_lock import install_lock_polling
 
 
 class CommonConfig(AppConfig):
@@ -9,3 +12,4 @@ class CommonConfig(AppConfig):
         from portside.common.converters import IdConverter
 
         register_converter(IdConverter, "id")
+        connection_created.connect(install_lock_polling)

@@ -1,12 +1,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from typing import Any
 
 from django.db.models import Case, Count, Exists, Min, OuterRef, Q, QuerySet, Value, When
 from django.utils import timezone
 
 from portside.accounts.models import DeviceSession, User
 from portside.catalog.models import ArtistStatus, Track
-from portside.catalog.selectors import list_visible_tracks
+from portside.catalog.selectors import TRACK_SUMMARY_FIELDS, list_visible_tracks, prefix_fields
 from portside.common.errors import NotFoundError
 from portside.crews.selectors import get_crew_artist_ids
 from portside.library.models import Download, DownloadAvailability, Like, Playlist
@@ -33,7 +34,8 @@ def has_visible_track() -> Exists:
 def list_likes(*, user: User) -> QuerySet[Like]:
     """Return the likes of visible tracks, newest first. The others return with their track."""
     likes = user.likes.filter(has_visible_track())
-    return likes.select_related("track__artist", "track__album").order_by("-id")
+    likes = likes.select_related("track__artist", "track__album")
+    return likes.only("user", *prefix_fields("track", TRACK_SUMMARY_FIELDS)).order_by("-id")
 
 
 def list_liked_track_ids(*, user: User) -> list[int]:
@@ -76,12 +78,12 @@ def get_playlist_detail(*, playlist: Playlist) -> PlaylistDetail:
         playlist,
         track_count=summary.track_count,
         artwork_keys=summary.artwork_keys,
-        tracks=list(tracks.order_by("playlist_entries__position")),
+        tracks=list(tracks.only(*TRACK_SUMMARY_FIELDS).order_by("playlist_entries__position")),
     )
 
 
-def list_device_downloads(*, session: DeviceSession) -> QuerySet[Download]:
-    """Return the downloads of one device, each annotated with its availability."""
+def list_device_downloads(*, session: DeviceSession) -> QuerySet[Download, Any]:
+    """Return the downloads of one device, as named tuples that include their availability."""
     crew_artist_ids = get_crew_artist_ids(user=session.user)
     is_moderated = Q(track__hidden=True) | Q(track__artist__status=ArtistStatus.SUSPENDED)
     is_early = Q(track__early_crew_until__gt=timezone.now())
@@ -94,7 +96,10 @@ def list_device_downloads(*, session: DeviceSession) -> QuerySet[Download]:
         ),
         default=Value(DownloadAvailability.AVAILABLE),
     )
-    return session.downloads.annotate(availability=availability).order_by("id")
+    downloads = Download.objects.filter(device_session=session).annotate(availability=availability)
+    return downloads.order_by("id").values_list(
+        "track_id", "quality", "state", "bytes", "availability", named=True
+    )
 
 
 def list_user_downloads(*, user: User) -> QuerySet[Download]:

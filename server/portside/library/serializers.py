@@ -14,8 +14,16 @@ from portside.media.signing import get_artwork_paths
 MAX_DOWNLOAD_BYTES = 2**31 - 1
 
 
+class IdListField(serializers.ListField):
+    child = IdField()
+
+    def to_representation(self, value: list[int]) -> list[str]:
+        # Calling the child for each of up to MAX_LIKE_COUNT IDs would double the request's time.
+        return list(map(str, value))
+
+
 class LikeIdsSerializer(Serializer):
-    track_ids = serializers.ListField(child=IdField())
+    track_ids = IdListField()
 
 
 class PlaylistNameSerializer(Serializer):

@@ -35,7 +35,10 @@ class Show(models.Model):
 
     class Meta:
         indexes = [
-            models.Index(fields=["port", "starts_at"]),
+            # Covers the filters and the ranking of a port's shows, whose rows are scattered.
+            models.Index(
+                fields=["port", "starts_at", "artist", "hidden", "cancelled_at", "hot_votes"]
+            ),
             models.Index(fields=["artist", "starts_at"]),
             models.Index(fields=["starts_at"]),
         ]

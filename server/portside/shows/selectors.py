@@ -7,6 +7,7 @@ from django.utils import dateformat, timezone
 
 from portside.accounts.models import User
 from portside.catalog.models import Artist, ArtistStatus
+from portside.catalog.selectors import ARTIST_SUMMARY_FIELDS, prefix_fields
 from portside.common.errors import NotFoundError
 from portside.plays.models import PlayedArtist
 from portside.ports.models import Port
@@ -14,6 +15,18 @@ from portside.shows.models import CHAT_DURATION_AFTER_START, HotVote, Rsvp, Show
 
 BOOST_DURATION_BEFORE_START = timedelta(days=30)
 HOTTEST_SHOW_WINDOW = timedelta(days=30)
+# The columns that lists display.
+SHOW_SUMMARY_FIELDS = [
+    "venue_name",
+    "starts_at",
+    "rescheduled_from",
+    "cancelled_at",
+    "hot_votes",
+    "going_count",
+    "interested_count",
+    *prefix_fields("artist", ARTIST_SUMMARY_FIELDS),
+    *prefix_fields("port", ["city", "region", "country", "time_zone"]),
+]
 
 
 class ChatState(models.TextChoices):
@@ -116,12 +129,19 @@ def annotate_viewer_state(*, shows: QuerySet[Show], user: User) -> QuerySet[Show
     )
 
 
-def find_hottest_show(*, shows: QuerySet[Show]) -> Show | None:
+def list_hottest_shows(*, shows: QuerySet[Show], viewer: User, limit: int) -> list[Show]:
+    """Return the limit of shows that have the most hot votes, in date order."""
+    # Sorting IDs alone spares SQLite the joined columns and annotations of every candidate.
+    hottest_ids = shows.order_by("-hot_votes", "starts_at", "id").values("id")[:limit]
+    hottest_shows = Show.objects.filter(id__in=hottest_ids).select_related("artist", "port")
+    hottest_shows = hottest_shows.only(*SHOW_SUMMARY_FIELDS).order_by("starts_at", "id")
+    return list(annotate_viewer_state(shows=hottest_shows, user=viewer))
+
+
+def find_hottest_show(*, shows: QuerySet[Show], viewer: User) -> Show | None:
     """Return the one of shows that has the most hot votes and starts within the window."""
     now = timezone.now()
     candidates = shows.filter(
         cancelled_at=None, hot_votes__gt=0, starts_at__range=(now, now + HOTTEST_SHOW_WINDOW)
     )
-    # Sorting IDs alone spares SQLite the joined columns and annotations of every candidate.
-    hottest_ids = candidates.order_by("-hot_votes", "starts_at", "id").values("id")[:1]
-    return shows.filter(id=Subquery(hottest_ids)).first()
+    return next(iter(list_hottest_shows(shows=candidates, viewer=viewer, limit=1)), None)

@@ -38,13 +38,15 @@ class ShowListView(APIView):
         query.is_valid(raise_exception=True)
         user = get_user(request)
         shows = selectors.list_shows_in_scope(user=user, scope=query.validated_data["scope"])
-        shows = selectors.annotate_viewer_state(shows=shows, user=user)
+        summaries = shows.only(*selectors.SHOW_SUMMARY_FIELDS)
+        summaries = selectors.annotate_viewer_state(shows=summaries, user=user)
         paginator = ShowPagination()
         is_first_page = "cursor" not in query.validated_data
+        hottest = selectors.find_hottest_show(shows=shows, viewer=user) if is_first_page else None
         page = {
-            "results": paginator.paginate_queryset(shows, request),
+            "results": paginator.paginate_queryset(summaries, request),
             "next": paginator.get_next_cursor(),
-            "hottest": selectors.find_hottest_show(shows=shows) if is_first_page else None,
+            "hottest": hottest,
         }
         return Response(ShowPageSerializer(page).data)
 

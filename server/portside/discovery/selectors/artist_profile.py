@@ -8,6 +8,8 @@ from portside.accounts.models import User
 from portside.achievements.selectors import get_listener_percentile
 from portside.catalog.models import Album, Artist, Track
 from portside.catalog.selectors import (
+    ALBUM_SUMMARY_FIELDS,
+    TRACK_SUMMARY_FIELDS,
     list_visible_albums,
     list_visible_artists,
     list_visible_tracks,
@@ -17,7 +19,7 @@ from portside.common.money import format_cents
 from portside.crews.models import Crew
 from portside.crews.selectors import has_crew_access
 from portside.shows.models import Show
-from portside.shows.selectors import annotate_viewer_state, list_upcoming_shows
+from portside.shows.selectors import SHOW_SUMMARY_FIELDS, annotate_viewer_state, list_upcoming_shows
 
 TRACK_COUNT = 10
 ALBUM_COUNT = 50
@@ -46,9 +48,9 @@ def get_artist_profile(*, artist_id: int, viewer: User | None) -> ArtistProfile:
     artist = list_visible_artists().select_related("home_port").filter(id=artist_id).first()
     if artist is None:
         raise NotFoundError("This artist isn’t available.")
-    tracks = list_visible_tracks().filter(artist=artist)
-    albums = list_visible_albums().filter(artist=artist)
-    shows = list_upcoming_shows().filter(artist=artist)
+    tracks = list_visible_tracks().filter(artist=artist).only(*TRACK_SUMMARY_FIELDS)
+    albums = list_visible_albums().filter(artist=artist).only(*ALBUM_SUMMARY_FIELDS)
+    shows = list_upcoming_shows().filter(artist=artist).only(*SHOW_SUMMARY_FIELDS)
     if viewer:
         shows = annotate_viewer_state(shows=shows, user=viewer)
     crew = Crew.objects.filter(artist=artist).first()

@@ -3,6 +3,9 @@ from functools import partial
 
 from portside.catalog.models import Album, Artist, Track
 from portside.catalog.selectors import (
+    ALBUM_SUMMARY_FIELDS,
+    ARTIST_SUMMARY_FIELDS,
+    TRACK_SUMMARY_FIELDS,
     list_visible_albums,
     list_visible_artists,
     list_visible_tracks,
@@ -15,17 +18,6 @@ from portside.shows.selectors import list_touring_shows
 ARTIST_RESULT_COUNT = 10
 ALBUM_RESULT_COUNT = 10
 TRACK_RESULT_COUNT = 20
-# The columns that results display. Loading the others costs more than the full-text query.
-ARTIST_FIELDS = ["name", "artwork_key"]
-ALBUM_FIELDS = ["title", "artwork_key", "release_date", "artist__name"]
-TRACK_FIELDS = [
-    "title",
-    "duration_sec",
-    "early_crew_until",
-    "artist__name",
-    "album__title",
-    "album__artwork_key",
-]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -54,17 +46,17 @@ def search_catalog(*, query: str, port: Port | None, port_only: bool = False) ->
     return SearchResults(
         artists=search(
             kind=DocumentKind.ARTIST,
-            queryset=list_visible_artists().only(*ARTIST_FIELDS),
+            queryset=list_visible_artists().only(*ARTIST_SUMMARY_FIELDS),
             limit=ARTIST_RESULT_COUNT,
         ),
         albums=search(
             kind=DocumentKind.ALBUM,
-            queryset=list_visible_albums().only(*ALBUM_FIELDS),
+            queryset=list_visible_albums().only(*ALBUM_SUMMARY_FIELDS),
             limit=ALBUM_RESULT_COUNT,
         ),
         tracks=search(
             kind=DocumentKind.TRACK,
-            queryset=list_visible_tracks().only(*TRACK_FIELDS),
+            queryset=list_visible_tracks().only(*TRACK_SUMMARY_FIELDS),
             limit=TRACK_RESULT_COUNT,
         ),
     )

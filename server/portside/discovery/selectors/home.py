@@ -9,7 +9,7 @@ from portside.achievements.challenges import ChallengeProgress
 from portside.achievements.selectors import get_streak, list_challenge_progress
 from portside.achievements.streaks import Streak
 from portside.catalog.models import Album, Artist, Track
-from portside.catalog.selectors import list_visible_tracks
+from portside.catalog.selectors import TRACK_SUMMARY_FIELDS, list_visible_tracks
 from portside.discovery.selectors.local_artists import (
     NearbyPort,
     list_featured_artists,
@@ -19,7 +19,7 @@ from portside.discovery.selectors.port_report import ReportTeaser, find_report_t
 from portside.plays.selectors import list_recent_tracks
 from portside.ports.models import Port
 from portside.shows.models import Show
-from portside.shows.selectors import list_touring_shows
+from portside.shows.selectors import SHOW_SUMMARY_FIELDS, list_touring_shows
 
 RECENT_TRACK_COUNT = 10
 TOURING_ARTIST_COUNT = 10
@@ -66,6 +66,9 @@ def find_featured_album(*, artists: list[Artist]) -> FeaturedAlbum | None:
     """Return the latest release of artists that listeners outside the Crew can play."""
     now = timezone.now()
     tracks = list_visible_tracks().filter(artist__in=artists).exclude(early_crew_until__gt=now)
+    tracks = tracks.only(
+        "release_at", "album__release_date", "album__artist", *TRACK_SUMMARY_FIELDS
+    )
     track = tracks.order_by("-release_at", "-id").first()
     if track is None or track.release_at is None:
         return None
@@ -76,6 +79,7 @@ def find_featured_album(*, artists: list[Artist]) -> FeaturedAlbum | None:
 def list_next_touring_shows(*, port: Port) -> list[Show]:
     """Return each touring artist's next show in port, soonest first."""
     shows_by_artist: dict[int, Show] = {}
-    for show in list_touring_shows(port=port)[:TOURING_SHOW_SCAN_COUNT]:
+    shows = list_touring_shows(port=port).only(*SHOW_SUMMARY_FIELDS)
+    for show in shows[:TOURING_SHOW_SCAN_COUNT]:
         shows_by_artist.setdefault(show.artist_id, show)
     return list(shows_by_artist.values())[:TOURING_ARTIST_COUNT]

@@ -28,9 +28,8 @@ def get_leaderboard(*, port: Port, week_start: date, viewer: User) -> Leaderboar
     """Listeners whom viewer blocked are omitted but keep their rank, so all viewers agree."""
     totals = WeeklyListenerTotal.objects.filter(port=port, week_start=week_start)
     ranked_totals = totals.filter(user__is_on_leaderboards=True, user__is_active=True)
-    top_totals = ranked_totals.select_related("user").order_by("-seconds", "user_id")[
-        :LEADERBOARD_SIZE
-    ]
+    named_totals = ranked_totals.select_related("user").only("seconds", "user__display_name")
+    top_totals = named_totals.order_by("-seconds", "user_id")[:LEADERBOARD_SIZE]
     top_seconds = [total.seconds for total in top_totals]
     entries = [
         LeaderboardEntry(top_seconds.index(total.seconds) + 1, total.user, total.seconds)

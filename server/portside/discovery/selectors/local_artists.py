@@ -8,14 +8,16 @@ from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from portside.catalog.models import Artist
-from portside.catalog.selectors import list_visible_artists, list_visible_tracks
+from portside.catalog.selectors import (
+    ARTIST_SUMMARY_FIELDS,
+    list_visible_artists,
+    list_visible_tracks,
+)
 from portside.ports.models import Port
 from portside.ports.selectors import list_nearest_ports
 
 ROTATION_SIZE = 12
 NEW_ARTIST_COUNT = 3
-# Bounds the search for new artists in a large port that has none.
-NEW_ARTIST_SCAN_COUNT = 50
 NEW_ARTIST_DURATION = timedelta(days=14)
 NEARBY_PORT_COUNT = 3
 NEARBY_PORT_ARTIST_COUNT = 6
@@ -28,20 +30,18 @@ class NearbyPort(NamedTuple):
 
 
 def list_local_artists(*, port: Port) -> QuerySet[Artist]:
-    return list_visible_artists().filter(home_port=port)
+    return list_visible_artists().filter(home_port=port).only(*ARTIST_SUMMARY_FIELDS)
 
 
 def list_featured_artists(*, port: Port) -> list[Artist]:
     """Return the newest artists of port who have music, then today's part of the rotation."""
-    latest_ids = list_local_artists(port=port).order_by("-id").values("id")[:NEW_ARTIST_SCAN_COUNT]
-    new_artists = Artist.objects.filter(
+    new_artists = list_local_artists(port=port).filter(
         Exists(list_visible_tracks().filter(artist=OuterRef("pk"))),
-        id__in=latest_ids,
         created_at__gt=timezone.now() - NEW_ARTIST_DURATION,
     )
     today = timezone.localdate(timezone=ZoneInfo(port.time_zone))
     artists = [
-        *new_artists.order_by("-id")[:NEW_ARTIST_COUNT],
+        *new_artists.order_by("-created_at", "-id")[:NEW_ARTIST_COUNT],
         *list_rotated_artists(port=port, day=today),
     ]
     return list(dict.fromkeys(artists))

@@ -2,11 +2,12 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from typing import NamedTuple
 
-from django.db.models import QuerySet, Sum
+from django.db.models import Sum
 from django.utils import timezone
 
 from portside.accounts.models import User
 from portside.catalog.models import Artist, ArtistStatus
+from portside.catalog.selectors import ARTIST_SUMMARY_FIELDS, prefix_fields
 from portside.common.errors import ServiceError
 from portside.common.weeks import get_monday, get_week_range, get_week_start
 from portside.discovery.selectors.leaderboard import Leaderboard, get_leaderboard
@@ -15,7 +16,10 @@ from portside.discussions.selectors import list_posts
 from portside.plays.models import WeeklyArtistTotal
 from portside.ports.models import Port
 from portside.shows.models import Show
-from portside.shows.selectors import annotate_viewer_state, list_visible_shows
+from portside.shows.selectors import (
+    list_hottest_shows,
+    list_visible_shows,
+)
 
 TOP_ARTIST_COUNT = 10
 SHOW_COUNT = 10
@@ -82,7 +86,7 @@ def get_port_report(*, port: Port, viewer: User, day: date | None = None) -> Por
         next_week_start=week_start + ONE_WEEK if week_start < current_week_start else None,
         total_seconds=week_totals.aggregate(total=Sum("seconds", default=0))["total"],
         top_artists=list_top_artists(port=port, week_start=week_start, limit=TOP_ARTIST_COUNT),
-        shows=list_hottest_shows(shows=week_shows, viewer=viewer),
+        shows=list_hottest_shows(shows=week_shows, viewer=viewer, limit=SHOW_COUNT),
         show_count=week_shows.count(),
         new_posts=list(week_posts[:POST_COUNT]),
         new_post_count=week_posts.count(),
@@ -92,20 +96,17 @@ def get_port_report(*, port: Port, viewer: User, day: date | None = None) -> Por
 
 def list_top_artists(*, port: Port, week_start: date, limit: int) -> list[TopArtist]:
     """Return the artists, from any port, whom the listeners of port played most."""
-    totals = WeeklyArtistTotal.objects.filter(
-        port=port, week_start=week_start, artist__status=ArtistStatus.ACTIVE
-    ).select_related("artist")
+    totals = (
+        WeeklyArtistTotal.objects.filter(
+            port=port, week_start=week_start, artist__status=ArtistStatus.ACTIVE
+        )
+        .select_related("artist")
+        .only("seconds", "artist__home_port", *prefix_fields("artist", ARTIST_SUMMARY_FIELDS))
+    )
     return [
         TopArtist(rank, total.artist, total.seconds, total.artist.home_port_id == port.id)
         for rank, total in enumerate(totals.order_by("-seconds", "id")[:limit], start=1)
     ]
-
-
-def list_hottest_shows(*, shows: QuerySet[Show], viewer: User) -> list[Show]:
-    """Return the shows with the most hot votes, in date order."""
-    hottest_ids = shows.order_by("-hot_votes", "starts_at", "id").values("id")[:SHOW_COUNT]
-    hottest_shows = list_visible_shows().filter(id__in=hottest_ids).order_by("starts_at", "id")
-    return list(annotate_viewer_state(shows=hottest_shows, user=viewer))
 
 
 def find_report_teaser(*, port: Port) -> ReportTeaser | None:
