@@ -55,7 +55,7 @@ def award_pending_badges() -> None:
 
 def list_unannounced_awards() -> QuerySet[BadgeAward]:
     awards = BadgeAward.objects.filter(is_announced=False)
-    return awards.select_related("badge", "artist", "challenge").order_by("id")
+    return awards.select_related("badge", "artist__user", "challenge").order_by("id")
 
 
 def announce_pending_awards() -> None:
@@ -77,6 +77,7 @@ def notify_award_holders(*, awards: Collection[BadgeAward]) -> None:
         dedupe_key = f"badge:{award.badge_id}:{subject_id}:{award.earned_at.date()}"
         awards_by_key[dedupe_key].append(award)
     for dedupe_key, matching_awards in awards_by_key.items():
+        artist = matching_awards[0].artist
         notify_users(
             user_ids=[award.user_id for award in matching_awards],
             kind=NotificationKind.BADGE,
@@ -84,6 +85,7 @@ def notify_award_holders(*, awards: Collection[BadgeAward]) -> None:
             body=describe_award(matching_awards[0]),
             link_path="badges",
             dedupe_key=dedupe_key,
+            actor=artist.user if artist else None,
         )
 
 

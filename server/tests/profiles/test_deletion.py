@@ -5,6 +5,8 @@ from django.contrib.admin.models import CHANGE, LogEntry
 from django.db import connection
 
 from portside.accounts.services import get_or_create_user
+from portside.achievements.services import announce_pending_awards
+from portside.achievements.top_listeners import rank_top_listeners
 from portside.billing.selectors import find_subscription
 from portside.billing.services import record_payment
 from portside.billing.tasks import maintain_subscriptions
@@ -76,6 +78,8 @@ def marked_artist():
     track = TrackFactory(title=MARKER, album__title=MARKER, artist__name=MARKER, artist__bio=MARKER)
     artist = track.artist
     create_paying_listener(track)
+    rank_top_listeners()
+    announce_pending_awards()
     create_payout_details(artist, account_holder=MARKER)
     create_show(
         artist=artist,
