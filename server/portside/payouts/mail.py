@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import Callable
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from typing import TypeVar
 
 from django.conf import settings
@@ -23,31 +23,43 @@ Row = TypeVar("Row", MonthlyLedger, Statement)
 
 
 def send_monthly_mail() -> None:
-    send_once(rows=Statement.objects.select_related("artist__user"), create=create_statement_mail)
-    send_once(rows=MonthlyLedger.objects.select_related("user"), create=create_receipt_mail)
+    statements = Statement.objects.select_related("artist__user")
+    mail_rows(rows=statements, create_message=create_statement_mail)
+    mail_rows(rows=MonthlyLedger.objects.select_related("user"), create_message=create_receipt_mail)
 
 
-def send_once(*, rows: QuerySet[Row], create: Callable[[Row], EmailMessage]) -> None:
-    """Claim each row before sending, so that no rerun or concurrent run repeats a message.
-
-    A failed delivery releases the claim for the next run, unless the address was refused.
-    A message with no recipient, as for a deleted user, is not sent.
-    """
+def mail_rows(*, rows: QuerySet[Row], create_message: Callable[[Row], EmailMessage]) -> None:
+    """Try each unmailed row once. A message with no recipient, as for a deleted user, is not sent."""
     unmailed = rows.filter(mailed_at=None).order_by("id")
-    while chunk := list(unmailed[:ROW_CHUNK_SIZE]):
+    last_id = 0
+    while chunk := list(unmailed.filter(id__gt=last_id)[:ROW_CHUNK_SIZE]):
         with get_connection() as connection:
             for row in chunk:
-                message = create(row)
+                message = create_message(row)
                 message.connection = connection
-                if not unmailed.filter(id=row.id).update(mailed_at=timezone.now()):
-                    continue
-                try:
-                    message.send()
-                except SMTPRecipientsRefused:
-                    logger.warning("The mail server refused the recipient of %s.", row)
-                except Exception:
-                    rows.filter(id=row.id).update(mailed_at=None)
-                    raise
+                mail_row(row=row, message=message)
+        last_id = chunk[-1].id
+
+
+def mail_row(*, row: Row, message: EmailMessage) -> None:
+    """Claim row before sending, so that no rerun or concurrent run repeats message.
+
+    A failed delivery releases the claim for the next run, unless the address was refused.
+    """
+    stored_row = type(row).objects.filter(id=row.id)
+    if not stored_row.filter(mailed_at=None).update(mailed_at=timezone.now()):
+        return
+    try:
+        message.send()
+    except SMTPRecipientsRefused:
+        logger.warning("The mail server refused the recipient of %s.", row)
+    except SMTPDataError:
+        # The rejection may be of this message alone, so the run continues with the next row.
+        logger.warning("The mail server rejected the message of %s.", row)
+        stored_row.update(mailed_at=None)
+    except Exception:
+        stored_row.update(mailed_at=None)
+        raise
 
 
 def create_receipt_mail(row: MonthlyLedger) -> EmailMessage:

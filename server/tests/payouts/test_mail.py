@@ -1,4 +1,4 @@
-from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
+from smtplib import SMTPDataError, SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
@@ -72,3 +72,13 @@ def test_refused_address_does_not_block_the_others():
         send_monthly_mail()
 
     assert send_messages.call_count == 2
+
+
+def test_rejected_message_is_the_only_one_left_for_the_next_run(mailoutbox):
+    with patch(SEND_MESSAGES, side_effect=[SMTPDataError(554, b"Rejected"), 1]):
+        send_monthly_mail()
+
+    send_monthly_mail()
+
+    [message] = mailoutbox
+    assert message.subject == "Your Portside statement for January 2027"
