@@ -118,3 +118,10 @@ def test_restoring_shows_a_track_unless_moderation_hid_it(hidden, visible_count)
     restore_tracks(album=track.album)
 
     assert list_visible_tracks().count() == visible_count
+
+
+def test_a_release_that_listeners_have_cannot_move_into_the_future():
+    track = TrackFactory()
+
+    with pytest.raises(ServiceError, match="already out"):
+        reschedule_album(album=track.album, release_date=date(2099, 1, 1))

@@ -57,7 +57,15 @@ def publish_album(
 def reschedule_album(*, album: Album, release_date: date) -> None:
     """Move the release of every track of album that has been published."""
     release_at = get_release_instant(artist=album.artist, release_date=release_date)
-    album.tracks.exclude(status=TrackStatus.DRAFT).update(release_at=release_at)
+    tracks = album.tracks.exclude(status=TrackStatus.DRAFT)
+    now = timezone.now()
+    # POST /plays rejects an unreleased track, so the unsent plays of downloads would be lost.
+    if release_at > now and tracks.filter(release_at__lte=now).exists():
+        raise ServiceError(
+            code="release_date_passed",
+            message="This release is already out. To withdraw it, take it down.",
+        )
+    tracks.update(release_at=release_at)
     album.release_date = release_date
     album.save(update_fields=["release_date"])
 
