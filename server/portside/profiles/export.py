@@ -11,7 +11,7 @@ from portside.crews.models import CrewMember
 from portside.discussions.models import Message, TalkPost
 from portside.library.models import Like, Playlist, PlaylistEntry
 from portside.moderation.models import Report
-from portside.payouts.models import PayoutLine
+from portside.payouts.models import PayoutDetails, PayoutLine, Statement, Transfer
 from portside.plays.models import PlayEvent
 from portside.shows.models import HotVote, Rsvp, Show
 
@@ -95,5 +95,14 @@ def list_artist_tables(*, user: User) -> dict[str, QuerySet[Any, Any]]:
         ),
         "artist_shows": Show.objects.filter(artist__user=user).values(
             "venue_name", "description", "starts_at"
+        ),
+        "artist_payout_details": PayoutDetails.objects.filter(artist__user=user).values(
+            "account_holder", "account_number", "bank_code"
+        ),
+        "artist_statements": Statement.objects.filter(artist__user=user).values(
+            "month", "streaming_cents", "crew_cents"
+        ),
+        "artist_transfers": Transfer.objects.filter(artist__user=user).values(
+            "amount_cents", "status", "created_at"
         ),
     }
