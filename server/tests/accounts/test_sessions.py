@@ -33,6 +33,13 @@ def test_sign_out_needs_a_session(client):
     assert client.delete("/api/v1/auth/session").status_code == 401
 
 
+def test_disabling_an_account_ends_its_sessions(api_client, user):
+    user.is_active = False
+    user.save()
+
+    assert api_client.get("/api/v1/me").status_code == 401
+
+
 def test_token_expires_after_ninety_days(api_client, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=90, seconds=1))
 
