@@ -7,6 +7,7 @@ from django.http import HttpRequest
 
 from portside.accounts.models import User
 from portside.accounts.services import refresh_socket_access, revoke_all_sessions
+from portside.common.admin_filters import DELETION_FILTER
 
 STAFF_FIELDSET = ("Staff access", {"fields": ["password", "is_staff", "is_superuser", "groups"]})
 
@@ -18,7 +19,7 @@ class UserAdmin(BaseUserAdmin[User]):
     ordering = ["-id"]
     list_display = ["id", "email", "display_name", "role", "get_tier", "port", "is_active"]
     list_display_links = ["id", "email"]
-    list_filter = ["role", "is_active", "is_staff", ("deleted_at", admin.EmptyFieldListFilter)]
+    list_filter = ["role", "is_active", "is_staff", DELETION_FILTER]
     list_select_related = ["port"]
     search_fields = ["email", "display_name", "=id"]
     search_help_text = "Email address, display name or user ID."

@@ -9,7 +9,12 @@ from portside.billing.forms import PaymentForm, RefundForm
 from portside.billing.models import ClosedMonth, Payment, PendingRefund, Refund, Subscription
 from portside.billing.services import cancel_subscription, record_payment, record_refund
 from portside.common.admin_columns import AMOUNT_COLUMN
+from portside.common.admin_filters import create_null_filter
 from portside.common.admin_mixins import AppendOnlyMixin, ProcessActionsMixin, ReadOnlyMixin
+
+PRODUCT_FILTER = create_null_filter(
+    "crew_artist", filter_title="product", null_label="Paid tier", set_label="Crew"
+)
 
 
 @admin.register(Payment)
@@ -17,7 +22,7 @@ class PaymentAdmin(AppendOnlyMixin, admin.ModelAdmin[Payment]):
     form = PaymentForm
     ordering = ["-id"]
     list_display = ["reference", "user", "crew_artist", AMOUNT_COLUMN, "received_at", "month"]
-    list_filter = ["month", ("crew_artist", admin.EmptyFieldListFilter)]
+    list_filter = ["month", PRODUCT_FILTER]
     list_select_related = ["user", "crew_artist"]
     autocomplete_fields = ["user", "crew_artist"]
     search_fields = ["reference", "user__email"]
@@ -61,7 +66,7 @@ class PendingRefundAdmin(admin.ModelAdmin[PendingRefund]):
 class SubscriptionAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Subscription]):
     actions = ["cancel_renewals"]
     list_display = ["user", "crew_artist", "paid_through", "access_ends_at", "will_renew"]
-    list_filter = ["will_renew", ("crew_artist", admin.EmptyFieldListFilter)]
+    list_filter = ["will_renew", PRODUCT_FILTER]
     list_select_related = ["user", "crew_artist"]
     search_fields = ["user__email", "crew_artist__name"]
 

@@ -7,6 +7,7 @@ from django.utils import timezone
 from django.utils.http import content_disposition_header
 
 from portside.common.admin_columns import AMOUNT_COLUMN, create_cents_column
+from portside.common.admin_filters import create_null_filter
 from portside.common.admin_mixins import ProcessActionsMixin, ReadOnlyMixin
 from portside.common.money import format_cents
 from portside.payouts import transfers
@@ -72,12 +73,26 @@ class StatementAdmin(ReadOnlyMixin, admin.ModelAdmin[Statement]):
 @admin.register(Transfer)
 class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfer]):
     actions = ["export_bank_csv", "export_bank_csv_again", "mark_paid", "mark_failed"]
-    list_display = ["reference", "artist", AMOUNT_COLUMN, "status", "created_at", "exported_at"]
+    list_display = [
+        "reference",
+        "artist",
+        AMOUNT_COLUMN,
+        "status",
+        "artist__status",
+        "created_at",
+        "exported_at",
+    ]
     list_filter = [
         "status",
-        ("exported_at", admin.EmptyFieldListFilter),
-        "artist__status",
-        ("artist__payout_details", admin.EmptyFieldListFilter),
+        create_null_filter(
+            "exported_at", filter_title="export", null_label="Not exported", set_label="Exported"
+        ),
+        create_null_filter(
+            "artist__payout_details",
+            filter_title="payout details",
+            null_label="Missing",
+            set_label="Saved",
+        ),
     ]
     list_select_related = ["artist"]
     search_fields = ["=id", "artist__name"]
@@ -165,7 +180,11 @@ class PayoutDetailsAdmin(admin.ModelAdmin[PayoutDetails]):
 class DueRefundAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[DueRefund]):
     actions = ["mark_refunded"]
     list_display = ["ledger", "format_due_amount", "list_payment_references", "refunded_at"]
-    list_filter = [("refunded_at", admin.EmptyFieldListFilter)]
+    list_filter = [
+        create_null_filter(
+            "refunded_at", filter_title="refund", null_label="Due", set_label="Refunded"
+        )
+    ]
     search_fields = ["=ledger__user__id"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[DueRefund]:

@@ -13,6 +13,8 @@ class StaffAdminSite(admin.AdminSite):
     site_header = "Portside admin"
     site_title = "Portside admin"
     index_title = "Overview"
+    # Beside the filters, the sidebar leaves too little width for the lists' columns.
+    enable_nav_sidebar = False
     login_form = ThrottledLoginForm
 
     def has_permission(self, request: HttpRequest) -> bool:

@@ -52,6 +52,13 @@ def test_a_second_export_omits_an_exported_transfer(staff_client):
     assert "Ana Reyes" not in response.text
 
 
+@pytest.mark.parametrize(("choice", "expected_count"), [("null", 1), ("set", 0)])
+def test_transfers_are_filtered_by_export(staff_client, choice, expected_count):
+    response = staff_client.get("/admin/payouts/transfer/", {"exported_at": choice})
+
+    assert response.context["cl"].result_count == expected_count
+
+
 def test_a_lost_export_can_be_replaced(staff_client):
     lost_file = run_action(staff_client, Transfer, "export_bank_csv").text
 

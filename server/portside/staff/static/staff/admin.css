@@ -55,6 +55,10 @@
   font-weight: 600;
 }
 
+#result_list .nowrap {
+  white-space: normal;
+}
+
 .theme-toggle {
   display: none;
 }
