@@ -28,10 +28,10 @@ def record_cancellation(
 
 
 def cancel_unavailable_subscriptions() -> None:
-    """Stop the renewals of deleted users, disabled Crews and deleted artists."""
+    """Stop the renewals of deleted users, disabled Crews, and suspended or deleted artists."""
     subscriptions = Subscription.objects.filter(will_renew=True).filter(
         Q(user__deleted_at__isnull=False)
-        | Q(crew_artist__status=ArtistStatus.DELETED)
+        | Q(crew_artist__status__in=[ArtistStatus.SUSPENDED, ArtistStatus.DELETED])
         | (Q(crew_artist__isnull=False) & ~Q(crew_artist__crew__is_enabled=True))
     )
     for subscription in subscriptions.select_related("user"):

@@ -101,6 +101,15 @@ def test_crew_renews_only_while_it_is_enabled(user, is_enabled):
     assert find_subscription(user=user).will_renew
 
 
+def test_crew_of_a_suspended_artist_stops_renewing(user):
+    artist = CrewFactory(artist__status="suspended").artist
+    create_payment(user, 400, crew_artist=artist, will_renew=True)
+
+    maintain_subscriptions()
+
+    assert not find_subscription(user=user, crew_artist=artist).will_renew
+
+
 def test_lapse_is_broadcast_once(user, set_time, broadcasts, django_capture_on_commit_callbacks):
     create_payment(user)
     set_time("2027-02-15")
