@@ -2,7 +2,8 @@ from datetime import timedelta
 
 from dev.seed.accounts import FREE_LISTENER
 from dev.seed.context import Definition, SeedContext, load_definitions
-from portside.billing.services import get_price_cents, record_payment
+from portside.billing.services import record_payment
+from portside.billing.subscriptions import get_price_cents
 from portside.common.months import get_month_start
 from portside.payouts.models import Transfer, TransferStatus
 from portside.payouts.schedule import get_close_time

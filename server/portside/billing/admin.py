@@ -7,7 +7,8 @@ from django.utils import timezone
 
 from portside.billing.forms import PaymentForm, RefundForm
 from portside.billing.models import ClosedMonth, Payment, PendingRefund, Refund, Subscription
-from portside.billing.services import cancel_subscription, record_payment, record_refund
+from portside.billing.services import record_payment, record_refund
+from portside.billing.subscriptions import cancel_subscription
 from portside.common.admin_columns import AMOUNT_COLUMN
 from portside.common.admin_filters import create_null_filter
 from portside.common.admin_mixins import AppendOnlyMixin, ProcessActionsMixin, ReadOnlyMixin

@@ -7,7 +7,8 @@ from django.utils import timezone
 from portside.accounts.models import User
 from portside.billing.models import Payment, Refund
 from portside.billing.references import ERASED_PREFIX
-from portside.billing.services import cancel_all_subscriptions, erase_references
+from portside.billing.services import erase_references
+from portside.billing.subscriptions import cancel_all_subscriptions
 from portside.payouts.models import DueRefund, PayoutDetails, Statement, TransferStatus
 from portside.payouts.schedule import get_last_finished_month, get_month_end
 from portside.plays.models import PlayEvent

@@ -6,7 +6,7 @@ import pytest
 from dev.payments import complete_checkout
 from portside.billing.gateway import PaymentGateway
 from portside.billing.selectors import find_subscription, list_paid_tier_periods
-from portside.billing.services import cancel_subscription, start_checkout
+from portside.billing.subscriptions import cancel_subscription, start_checkout
 from portside.billing.tasks import maintain_subscriptions
 from portside.common.errors import ServiceError
 from tests.billing.helpers import create_payment

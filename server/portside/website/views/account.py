@@ -13,7 +13,7 @@ from portside.accounts.selectors import list_devices
 from portside.accounts.services import revoke_session
 from portside.accounts.tokens import find_browser_session
 from portside.billing.selectors import list_crew_subscriptions, list_payments
-from portside.billing.services import get_price_cents
+from portside.billing.subscriptions import get_price_cents
 from portside.catalog.models import Artist
 from portside.crews.models import MembershipSource
 from portside.crews.selectors import list_active_memberships

@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404, redirect, render
 from django.urls import reverse
 from django.views.decorators.http import require_POST, require_safe
 
-from portside.billing import services as billing
+from portside.billing import subscriptions as billing
 from portside.catalog.models import Artist
 from portside.catalog.selectors import list_visible_artists
 from portside.common.errors import NotFoundError
