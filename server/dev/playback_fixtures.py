@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from portside.accounts.authentication import get_user
 from portside.catalog.models import Track
 from portside.common.serializers import IdField, Serializer
 from portside.plays.models import PlayEvent
@@ -24,7 +25,7 @@ class StoredPlaysView(APIView):
     schema = None
 
     def get(self, request: Request) -> Response:
-        plays = PlayEvent.objects.filter(user__pk=request.user.pk).order_by("started_at")
+        plays = PlayEvent.objects.filter(user=get_user(request)).order_by("started_at")
         return Response({"results": StoredPlaySerializer(plays, many=True).data})
 
 

@@ -64,13 +64,13 @@ class EventConsumer(FrameConsumer):
             raise CloseSocketError(CloseCode.AUTH_REQUIRED)
         match frame["type"]:
             case "auth":
-                await self.authenticate(frame.get("token"))
+                await self.authenticate_token(frame.get("token"))
             case "ping":
                 if timezone.now() >= self.access.loaded_at + PING_RELOAD_AGE:
                     await self.reload_access()
                 await self.send_frame(type="pong")
             case "subscribe":
-                await self.subscribe(frame["channel"])
+                await self.add_subscription(frame["channel"])
             case "unsubscribe":
                 self.subscriptions.discard(frame["channel"])
                 await self.update_groups()
@@ -78,7 +78,7 @@ class EventConsumer(FrameConsumer):
                 post_frame = database_sync_to_async(post_chat_frame)
                 await self.send_frame(**await post_frame(session_id=self.session_id, frame=frame))
 
-    async def authenticate(self, token: object) -> None:
+    async def authenticate_token(self, token: object) -> None:
         """A token replaces the cookie's session. Without one, the cookie's session stays."""
         if token is None and self.session_id:
             return
@@ -97,7 +97,7 @@ class EventConsumer(FrameConsumer):
         await self.reload_access()
         await self.send_frame(type="ready")
 
-    async def subscribe(self, channel: str) -> None:
+    async def add_subscription(self, channel: str) -> None:
         if len(self.subscriptions | {channel}) > MAX_SUBSCRIPTION_COUNT:
             await self.refuse_subscription(channel=channel, code="too_many_subscriptions")
             return

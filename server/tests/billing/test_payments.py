@@ -48,10 +48,10 @@ def test_paid_tier_periods_keep_the_gap_of_a_lapse(user, set_time):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_payments_with_one_reference_are_recorded_once(user):
-    def record():
+    def record_same_payment():
         return record_payment(user=user, reference="bank-1", amount_cents=1599)
 
-    run_concurrently([record] * 5)
+    run_concurrently([record_same_payment] * 5)
 
     assert Payment.objects.count() == 1
 

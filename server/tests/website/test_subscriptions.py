@@ -11,7 +11,7 @@ def complete_checkout(client, action_path):
     return client.post(client.post(action_path).url, follow=True)
 
 
-def subscribe(user, crew_artist=None):
+def buy_subscription(user, crew_artist=None):
     record_payment(
         user=user, crew_artist=crew_artist, reference="first", amount_cents=400, will_renew=True
     )
@@ -32,7 +32,7 @@ def test_returning_from_a_checkout_without_paying_claims_no_success(browser_clie
 
 
 def test_a_subscriber_is_not_charged_twice(browser_client, user):
-    subscribe(user)
+    buy_subscription(user)
 
     response = browser_client.post("/account/subscribe", follow=True)
 
@@ -54,7 +54,7 @@ def test_without_a_gateway_the_page_says_how_to_pay(browser_client, settings, pa
 
 
 def test_cancelling_stops_the_renewal_and_keeps_the_tier(browser_client, user):
-    subscribe(user)
+    buy_subscription(user)
 
     response = browser_client.post("/account/cancel", follow=True)
 
@@ -81,7 +81,7 @@ def test_a_disabled_crew_cannot_be_joined(browser_client):
 
 def test_the_crew_of_a_suspended_artist_can_be_cancelled(browser_client, user):
     artist = CrewFactory(artist__status="suspended").artist
-    subscribe(user, artist)
+    buy_subscription(user, artist)
 
     browser_client.post(f"/crews/{artist.id}/cancel")
 
