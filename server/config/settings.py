@@ -144,7 +144,7 @@ STATICFILES_DIRS = [("assets", SERVER_DIRECTORY.parent / "assets")]
 MEDIA_ROOT = DATA_DIRECTORY / "media"
 STORAGES: dict[str, dict[str, object]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
-    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+    "staticfiles": {"BACKEND": "config.static_files.CachedUrlStorage"},
 }
 # The bucket must be private. boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
 S3_ENDPOINT_URL = env.str("S3_ENDPOINT_URL", default="")

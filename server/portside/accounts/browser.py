@@ -31,10 +31,11 @@ class DeviceSessionMiddleware:
 
     def __call__(self, request: HttpRequest) -> HttpResponse:
         # Reading the session adds "Vary: Cookie", so requests without the cookie skip it.
-        if (
-            request.session.session_key
-            and DEVICE_SESSION_KEY in request.session
-            and find_browser_session(django_session=request.session) is None
-        ):
-            auth.logout(request)
+        if request.session.session_key and DEVICE_SESSION_KEY in request.session:
+            session = find_browser_session(django_session=request.session)
+            if session is None:
+                auth.logout(request)
+            elif not session.user.has_usable_password():
+                # Django would load the user again, only to detect a changed password.
+                request.user = session.user
         return self.get_response(request)

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -38,8 +38,12 @@ def list_likes(*, user: User) -> QuerySet[Like]:
     return likes.only("user", *prefix_fields("track", TRACK_SUMMARY_FIELDS)).order_by("-id")
 
 
-def list_liked_track_ids(*, user: User) -> list[int]:
-    return list(user.likes.values_list("track_id", flat=True))
+def list_liked_track_ids(*, user: User, tracks: Collection[Track] | None = None) -> list[int]:
+    """Return the IDs of all tracks that user likes, or only of those among tracks."""
+    likes = user.likes.all()
+    if tracks is not None:
+        likes = likes.filter(track__in=[track.id for track in tracks])
+    return list(likes.values_list("track_id", flat=True))
 
 
 def list_playlists(*, user: User) -> QuerySet[Playlist]:

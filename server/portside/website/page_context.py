@@ -11,7 +11,7 @@ from portside.billing.selectors import find_subscription
 from portside.catalog.models import Artist
 from portside.common.months import format_month
 from portside.crews.selectors import get_crew_artist_ids
-from portside.library.selectors import list_liked_track_ids, list_playlists
+from portside.library.selectors import list_playlists
 from portside.payouts.selectors import get_ledger_detail
 from portside.payouts.split import ARTIST_SHARE_PERCENT
 from portside.website.split_chart import list_ring_segments
@@ -25,7 +25,6 @@ def get_player_context(*, user: User | None) -> dict[str, Any]:
     return {
         "now": now,
         "crew_artist_ids": get_crew_artist_ids(user=user),
-        "liked_track_ids": set(list_liked_track_ids(user=user)),
         "playlist_options": list_playlists(user=user),
         "reward_minutes": REWARD_SECONDS // 60,
         "share_percent": ARTIST_SHARE_PERCENT,

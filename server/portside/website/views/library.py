@@ -16,7 +16,7 @@ from portside.search.query import QUERY_MAX_LENGTH
 from portside.website.authentication import get_signed_in_user, require_sign_in
 from portside.website.page_context import get_money_context, get_player_context
 
-PAGE_SIZE = 100
+PAGE_SIZE = 50
 
 
 def render_section(request: HttpRequest, section_name: str, **context: Any) -> HttpResponse:

@@ -25,8 +25,8 @@ EARLY_TRACK_COUNT = 10
 
 @require_safe
 def show_crew(request: HttpRequest, artist_id: int) -> HttpResponse:
-    crews = Crew.objects.filter(artist__in=list_visible_artists()).select_related("artist")
-    crew = crews.filter(artist=artist_id).first()
+    artists = list_visible_artists().filter(id=artist_id)
+    crew = Crew.objects.filter(artist__in=artists).select_related("artist").first()
     if crew is None:
         raise NotFoundError("This Crew isn’t available.")
     user = find_signed_in_user(request)

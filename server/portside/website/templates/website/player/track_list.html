@@ -1,5 +1,8 @@
 {# Takes tracks. is_numbered replaces covers with numbers, and playlist makes rows movable. #}
-{% load website %}
+{% load l10n website %}
+{% get_liked_track_ids signed_in_user tracks as liked_track_ids %}
+{# Localizing the IDs of each row is slow and changes nothing. #}
+{% localize off %}
 <ol class="list"{% if playlist %} data-playlist-id="{{ playlist.id }}"{% endif %}>
   {% for track in tracks %}
     {% is_track_locked track crew_artist_ids as is_locked %}
@@ -28,3 +31,4 @@
     </li>
   {% endfor %}
 </ol>
+{% endlocalize %}
