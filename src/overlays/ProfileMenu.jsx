@@ -1,24 +1,21 @@
-import Award from 'lucide-react-native/icons/award';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../api/me';
 import { getTierStatus } from '../components/settings/getTierStatus';
+import { ProfileShortcuts } from '../components/settings/ProfileShortcuts';
 import { Avatar } from '../components/ui/Avatar';
 import { BottomSheet } from '../components/ui/BottomSheet';
 import { MenuItem } from '../components/ui/MenuItem';
 import { Text } from '../components/ui/Text';
 import { openScreen } from '../navigation/actions';
 import { spacing } from '../theme/tokens';
-import { useColors } from '../theme/useColors';
 import { formatPortName } from '../utils/format';
 
 function ProfileHeader({ me }) {
-  const borderColor = useColors().divider;
   return (
-    <View style={[styles.header, { borderColor }]}>
+    <View style={styles.header}>
       <Avatar name={me.displayName} size={52} />
       <View style={styles.names}>
         <Text role="heading" variant="sectionTitle" numberOfLines={2}>
@@ -36,22 +33,7 @@ export function ProfileMenu() {
   const me = useMe();
   return (
     <BottomSheet header={<ProfileHeader me={me} />}>
-      <MenuItem
-        icon={Wallet}
-        title="My Money"
-        subtitle="What your artists get from you this month"
-        onPress={() => openScreen('MyMoney')}
-      />
-      <MenuItem
-        icon={Award}
-        title="Badges & Streaks"
-        subtitle={
-          me.streakDays > 0
-            ? `You're on a ${me.streakDays}-day streak`
-            : 'Listen for 10 minutes to start a streak'
-        }
-        onPress={() => openScreen('Badges')}
-      />
+      <ProfileShortcuts streakDays={me.streakDays} />
       {me.artistId && (
         <MenuItem
           icon={MicVocal}
@@ -86,9 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
     marginHorizontal: spacing.page,
-    marginBottom: 8,
-    paddingBottom: 16,
-    borderBottomWidth: 1,
+    marginBottom: 18,
   },
   names: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { DetailScreen } from '../components/nav/DetailScreen';
 import { NotificationListItem } from '../components/notifications/NotificationListItem';
 import { EmptyState } from '../components/ui/EmptyState';
 import { GroupHeading } from '../components/ui/GroupHeading';
+import { PageTitle } from '../components/ui/PageTitle';
 import { QueryList } from '../components/ui/QueryList';
 import { ListSkeleton } from '../components/ui/Skeleton';
 import { useIsAppActive } from '../hooks/useIsAppActive';
@@ -48,12 +49,15 @@ export function InboxScreen() {
   }, [newestUnreadId, isFocused, isAppActive]);
 
   return (
-    <DetailScreen title="Inbox">
+    <DetailScreen>
       <QueryList
         query={query}
         items={addGroupHeadings(notifications)}
         subject="your inbox"
         skeleton={<ListSkeleton isRound />}
+        ListHeaderComponent={
+          <PageTitle title="Inbox" subtitle="Replies, shows and badges." />
+        }
         renderItem={renderNotification}
         empty={
           <EmptyState

@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
-import { spacing } from '../../theme/tokens';
+import { ThemeScope } from '../../theme/ThemeScope';
+import { radii, spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { TrackListItem } from '../tracks/TrackListItem';
 import { Artwork } from '../ui/Artwork';
+import { ArtworkBackdrop } from '../ui/ArtworkBackdrop';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
@@ -31,17 +33,19 @@ export function CrewBoardHeader({ board }) {
   const { artist, memberCount, earlyTracks } = board;
   return (
     <View>
-      <View style={styles.identity}>
-        <Artwork artwork={artist.artwork} size={76} isRound />
-        <View style={styles.texts}>
-          <Text role="heading" variant="pageTitle" numberOfLines={3}>
-            {artist.name}
-          </Text>
-          <Text color="onSurfaceVariant">
-            {formatCount(memberCount, 'member')}
-          </Text>
+      <ThemeScope name="dark">
+        <View style={styles.identity}>
+          <ArtworkBackdrop artwork={artist.artwork} />
+          <Artwork artwork={artist.artwork} size={84} isRound />
+          <View style={styles.texts}>
+            <Text variant="overline">You're in the Crew</Text>
+            <Text role="heading" variant="headline" numberOfLines={3}>
+              {artist.name}
+            </Text>
+            <Text>{formatCount(memberCount, 'member')}</Text>
+          </View>
         </View>
-      </View>
+      </ThemeScope>
       {earlyTracks.length > 0 && (
         <EarlyTracks artist={artist} tracks={earlyTracks} />
       )}
@@ -55,7 +59,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 16,
-    paddingHorizontal: spacing.page,
+    marginHorizontal: spacing.page,
+    padding: 18,
+    borderRadius: radii.card,
+    overflow: 'hidden',
   },
   texts: { flex: 1 },
 });

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomBarsStore } from '../../hooks/useBottomInset';
 import { MiniPlayer } from '../player/MiniPlayer';
+import { Scrim } from '../ui/Scrim';
 import { TabBar } from './TabBar';
 
 const MIN_BOTTOM_MARGIN = 12;
+const SCRIM_OPACITIES = [0, 0.9, 1, 1];
 
 /** Floats over every screen, and publishes its height so that content can clear it. */
 export function BottomBars({ activeTabName }) {
@@ -19,6 +21,7 @@ export function BottomBars({ activeTabName }) {
       }
       style={[styles.bars, { paddingBottom }]}
     >
+      <Scrim opacities={SCRIM_OPACITIES} />
       <MiniPlayer />
       <TabBar activeTabName={activeTabName} />
     </View>

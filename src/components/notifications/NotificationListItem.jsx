@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { openLinkPath } from '../../navigation/links';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatAge } from '../../utils/formatAge';
 import { Text } from '../ui/Text';
@@ -18,6 +18,7 @@ export function NotificationListItem({ notification }) {
       onPress={isLink ? () => openLinkPath(linkPath) : undefined}
       style={({ pressed }) => [
         styles.row,
+        !readAt && [styles.unread, { backgroundColor: colors.surface }],
         pressed && isLink && { backgroundColor: colors.surfaceVariant },
       ]}
     >
@@ -50,6 +51,13 @@ const styles = StyleSheet.create({
     gap: 14,
     paddingHorizontal: spacing.page,
     paddingVertical: 11,
+  },
+  unread: {
+    marginHorizontal: spacing.page,
+    marginBottom: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 14,
+    borderRadius: radii.card,
   },
   texts: { flex: 1, minHeight: 42, justifyContent: 'center', gap: 1 },
   age: { marginTop: 2 },

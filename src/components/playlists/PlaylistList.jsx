@@ -1,10 +1,14 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Plus from 'lucide-react-native/icons/plus';
 import { usePlaylists } from '../../api/playlists';
 import { openScreen } from '../../navigation/actions';
 import { openOverlay } from '../../navigation/overlayStore';
+import { formatCount } from '../../utils/format';
+import { ListSummary } from '../library/ListSummary';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryList } from '../ui/QueryList';
-import { NewPlaylistListItem, PlaylistListItem } from './PlaylistListItem';
+import { PlaylistTile } from './PlaylistTile';
 
 function openPlaylist(playlist) {
   openScreen('Playlist', { playlistId: playlist.id });
@@ -24,7 +28,14 @@ export function PlaylistList({ header }) {
         <>
           {header}
           {query.data?.length > 0 && (
-            <NewPlaylistListItem onPress={openNewPlaylistSheet} />
+            <ListSummary
+              title={formatCount(query.data.length, 'playlist')}
+              caption="Synced with the web"
+            >
+              <Button icon={Plus} onPress={openNewPlaylistSheet}>
+                New playlist
+              </Button>
+            </ListSummary>
           )}
         </>
       }
@@ -37,8 +48,13 @@ export function PlaylistList({ header }) {
           onAction={openNewPlaylistSheet}
         />
       }
-      renderItem={({ item }) => (
-        <PlaylistListItem playlist={item} onPress={() => openPlaylist(item)} />
+      numColumns={2}
+      renderItem={({ item, index }) => (
+        <PlaylistTile
+          playlist={item}
+          isFirstColumn={index % 2 === 0}
+          onPress={() => openPlaylist(item)}
+        />
       )}
     />
   );

@@ -2,14 +2,12 @@ import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useHome } from '../../api/home';
 import { openScreen } from '../../navigation/actions';
-import { ThemeScope } from '../../theme/ThemeScope';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { Artwork } from '../ui/Artwork';
-import { ArtworkBackdrop } from '../ui/ArtworkBackdrop';
+import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 const SUGGESTION_COUNT = 8;
 const CARD_GAP = 10;
@@ -17,22 +15,23 @@ const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 function ArtistCard({ artist, overline, width }) {
   return (
-    <Touchable
+    <Card
       label={`${artist.name}, ${overline}`}
       onPress={() => openScreen('Artist', { artistId: artist.id })}
       style={[styles.card, { width }]}
     >
-      <ArtworkBackdrop artwork={artist.artwork} />
-      <View style={styles.cardTop}>
-        <Text variant="overline" numberOfLines={1} style={styles.overline}>
+      <View style={styles.picture}>
+        <Artwork artwork={artist.artwork} size={width} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="overline" color="primary">
           {overline}
         </Text>
-        <Artwork artwork={artist.artwork} size={56} isRound />
+        <Text variant="rowTitle" weight="semibold" numberOfLines={2}>
+          {artist.name}
+        </Text>
       </View>
-      <Text variant="cardTitle" numberOfLines={2}>
-        {artist.name}
-      </Text>
-    </Touchable>
+    </Card>
   );
 }
 
@@ -82,16 +81,14 @@ export function ArtistSuggestions() {
         subtitle="Somewhere to start"
       />
       <View style={styles.grid}>
-        <ThemeScope name="dark">
-          {suggestions.map(({ artist, overline }) => (
-            <ArtistCard
-              key={`${overline}-${artist.id}`}
-              artist={artist}
-              overline={overline}
-              width={cardWidth}
-            />
-          ))}
-        </ThemeScope>
+        {suggestions.map(({ artist, overline }) => (
+          <ArtistCard
+            key={`${overline}-${artist.id}`}
+            artist={artist}
+            overline={overline}
+            width={cardWidth}
+          />
+        ))}
       </View>
     </>
   );
@@ -104,13 +101,7 @@ const styles = StyleSheet.create({
     gap: CARD_GAP,
     paddingHorizontal: spacing.page,
   },
-  card: {
-    justifyContent: 'space-between',
-    gap: 8,
-    padding: 14,
-    borderRadius: radii.card,
-    overflow: 'hidden',
-  },
-  cardTop: { flexDirection: 'row', gap: 4 },
-  overline: { flex: 1 },
+  card: { padding: 0, overflow: 'hidden' },
+  picture: { aspectRatio: 1.5, justifyContent: 'center', overflow: 'hidden' },
+  texts: { paddingHorizontal: 12, paddingVertical: 10 },
 });

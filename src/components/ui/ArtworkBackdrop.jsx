@@ -1,8 +1,7 @@
-import { useId } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { getArtworkUrl } from '../../api/artwork';
 import { useColors } from '../../theme/useColors';
+import { Scrim } from './Scrim';
 
 /**
  * Fills its parent with blurred artwork under a scrim in the background
@@ -15,7 +14,6 @@ export function ArtworkBackdrop({
   style,
 }) {
   const { background } = useColors();
-  const gradientId = useId();
   const uri = getArtworkUrl(artwork, 'small');
 
   return (
@@ -24,21 +22,7 @@ export function ArtworkBackdrop({
       style={[styles.backdrop, { backgroundColor: background }, style]}
     >
       {uri && <Image source={{ uri }} blurRadius={30} style={styles.image} />}
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            {scrimOpacities.map((opacity, index) => (
-              <Stop
-                key={index}
-                offset={index / (scrimOpacities.length - 1)}
-                stopColor={background}
-                stopOpacity={opacity}
-              />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <Scrim opacities={scrimOpacities} />
     </View>
   );
 }
