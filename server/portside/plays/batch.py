@@ -139,6 +139,8 @@ class PlayBatch:
             update_fields=["seconds_played"],
         )
         PlayExtension.objects.bulk_create(self.extensions)
-        update_running_totals(user=self.user, credits=self.credits)
+        update_running_totals(
+            user=self.user, credits=self.credits, daily_seconds=self.daily_seconds
+        )
         if self.spent_free_seconds:
             save_free_time(user=self.user, free_time=self.free_time)

@@ -104,7 +104,7 @@ class WeeklyArtistTotal(models.Model):
 
     port = models.ForeignKey("ports.Port", models.PROTECT, db_index=False)
     week_start = models.DateField()
-    artist = models.ForeignKey("catalog.Artist", models.CASCADE)
+    artist = models.ForeignKey("catalog.Artist", models.CASCADE, db_index=False)
     seconds = models.PositiveIntegerField()
 
     class Meta:

@@ -32,19 +32,20 @@ class Credit:
     seconds: int
 
 
-def update_running_totals(*, user: User, credits: Sequence[Credit]) -> None:
+def update_running_totals(
+    *, user: User, credits: Sequence[Credit], daily_seconds: Mapping[date, int]
+) -> None:
+    """daily_seconds holds the new total of each date in credits, which the caller has read."""
     if not credits:
         return
-    daily_seconds: Counter[tuple[date]] = Counter()
     monthly_seconds: Counter[tuple[str, int]] = Counter()
     for credit in credits:
-        daily_seconds[credit.local_date,] += credit.seconds
         monthly_seconds[credit.month, credit.artist_id] += credit.seconds
-    add_seconds(
+    save_seconds(
         model=DailyTotal,
         scope={"user_id": user.id},
         key_fields=["date"],
-        increments=daily_seconds,
+        totals={(credit.local_date,): daily_seconds[credit.local_date] for credit in credits},
         updated_at=timezone.now(),
     )
     add_seconds(
@@ -85,27 +86,39 @@ def add_seconds(
     scope: Mapping[str, int],
     key_fields: Sequence[str],
     increments: Mapping[Any, int],
-    **other_values: Any,
 ) -> None:
     """Add increments to model's seconds column with one read and one upsert.
 
     scope and key_fields together form model's unique constraint. Each key of increments is a
-    tuple of key_fields values. other_values overwrite their columns in every affected row.
+    tuple of key_fields values.
     """
     key_filters = {
         f"{field}__in": {key[index] for key in increments} for index, field in enumerate(key_fields)
     }
     rows = model._default_manager.filter(**scope, **key_filters).values_list(*key_fields, "seconds")
     stored_seconds = {row[:-1]: row[-1] for row in rows}
+    totals = {key: stored_seconds.get(key, 0) + seconds for key, seconds in increments.items()}
+    save_seconds(model=model, scope=scope, key_fields=key_fields, totals=totals)
+
+
+def save_seconds(
+    *,
+    model: type[Model],
+    scope: Mapping[str, int],
+    key_fields: Sequence[str],
+    totals: Mapping[Any, int],
+    **other_values: Any,
+) -> None:
+    """Upsert totals, keyed as in add_seconds. other_values overwrite their columns too."""
     model._default_manager.bulk_create(
         [
             model(
                 **scope,
                 **dict(zip(key_fields, key, strict=True)),
                 **other_values,
-                seconds=stored_seconds.get(key, 0) + seconds,
+                seconds=seconds,
             )
-            for key, seconds in increments.items()
+            for key, seconds in totals.items()
         ],
         update_conflicts=True,
         unique_fields=[*scope, *key_fields],
