@@ -1,12 +1,9 @@
-import {
-  createLibraryListener,
-  openLibrary,
-  pressButton,
-} from './support/library';
+import { createLibraryListener, openLibrary } from './support/library';
 import {
   expect,
   fixtures,
   openApp,
+  pressButton,
   setAirplaneMode,
   test,
 } from './support/test';

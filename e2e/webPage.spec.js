@@ -1,5 +1,5 @@
-import { openProfileMenuItem, pressButton } from './support/account';
-import { expect, fixtures, openApp, test } from './support/test';
+import { openProfileMenuItem } from './support/account';
+import { expect, fixtures, openApp, pressButton, test } from './support/test';
 
 test('"Manage on web" shows the account page, signed in', async ({ page }) => {
   const session = await fixtures.createListener();

@@ -7,11 +7,11 @@ import { signOut, startSession } from '../../src/session/authentication';
 import { fetchMe } from '../support/account';
 import {
   createSponsoredPort,
-  interceptRequests,
   openAdGate,
   pressWatchVideo,
   renderFreeListener,
 } from '../support/ads';
+import { interceptRequests } from '../support/network';
 import { restartApp, waitUntil } from '../support/playbackScenario';
 import { fixtures, startApp } from '../support/runtime';
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../support/account';
-import { user } from '../support/renderApp';
+import { setConnected } from '../support/network';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
-import { renderLink, scene, sendMessage, setConnected } from '../support/scene';
+import { renderLink, scene, sendMessage } from '../support/scene';
 
 const INPUT_LABEL = 'Add a comment';
 
@@ -97,8 +97,8 @@ test('2001 characters are refused with the excess', async () => {
 });
 
 test('offline, the composer refuses and keeps the draft', async () => {
-  const { services } = await renderComments();
-  setConnected(services, false);
+  await renderComments();
+  setConnected(false);
 
   await sendMessage(INPUT_LABEL, 'From the tunnel');
 

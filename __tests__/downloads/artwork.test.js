@@ -2,11 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 import { getArtworkUrl } from '../../src/api/artwork';
 import { downloadTracks, removeDownloads } from '../../src/downloads/commands';
 import { useDownloadStore } from '../../src/downloads/stores';
-import {
-  interceptRequests,
-  startPaidApp,
-  waitForDownloads,
-} from '../support/library';
+import { startPaidApp, waitForDownloads } from '../support/library';
+import { interceptRequests, recordRequests } from '../support/network';
 import { startApp } from '../support/runtime';
 
 // The fixture's albums have no cover.
@@ -16,23 +13,22 @@ const ARTWORK = {
   large: '/cover/large.jpg',
 };
 
-const isCoverRequest = request => request.startsWith('GET /cover/');
+const COVER_PATHS = /^\/cover\//;
 
 async function downloadAlbumWithCover() {
   const { services, tracks } = await startPaidApp(['One', 'Two']);
-  const requests = interceptRequests(services, request =>
-    isCoverRequest(request) ? new Response('image') : null,
-  );
+  interceptRequests(services, COVER_PATHS, () => new Response('image'));
+  const listCoverRequests = recordRequests(COVER_PATHS);
   downloadTracks(tracks.map(track => ({ ...track, artwork: ARTWORK })));
   await waitForDownloads(tracks, { state: 'done' });
   await waitFor(() => expect(getArtworkUrl(ARTWORK, 'large')).toMatch(/^file/));
-  return { services, tracks, requests };
+  return { services, tracks, listCoverRequests };
 }
 
 test("an album's tracks share one copy of each size", async () => {
-  const { requests } = await downloadAlbumWithCover();
+  const { listCoverRequests } = await downloadAlbumWithCover();
 
-  expect(requests.filter(isCoverRequest)).toHaveLength(3);
+  expect(listCoverRequests()).toHaveLength(3);
 });
 
 test("the cover is found after an update moves the app's directory", async () => {

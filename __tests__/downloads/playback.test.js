@@ -8,13 +8,12 @@ import {
   waitForDownloads,
   waitUntilUserIsStored,
 } from '../support/library';
+import { recordRequests, setConnected } from '../support/network';
 import { listenFor } from '../support/playback';
 import {
   getCurrentTitle,
   listUploadedPlays,
-  recordRequests,
   restartApp,
-  setConnected,
   startTracks,
   waitUntilPreloaded,
 } from '../support/playbackScenario';

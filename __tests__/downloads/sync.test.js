@@ -6,6 +6,8 @@ import { syncDownloads } from '../../src/downloads/syncDownloads';
 import { signOut } from '../../src/session/authentication';
 import { STORAGE_KEYS } from '../../src/storage/keys';
 import { startAppWithDownloads, waitForDownloads } from '../support/library';
+import { fileReports } from '../support/moderation';
+import { advanceClock } from '../support/playbackScenario';
 import { fixtures, startApp } from '../support/runtime';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -20,17 +22,11 @@ function setLapsedTier({ entitlements }, { dayCount }) {
   entitlements.setTier('lapsed', { expiresAt });
 }
 
-function advanceClock({ dayCount }) {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + dayCount * DAY_MS);
-}
-
-async function hideTrack(track) {
-  for (let index = 0; index < AUTO_HIDE_REPORT_COUNT; index++) {
-    const reporter = await fixtures.createListener();
-    await fixtures.callApi(reporter, 'POST', `/tracks/${track.id}/reports`, {
-      reason: 'It sounds generated.',
-    });
-  }
+function hideTrack(track) {
+  return fileReports(
+    { targetType: 'track', targetId: track.id },
+    AUTO_HIDE_REPORT_COUNT,
+  );
 }
 
 function waitForNoFiles({ files }) {
@@ -118,7 +114,7 @@ test('downloads are deleted 30 days after a lapse', async () => {
 
 test('a phone clock that is months ahead deletes nothing', async () => {
   const { tracks } = await startAppWithDownloads(['One']);
-  advanceClock({ dayCount: 120 });
+  advanceClock(120 * DAY_MS);
 
   await runSync();
 

@@ -3,14 +3,14 @@ import { downloadTracks, removeDownloads } from '../../src/downloads/commands';
 import { getDownload, useTransferStore } from '../../src/downloads/stores';
 import { useSettingsStore } from '../../src/storage/settingsStore';
 import {
-  interceptRequests,
   startAppWithDownloads,
   startPaidApp,
   waitForDownloads,
 } from '../support/library';
+import { interceptRequests, recordRequests } from '../support/network';
 import { fixtures, startApp } from '../support/runtime';
 
-const isFileRequest = request => request.startsWith('GET /media/files/');
+const FILE_PATHS = /^\/media\/files\//;
 
 /** Makes each transfer write a partial file and then wait until it is aborted. */
 function stallTransfers({ files }) {
@@ -40,21 +40,19 @@ test('a download stores the whole file and reports its size', async () => {
 });
 
 test('a download uses the quality setting', async () => {
-  const { services, tracks } = await startPaidApp(['One']);
-  const requests = interceptRequests(services);
+  const { tracks } = await startPaidApp(['One']);
+  const listFileRequests = recordRequests(FILE_PATHS);
   useSettingsStore.setState({ downloadQuality: 'low' });
 
   downloadTracks(tracks);
 
   await waitForDownloads(tracks, { state: 'done' });
-  expect(requests.find(isFileRequest)).toMatch(/low\.m4a$/);
+  expect(listFileRequests()[0]).toMatch(/low\.m4a$/);
 });
 
 test('a partial file never counts as done', async () => {
   const { services, tracks } = await startPaidApp(['One']);
-  interceptRequests(services, request =>
-    isFileRequest(request) ? new Response('truncated') : null,
-  );
+  interceptRequests(services, FILE_PATHS, () => new Response('truncated'));
 
   downloadTracks(tracks);
 
@@ -64,27 +62,33 @@ test('a partial file never counts as done', async () => {
 
 test('a download fails after three attempts', async () => {
   const { services, tracks } = await startPaidApp(['One']);
-  const requests = interceptRequests(services, request =>
-    isFileRequest(request) ? new Response('', { status: 500 }) : null,
+  interceptRequests(
+    services,
+    FILE_PATHS,
+    () => new Response('', { status: 500 }),
   );
+  const listFileRequests = recordRequests(FILE_PATHS);
 
   downloadTracks(tracks);
 
   await waitForDownloads(tracks, { state: 'failed' });
-  expect(requests.filter(isFileRequest)).toHaveLength(3);
+  expect(listFileRequests()).toHaveLength(3);
 });
 
 test('an expired URL is replaced on the next attempt', async () => {
   const { services, tracks } = await startPaidApp(['One']);
   const replies = [new Response('', { status: 410 })];
-  const requests = interceptRequests(services, request =>
-    isFileRequest(request) ? replies.pop() : null,
+  interceptRequests(
+    services,
+    FILE_PATHS,
+    sendRequest => replies.pop() ?? sendRequest(),
   );
+  const listUrlRequests = recordRequests(/\/download$/);
 
   downloadTracks(tracks);
 
   await waitForDownloads(tracks, { state: 'done' });
-  expect(requests.filter(text => text.endsWith('/download'))).toHaveLength(2);
+  expect(listUrlRequests()).toHaveLength(2);
 });
 
 test('a full disk fails with its own message', async () => {

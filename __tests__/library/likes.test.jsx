@@ -9,12 +9,9 @@ import { useLike, usePendingLikeStore } from '../../src/api/likes';
 import { queryClient } from '../../src/api/queryClient';
 import { useQueueStore } from '../../src/playback/stores';
 import { useSnackbarStore } from '../../src/utils/snackbar';
-import {
-  createTracks,
-  interceptRequests,
-  renderLibrary,
-  startPaidApp,
-} from '../support/library';
+import { createTitledTracks } from '../support/catalog';
+import { renderLibrary, startPaidApp } from '../support/library';
+import { interceptRequests } from '../support/network';
 import { user } from '../support/renderApp';
 import { createTestServices, fixtures, startApp } from '../support/runtime';
 
@@ -44,7 +41,7 @@ async function fetchUploadedLikeIds(session) {
 
 test('acceptance 9: a like from a second client appears in the Library', async () => {
   const session = await fixtures.createListener();
-  const [track] = await createTracks(session, ['Moss Road']);
+  const [track] = await createTitledTracks(session, ['Moss Road']);
   const secondSession = await fixtures.createListener({
     email: session.user.email,
   });
@@ -58,7 +55,7 @@ test('acceptance 9: a like from a second client appears in the Library', async (
 
 test('a like from another client during a disconnection appears on reconnection', async () => {
   const session = await fixtures.createListener();
-  const [track] = await createTracks(session, ['Moss Road']);
+  const [track] = await createTitledTracks(session, ['Moss Road']);
   const { network } = await renderLibrary('liked', { session });
   await screen.findByText('No liked tracks yet');
   await act(async () => network.setStatus({ isConnected: false }));
@@ -135,16 +132,14 @@ test('Play queues the likes beyond the first page', async () => {
 
 test('10,000 loaded likes mount under 40 rows', async () => {
   const session = await fixtures.createListener();
-  const [track] = await createTracks(session, ['Liked track']);
+  const [track] = await createTitledTracks(session, ['Liked track']);
   const results = Array.from({ length: 10000 }, (_, index) => ({
     ...track,
     id: String(index),
   }));
   const services = createTestServices();
-  interceptRequests(services, request =>
-    request === 'GET /api/v1/library/likes'
-      ? Response.json({ results, next: null })
-      : null,
+  interceptRequests(services, '/library/likes', () =>
+    Response.json({ results, next: null }),
   );
 
   await renderLibrary('liked', { session, services });

@@ -2,8 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { navigationRef } from '../../src/navigation/actions';
 import { startSession } from '../../src/session/authentication';
-import { pressButton } from '../support/account';
-import { renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 // No row has this ID, so each screen ends in its "No longer available" state.

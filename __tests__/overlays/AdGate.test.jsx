@@ -4,19 +4,22 @@ import { fetchMe } from '../support/account';
 import {
   AD_PRICE_MICROS,
   createSponsoredPort,
-  interceptRequests,
   openAdGate,
   pressWatchVideo,
   renderFreeListener,
   waitForAdGateToClose,
 } from '../support/ads';
 import { findPortId } from '../support/browse';
-import { listenFor, waitUntilAudible } from '../support/playback';
+import { createTracks } from '../support/catalog';
 import {
-  createTracks,
-  queueTracks,
+  interceptRequests,
   recordRequests,
   setConnected,
+  transformReplies,
+} from '../support/network';
+import { listenFor, waitUntilAudible } from '../support/playback';
+import {
+  queueTracks,
   startTracks,
   waitForCommands,
 } from '../support/playbackScenario';
@@ -190,12 +193,7 @@ test.each([
   'with showPurchaseLinks %s the gate has %i links to the paid tier',
   async (showPurchaseLinks, expectedCount) => {
     const services = createTestServices();
-    interceptRequests(services, '/me', async sendRequest =>
-      Response.json({
-        ...(await (await sendRequest()).json()),
-        showPurchaseLinks,
-      }),
-    );
+    transformReplies(services, '/me', me => ({ ...me, showPurchaseLinks }));
     await renderFreeListener({ portId, services });
 
     openAdGate();

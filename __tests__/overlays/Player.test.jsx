@@ -3,17 +3,12 @@ import { useOverlayStore } from '../../src/navigation/overlayStore';
 import { meterPosition } from '../../src/playback/playMeter';
 import { removeQueueEntries } from '../../src/playback/queueCommands';
 import { services } from '../../src/services/registry';
+import { createTracks } from '../support/catalog';
+import { setConnected } from '../support/network';
 import { listenFor } from '../support/playback';
-import {
-  createTracks,
-  setConnected,
-  waitForCommands,
-} from '../support/playbackScenario';
-import {
-  pressButton,
-  renderPlayer,
-  renderPlayingApp,
-} from '../support/renderPlayer';
+import { waitForCommands } from '../support/playbackScenario';
+import { pressButton } from '../support/renderApp';
+import { renderPlayer, renderPlayingApp } from '../support/renderPlayer';
 
 let tracks;
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/account';
-import { renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 async function openProfileMenu(listenerFields) {

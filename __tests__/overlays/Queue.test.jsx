@@ -1,17 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { services } from '../../src/services/registry';
+import { createTracks } from '../support/catalog';
 import { waitUntilAudible } from '../support/playback';
 import {
-  createTracks,
   waitForCommands,
   waitUntilPreloaded,
 } from '../support/playbackScenario';
-import { user } from '../support/renderApp';
-import {
-  listQueueTitles,
-  pressButton,
-  renderPlayer,
-} from '../support/renderPlayer';
+import { pressButton, user } from '../support/renderApp';
+import { listQueueTitles, renderPlayer } from '../support/renderPlayer';
 
 let tracks;
 

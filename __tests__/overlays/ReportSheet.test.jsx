@@ -1,15 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openOverlay } from '../../src/navigation/overlayStore';
-import {
-  createModerator,
-  createTalkPost,
-  fileReports,
-  pressButton,
-  waitUntilSubscribed,
-} from '../support/account';
+import { waitUntilSubscribed } from '../support/account';
 import { renderDetailScreen } from '../support/browse';
-import { renderApp, user } from '../support/renderApp';
+import { createModerator, fileReports } from '../support/moderation';
+import { pressButton, renderApp, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
+import { scene } from '../support/scene';
 
 const SENT_TEXT = 'Report sent. A moderator will review it.';
 
@@ -95,7 +91,7 @@ test('typed details return after the sheet was closed', async () => {
 });
 
 test('a post is reported from its menu', async () => {
-  const post = await createTalkPost(await fixtures.createListener());
+  const post = await scene.createPost(await fixtures.createListener());
   await renderDetailScreen('TalkPost', {
     session: await fixtures.createListener(),
     params: { postId: post.id },

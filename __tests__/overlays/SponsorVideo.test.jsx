@@ -11,12 +11,9 @@ import {
   pressWatchVideo,
   renderFreeListener,
 } from '../support/ads';
+import { createTracks } from '../support/catalog';
 import { waitUntilAudible } from '../support/playback';
-import {
-  createTracks,
-  startTracks,
-  waitForCommands,
-} from '../support/playbackScenario';
+import { startTracks, waitForCommands } from '../support/playbackScenario';
 import { user } from '../support/renderApp';
 import { createTestServices } from '../support/runtime';
 

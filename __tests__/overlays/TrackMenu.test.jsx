@@ -3,12 +3,10 @@ import { navigationRef } from '../../src/navigation/actions';
 import { act, screen } from '@testing-library/react-native';
 import { openOverlay } from '../../src/navigation/overlayStore';
 import { services } from '../../src/services/registry';
-import { createTracks, waitForCommands } from '../support/playbackScenario';
-import {
-  listQueueTitles,
-  pressButton,
-  renderPlayingApp,
-} from '../support/renderPlayer';
+import { createTracks } from '../support/catalog';
+import { waitForCommands } from '../support/playbackScenario';
+import { pressButton } from '../support/renderApp';
+import { listQueueTitles, renderPlayingApp } from '../support/renderPlayer';
 
 let tracks;
 

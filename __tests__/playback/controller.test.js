@@ -15,14 +15,14 @@ import {
   useQueueStore,
 } from '../../src/playback/stores';
 import { services } from '../../src/services/registry';
+import { createTracks } from '../support/catalog';
+import { recordRequests } from '../support/network';
 import { listenFor, waitUntilAudible } from '../support/playback';
 import {
   advanceClock,
-  createTracks,
   getCurrentTitle,
   listUploadedPlays,
   queueTracks,
-  recordRequests,
   restartApp,
   startPaidListener,
   startTracks,

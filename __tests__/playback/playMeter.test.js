@@ -10,12 +10,12 @@ import {
   useQueueStore,
 } from '../../src/playback/stores';
 import { services } from '../../src/services/registry';
+import { createTracks } from '../support/catalog';
+import { setConnected } from '../support/network';
 import { listenFor } from '../support/playback';
 import {
-  createTracks,
   listUploadedPlays,
   restartApp,
-  setConnected,
   startPaidListener,
   startTracks,
   waitForCommands,

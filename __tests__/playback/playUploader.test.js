@@ -1,9 +1,9 @@
 import { logPlay, usePlayLogStore } from '../../src/playback/playLog';
 import { services } from '../../src/services/registry';
+import { createTracks } from '../support/catalog';
+import { recordRequests } from '../support/network';
 import {
-  createTracks,
   listUploadedPlays,
-  recordRequests,
   startPaidListener,
 } from '../support/playbackScenario';
 

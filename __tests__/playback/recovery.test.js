@@ -6,14 +6,13 @@ import {
 import { usePlayerStore } from '../../src/playback/stores';
 import { services } from '../../src/services/registry';
 import { useSnackbarStore } from '../../src/utils/snackbar';
+import { createTracks } from '../support/catalog';
+import { recordRequests, setConnected } from '../support/network';
 import { listenFor, waitUntilAudible } from '../support/playback';
 import {
   advanceClock,
-  createTracks,
   getCurrentTitle,
   queueTracks,
-  recordRequests,
-  setConnected,
   startPaidListener,
   startTracks,
   waitForCommands,

@@ -1,3 +1,4 @@
+import { createTracks } from '../support/catalog';
 import {
   emitNativeEvent,
   nativeState,
@@ -8,7 +9,6 @@ import { pausePlayback } from '../../src/playback/controller';
 import { usePlayerStore, useProgressStore } from '../../src/playback/stores';
 import { createAudioPlayer } from '../../src/services/audioPlayer';
 import {
-  createTracks,
   listUploadedPlays,
   queueTracks,
   startPaidListener,

@@ -6,11 +6,11 @@ import { EMPTY_QUEUE } from '../../src/playback/queue';
 import { useProgressStore, useQueueStore } from '../../src/playback/stores';
 import { services } from '../../src/services/registry';
 import { signOut, startSession } from '../../src/session/authentication';
+import { createTracks } from '../support/catalog';
+import { recordRequests } from '../support/network';
 import { listenFor } from '../support/playback';
 import {
-  createTracks,
   listUploadedPlays,
-  recordRequests,
   startPaidListener,
   startTracks,
   waitForCommands,

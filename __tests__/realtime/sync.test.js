@@ -3,12 +3,9 @@ import { queryClient } from '../../src/api/queryClient';
 import { playTracks } from '../../src/playback/controller';
 import { selectCurrentTrack, useQueueStore } from '../../src/playback/stores';
 import { subscribeToChannel } from '../../src/realtime';
-import {
-  createTracks,
-  fileReports,
-  recordDecision,
-  waitUntilSubscribed,
-} from '../support/account';
+import { waitUntilSubscribed } from '../support/account';
+import { createTitledTracks } from '../support/catalog';
+import { fileReports, recordDecision } from '../support/moderation';
 import { waitUntilAudible } from '../support/playback';
 import { fixtures, startApp } from '../support/runtime';
 
@@ -29,7 +26,7 @@ async function startListener(fields) {
 
 async function playThreeTracks() {
   const { session } = await startListener({ tier: 'paid' });
-  const tracks = await createTracks(session, ['One', 'Two', 'Three']);
+  const tracks = await createTitledTracks(session, ['One', 'Two', 'Three']);
   await playTracks({ tracks, sourceName: 'Test' });
   await waitUntilAudible();
   return tracks;

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { invalidateResources } from '../../src/api/queryClient';
 import { openOverlay } from '../../src/navigation/overlayStore';
 import { renderDetailScreen } from '../support/browse';
-import { createTracks } from '../support/playbackScenario';
+import { createTracks } from '../support/catalog';
 import { renderApp, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 

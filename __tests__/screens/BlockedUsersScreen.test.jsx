@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTalkPost, pressButton, replyAsTheo } from '../support/account';
+import { replyAsTheo } from '../support/account';
 import { renderDetailScreen } from '../support/browse';
+import { pressButton } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
+import { scene } from '../support/scene';
 
 async function renderBlockedUsers() {
   const session = await fixtures.createListener();
@@ -12,7 +14,7 @@ async function renderBlockedUsers() {
 
 test('blocking an author takes their reply off the screen', async () => {
   const session = await fixtures.createListener();
-  const post = await createTalkPost(session);
+  const post = await scene.createPost(session);
   await replyAsTheo(post);
   const params = { postId: post.id };
   await renderDetailScreen('TalkPost', { session, params });

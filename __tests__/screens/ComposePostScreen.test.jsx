@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../support/account';
-import { user } from '../support/renderApp';
+import { setConnected } from '../support/network';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
-import { renderTab, scene, setConnected } from '../support/scene';
+import { renderTab, scene } from '../support/scene';
 
 const TAG_LABEL = 'Tags (1 to 3)';
 
@@ -103,9 +103,9 @@ test.each([
 });
 
 test('offline, publishing is refused', async () => {
-  const { services } = await renderFilledComposer();
+  await renderFilledComposer();
 
-  setConnected(services, false);
+  setConnected(false);
 
   expect(screen.getByText(/You can't post offline/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Publish post' })).toBeDisabled();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getInstantAfterHours } from '../../dev/createSceneFixtures';
-import { pressButton, renderWithoutPurchaseLinks } from '../support/account';
+import { renderWithoutPurchaseLinks } from '../support/account';
+import { pressButton } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 import { renderLink, scene, sendMessage } from '../support/scene';
 

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { playTracks } from '../../src/playback/controller';
 import { listUnsentPlays } from '../../src/playback/playLog';
-import { createTracks, fetchMe, pressButton } from '../support/account';
+import { fetchMe } from '../support/account';
 import { renderDetailScreen } from '../support/browse';
+import { createTitledTracks } from '../support/catalog';
 import { listenFor } from '../support/playback';
-import { user } from '../support/renderApp';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 async function renderDeleteAccount(listenerFields) {
@@ -43,7 +44,7 @@ test('a confirmation in any letter case deletes the account and signs out', asyn
 
 test('the running play is uploaded before the account is deleted', async () => {
   const { session, services } = await renderDeleteAccount({ tier: 'paid' });
-  const tracks = await createTracks(session, ['One']);
+  const tracks = await createTitledTracks(session, ['One']);
   await act(() => playTracks({ tracks, sourceName: 'Test' }));
   await listenFor(12);
   const sendRequest = jest.spyOn(services.network, 'fetch');

@@ -1,21 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  createTalkPost,
-  fetchMe,
-  pressButton,
-  recordDecision,
-  replyAsTheo,
-  waitUntilSubscribed,
-} from '../support/account';
+import { fetchMe, replyAsTheo, waitUntilSubscribed } from '../support/account';
 import { renderDetailScreen } from '../support/browse';
-import { renderApp } from '../support/renderApp';
+import { recordDecision } from '../support/moderation';
+import { pressButton, renderApp } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
+import { scene } from '../support/scene';
 
 const REPLY_TITLE = /Theo replied to your post/;
 
 async function createAuthor() {
   const session = await fixtures.createListener();
-  return { session, post: await createTalkPost(session) };
+  return { session, post: await scene.createPost(session) };
 }
 
 async function renderHome(session) {

@@ -2,23 +2,22 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { downloadTracks } from '../../src/downloads/commands';
 import { listDownloads } from '../../src/downloads/stores';
 import { renderDetailScreen } from '../support/browse';
+import { createTitledTracks } from '../support/catalog';
 import {
-  createTracks,
-  interceptRequests,
   listTitles,
-  pressButton,
   renderLibrary,
   startAppWithDownloads,
   startPaidApp,
   waitForDownloads,
   waitUntilUserIsStored,
 } from '../support/library';
-import { renderApp, user } from '../support/renderApp';
+import { interceptRequests } from '../support/network';
+import { pressButton, renderApp, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 async function renderAlbum({ tier }) {
   const session = await fixtures.createListener({ tier });
-  const tracks = await createTracks(session, ['One', 'Two']);
+  const tracks = await createTitledTracks(session, ['One', 'Two']);
   const params = { albumId: tracks[0].album.id };
   return renderDetailScreen('Album', { session, params });
 }
@@ -51,16 +50,15 @@ test("a paid listener's tap downloads the whole album", async () => {
 test('tracks that finish in the order 3, 1, 2 are listed 1, 2, 3', async () => {
   const { services, tracks } = await startPaidApp(['No. 1', 'No. 2', 'No. 3']);
   const [first, second, third] = tracks;
-  const resolversByRequest = {};
-  interceptRequests(services, request =>
-    request.endsWith('/download')
-      ? new Promise(resolve => (resolversByRequest[request] = resolve))
-      : null,
-  );
+  const resolversByPath = {};
+  interceptRequests(services, /\/download$/, async (sendRequest, path) => {
+    await new Promise(resolve => (resolversByPath[path] = resolve));
+    return sendRequest();
+  });
   downloadTracks(tracks);
   await waitForDownloads(tracks, { reportedState: 'queued' });
   for (const track of [third, first, second]) {
-    resolversByRequest[`GET /api/v1/tracks/${track.id}/download`]();
+    resolversByPath[`/tracks/${track.id}/download`]();
     await waitForDownloads([track], { state: 'done' });
   }
 

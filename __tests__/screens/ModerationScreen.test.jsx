@@ -3,20 +3,19 @@ import { View } from 'react-native';
 import { openScreen } from '../../src/navigation/actions';
 import { playTracks } from '../../src/playback/controller';
 import { listUnsentPlays } from '../../src/playback/playLog';
+import { fetchMe } from '../support/account';
+import { renderDetailScreen } from '../support/browse';
+import { createTitledTracks } from '../support/catalog';
 import {
   createModerator,
-  createTalkPost,
-  createTracks,
-  fetchMe,
   fileReports,
-  pressButton,
   recordDecision,
-  transformReplies,
-} from '../support/account';
-import { renderDetailScreen } from '../support/browse';
+} from '../support/moderation';
+import { transformReplies } from '../support/network';
 import { waitUntilAudible } from '../support/playback';
-import { renderApp, user } from '../support/renderApp';
+import { pressButton, renderApp, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
+import { scene } from '../support/scene';
 
 function InertVideoPlayer(props) {
   return <View aria-label="Video" {...props} />;
@@ -53,7 +52,7 @@ async function createReportedTrack(reportCount) {
 }
 
 async function createReportedPost(author) {
-  const post = await createTalkPost(author);
+  const post = await scene.createPost(author);
   const target = { targetType: 'talkPost', targetId: post.id };
   await fileReports(target);
   return target;
@@ -210,7 +209,7 @@ test('a review pauses the music', async () => {
   const { target } = await createReportedTrack(1);
   const moderator = await createModerator({ tier: 'paid' });
   const { services } = await renderModeration(target, moderator);
-  const tracks = await createTracks(moderator, ['One']);
+  const tracks = await createTitledTracks(moderator, ['One']);
   await act(() => playTracks({ tracks, sourceName: 'Test' }));
   await waitUntilAudible();
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { getCurrentMonth } from '../../src/api/ledgers';
 import { formatMonth } from '../../src/components/money/formatLedger';
-import { interceptRequests } from '../support/ads';
+import { createTracks } from '../support/catalog';
+import { interceptRequests, transformReplies } from '../support/network';
 import { listenFor } from '../support/playback';
-import { createTracks, startTracks } from '../support/playbackScenario';
+import { startTracks } from '../support/playbackScenario';
 import { renderApp, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
 
@@ -38,10 +39,10 @@ async function createListenerWithPlays() {
 
 /** Overrides fields of the reply to urlPath, for figures that only a month's close produces. */
 function overrideReply(services, urlPath, getChanges) {
-  interceptRequests(services, urlPath, async sendRequest => {
-    const body = await (await sendRequest()).json();
-    return Response.json({ ...body, ...getChanges(body) });
-  });
+  transformReplies(services, urlPath, body => ({
+    ...body,
+    ...getChanges(body),
+  }));
 }
 
 async function renderCurrentLedger(changes) {

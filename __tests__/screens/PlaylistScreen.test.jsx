@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openOverlay } from '../../src/navigation/overlayStore';
-import {
-  createTracks,
-  interceptRequests,
-  listTitles,
-  pressButton,
-  renderLibrary,
-} from '../support/library';
-import { user } from '../support/renderApp';
+import { createTitledTracks } from '../support/catalog';
+import { listTitles, renderLibrary } from '../support/library';
+import { interceptRequests } from '../support/network';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 const TITLES = ['No. 1', 'No. 2', 'No. 3'];
@@ -16,7 +12,7 @@ const TITLE_PATTERN = /^No\. \d$/;
 /** Opens "Commute", which holds the first three of four tracks. */
 async function renderPlaylist() {
   const session = await fixtures.createListener();
-  const tracks = await createTracks(session, [...TITLES, 'No. 4']);
+  const tracks = await createTitledTracks(session, [...TITLES, 'No. 4']);
   const { id } = await fixtures.callApi(session, 'POST', '/library/playlists', {
     name: 'Commute',
   });
@@ -129,11 +125,10 @@ test("a screen reader's action moves a track", async () => {
 test('a move keeps a track that another device added meanwhile', async () => {
   const { services, tracks, callPlaylistApi } = await renderPlaylist();
   await pressButton('Edit tracks');
-  interceptRequests(services, request =>
-    request.endsWith('/moves')
-      ? callPlaylistApi('PUT', `/tracks/${tracks[3].id}`)
-      : null,
-  );
+  interceptRequests(services, /\/moves$/, async sendRequest => {
+    await callPlaylistApi('PUT', `/tracks/${tracks[3].id}`);
+    return sendRequest();
+  });
 
   runMoveAction('No. 3', 'moveToTop');
 

@@ -3,16 +3,15 @@ import { downloadTracks } from '../../src/downloads/commands';
 import { useSettingsStore } from '../../src/storage/settingsStore';
 import { palettes } from '../../src/theme/palettes';
 import {
-  createTalkPost,
-  createTracks,
   fetchMe,
-  pressButton,
   renderWithoutPurchaseLinks,
   replyAsTheo,
 } from '../support/account';
 import { renderDetailScreen } from '../support/browse';
-import { user } from '../support/renderApp';
+import { createTitledTracks } from '../support/catalog';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures, startApp } from '../support/runtime';
+import { scene } from '../support/scene';
 
 async function renderSettings(listenerFields) {
   const session = await fixtures.createListener(listenerFields);
@@ -93,7 +92,7 @@ test('the rose theme recolours the screen', async () => {
 
 test('clearing the storage deletes the downloaded files', async () => {
   const { session, services } = await renderSettings({ tier: 'paid' });
-  const tracks = await createTracks(session, ['One']);
+  const tracks = await createTitledTracks(session, ['One']);
   act(() => downloadTracks(tracks));
   await pressButton(/^Storage, .* of downloads/);
 
@@ -105,7 +104,7 @@ test('clearing the storage deletes the downloaded files', async () => {
 
 test('a listener who switches replies off gets no reply notification', async () => {
   const { session } = await renderSettings();
-  const post = await createTalkPost(session);
+  const post = await scene.createPost(session);
   await user.press(getSwitch(/^Replies/));
   await waitUntilSaved(session, { mutedNotificationKinds: ['reply'] });
 

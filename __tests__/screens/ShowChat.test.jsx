@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getInstantAfterHours } from '../../dev/createSceneFixtures';
-import { pressButton } from '../support/account';
+import { setConnected } from '../support/network';
+import { pressButton } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
-import { renderLink, scene, sendMessage, setConnected } from '../support/scene';
+import { renderLink, scene, sendMessage } from '../support/scene';
 
 const INPUT_LABEL = 'Message the show';
 const WEEK_HOURS = 7 * 24;
@@ -112,14 +113,14 @@ test('a message that its author deletes disappears live', async () => {
 });
 
 test('a reconnection leaves no gap and no duplicate', async () => {
-  const { show, services } = await renderChat();
+  const { show } = await renderChat();
   const author = await fixtures.createListener();
   await scene.postMessage(author, show.chat, 'Line 1');
   await screen.findByText('Line 1');
-  setConnected(services, false);
+  setConnected(false);
   await scene.postMessage(author, show.chat, 'Line 2');
 
-  setConnected(services, true);
+  setConnected(true);
   await scene.postMessage(author, show.chat, 'Line 3');
 
   await screen.findByText('Line 2');
@@ -128,24 +129,24 @@ test('a reconnection leaves no gap and no duplicate', async () => {
 });
 
 test('a message is pending until the server confirms it', async () => {
-  const { services, traffic } = await renderChat();
+  const { traffic } = await renderChat();
   traffic.losesSends = true;
 
   await sendMessage(INPUT_LABEL, 'Anyone here?');
 
   expect(screen.getByText('Sending…')).toBeVisible();
-  setConnected(services, false);
+  setConnected(false);
   expect(await screen.findByText('Not sent.')).toBeVisible();
 });
 
 test('retrying a failed message sends it once', async () => {
-  const { session, show, services, traffic } = await renderChat();
+  const { session, show, traffic } = await renderChat();
   traffic.losesSends = true;
   await sendMessage(INPUT_LABEL, 'Hello');
-  setConnected(services, false);
+  setConnected(false);
   await screen.findByText('Not sent.');
   traffic.losesSends = false;
-  setConnected(services, true);
+  setConnected(true);
 
   await pressButton('Retry');
 
@@ -154,15 +155,15 @@ test('retrying a failed message sends it once', async () => {
 });
 
 test('a message whose confirmation was lost appears once after a reconnection', async () => {
-  const { services, traffic } = await renderChat();
+  const { traffic } = await renderChat();
   traffic.losesEvents = true;
   await sendMessage(INPUT_LABEL, 'Hello');
   await waitForFrame(traffic, { type: 'chat.accepted' });
-  setConnected(services, false);
+  setConnected(false);
   await screen.findByText('Not sent.');
   traffic.losesEvents = false;
 
-  setConnected(services, true);
+  setConnected(true);
 
   expect(await screen.findByText('Sent')).toBeVisible();
   expect(screen.getAllByText('Hello')).toHaveLength(1);

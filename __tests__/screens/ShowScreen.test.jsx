@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getInstantAfterHours } from '../../dev/createSceneFixtures';
-import { pressButton } from '../support/account';
 import { findPortId } from '../support/browse';
-import { user } from '../support/renderApp';
+import { setConnected } from '../support/network';
+import { pressButton, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
-import { renderLink, scene, setConnected } from '../support/scene';
+import { renderLink, scene } from '../support/scene';
 
 beforeEach(() => {
   Linking.openURL.mockClear();
@@ -85,8 +85,8 @@ test('three quick taps on the hot vote end with one vote', async () => {
 });
 
 test('a hot vote that fails is undone with a message', async () => {
-  const { services } = await renderShow(await scene.createShow());
-  setConnected(services, false);
+  await renderShow(await scene.createShow());
+  setConnected(false);
 
   await user.press(getToggle(/Hot vote/));
 

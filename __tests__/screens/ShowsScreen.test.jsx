@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/account';
 import { findPortId, renderDetailScreen } from '../support/browse';
-import { user } from '../support/renderApp';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 import { renderTab, scene } from '../support/scene';
 

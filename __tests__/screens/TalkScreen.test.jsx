@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../support/account';
 import { findPortId } from '../support/browse';
+import { pressButton } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 import { renderLink, renderTab, scene, sendMessage } from '../support/scene';
 

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { pressButton, renderWithoutPurchaseLinks } from '../support/account';
+import { renderWithoutPurchaseLinks } from '../support/account';
 import { renderDetailScreen } from '../support/browse';
+import { pressButton } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 const serverUrl = process.env.TEST_SERVER_URL;

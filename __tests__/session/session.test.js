@@ -3,7 +3,7 @@ import { api } from '../../src/api/client';
 import { useConnectionStore } from '../../src/api/connectionStore';
 import { queryClient } from '../../src/api/queryClient';
 import { getServerTime } from '../../src/api/serverClock';
-import { signOut } from '../../src/session/authentication';
+import { signOut, startSession } from '../../src/session/authentication';
 import { useSessionStore } from '../../src/session/sessionStore';
 import { fixtures, startApp } from '../support/runtime';
 
@@ -93,4 +93,13 @@ test('the server time corrects a wrong phone clock', async () => {
   await api.get('/health');
 
   expect((getServerTime() - serverTime) / DAY_MS).toBeCloseTo(0);
+});
+
+test('a sign-in that the keychain refuses caches nothing of the user', async () => {
+  await signOut();
+  services.keychain.setToken = () => Promise.reject(new Error('Locked.'));
+
+  await expect(startSession(session)).rejects.toThrow('Locked.');
+
+  expect(queryClient.getQueryData(['me'])).toBeUndefined();
 });

@@ -7,7 +7,7 @@ import { listUnsentPlays } from '../../src/playback/playLog';
 import { useQueueStore } from '../../src/playback/stores';
 import { signOut, startSession } from '../../src/session/authentication';
 import { STORAGE_KEYS } from '../../src/storage/keys';
-import { createTracks } from '../support/account';
+import { createTitledTracks } from '../support/catalog';
 import { listenFor } from '../support/playback';
 import { fixtures, startApp } from '../support/runtime';
 
@@ -27,7 +27,7 @@ function readStorage({ excludedKey } = {}) {
 beforeEach(async () => {
   session = await fixtures.createListener({ tier: 'paid' });
   services = await startApp({ session });
-  const tracks = await createTracks(session, [TRACK_TITLE]);
+  const tracks = await createTitledTracks(session, [TRACK_TITLE]);
   downloadTracks(tracks);
   setPostDraft({ title: DRAFT_TITLE });
   await waitFor(() => {

@@ -42,15 +42,3 @@ export async function pressWatchVideo() {
 export function waitForAdGateToClose() {
   return waitFor(() => expect(screen.queryByText('Min left')).toBeNull());
 }
-
-/** Passes each request whose URL ends with urlPath to handleRequest(sendRequest). */
-export function interceptRequests(services, urlPath, handleRequest) {
-  const { fetch: sendRequest } = services.network;
-  services.network.fetch = request =>
-    request.url.endsWith(urlPath)
-      ? handleRequest(() => sendRequest(request))
-      : sendRequest(request);
-  return () => {
-    services.network.fetch = sendRequest;
-  };
-}

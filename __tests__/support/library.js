@@ -3,17 +3,9 @@ import { downloadTracks } from '../../src/downloads/commands';
 import { getDownload } from '../../src/downloads/stores';
 import { openTab } from '../../src/navigation/actions';
 import { STORAGE_KEYS } from '../../src/storage/keys';
-import { renderApp, user } from './renderApp';
+import { createTitledTracks } from './catalog';
+import { renderApp } from './renderApp';
 import { createTestServices, fixtures, startApp } from './runtime';
-
-/** Resolves to released tracks, as the API returns them, in the order of titles. */
-export async function createTracks(session, titles, durationSec = 90) {
-  const artist = await fixtures.createArtist({
-    tracks: titles.map(title => ({ title, durationSec })),
-  });
-  const route = `/albums/${artist.tracks[0].albumId}`;
-  return (await fixtures.callApi(session, 'GET', route)).tracks;
-}
 
 export function waitForDownloads(tracks, expectedFields) {
   return waitFor(
@@ -35,7 +27,7 @@ export function waitUntilUserIsStored({ storage }) {
 /** Starts the app, with no UI, for a paid listener. Nothing is downloaded yet. */
 export async function startPaidApp(titles, services = createTestServices()) {
   const session = await fixtures.createListener({ tier: 'paid' });
-  const tracks = await createTracks(session, titles);
+  const tracks = await createTitledTracks(session, titles);
   await startApp({ session, services });
   return { session, services, tracks };
 }
@@ -56,10 +48,6 @@ export async function renderLibrary(section, options) {
   return services;
 }
 
-export async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 /** Returns the titles on screen that match pattern, in row order. */
 export function listTitles(pattern) {
   const getRowIndex = element =>
@@ -69,17 +57,4 @@ export function listTitles(pattern) {
     .getAllByText(pattern)
     .sort((first, second) => getRowIndex(first) - getRowIndex(second))
     .map(element => element.props.children);
-}
-
-/** Returns the "METHOD /path" of each later request. A reply from getReply replaces the server's. */
-export function interceptRequests({ network }, getReply = () => null) {
-  const requests = [];
-  const sendRequest = network.fetch;
-  network.fetch = async (request, options) => {
-    const { pathname } = new URL(request.url ?? request);
-    const description = `${request.method ?? 'GET'} ${pathname}`;
-    requests.push(description);
-    return (await getReply(description)) ?? sendRequest(request, options);
-  };
-  return requests;
 }

@@ -9,23 +9,6 @@ import { fixtures, startApp } from './runtime';
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Resolves to released tracks "Track 1", "Track 2"… as the API returns them. */
-export async function createTracks(durationsSec, artistName = 'Salt Choir') {
-  const artist = await fixtures.createArtist({
-    name: artistName,
-    tracks: durationsSec.map((durationSec, index) => ({
-      title: `Track ${index + 1}`,
-      durationSec,
-    })),
-  });
-  const album = await fixtures.callApi(
-    await fixtures.createListener(),
-    'GET',
-    `/albums/${artist.tracks[0].albumId}`,
-  );
-  return album.tracks;
-}
-
 /** Starts the app with no UI. Resolves to the session of a new paid listener. */
 export async function startPaidListener(options) {
   const session = await fixtures.createListener({ tier: 'paid' });
@@ -74,21 +57,8 @@ export function getCurrentTitle() {
   return selectCurrentTrack(useQueueStore.getState())?.title;
 }
 
-export function setConnected(isConnected) {
-  act(() => services.network.setStatus({ isConnected }));
-}
-
 /** Moves the phone's clock, and not the server's, until the test ends. */
 export function advanceClock(offsetMs) {
   const getRealTime = Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + offsetMs);
-}
-
-/** Returns a function that lists the paths, under /api/v1, requested from now on. */
-export function recordRequests() {
-  const fetchSpy = jest.spyOn(services.network, 'fetch');
-  return () =>
-    fetchSpy.mock.calls.map(([request]) =>
-      new URL(request.url).pathname.replace('/api/v1', ''),
-    );
 }

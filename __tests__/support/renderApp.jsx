@@ -1,4 +1,4 @@
-import { render, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import App from '../../App';
 import { startApp } from './runtime';
 
@@ -14,4 +14,8 @@ export async function renderApp(options) {
   const services = await startApp(options);
   render(<App safeAreaMetrics={SAFE_AREA_METRICS} />);
   return services;
+}
+
+export async function pressButton(name) {
+  await user.press(await screen.findByRole('button', { name }));
 }

@@ -1,12 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { useQueueStore } from '../../src/playback/stores';
 import { startTracks } from './playbackScenario';
-import { renderApp, user } from './renderApp';
+import { pressButton, renderApp } from './renderApp';
 import { fixtures } from './runtime';
-
-export async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 /** Renders the app while a new paid listener plays tracks. Resolves to the session. */
 export async function renderPlayingApp(tracks) {

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createSceneFixtures } from '../../dev/createSceneFixtures';
 import { openLinkPath } from '../../src/navigation/links';
-import { pressButton } from './account';
-import { renderApp, user } from './renderApp';
+import { pressButton, renderApp, user } from './renderApp';
 import { fixtures } from './runtime';
 
 export const scene = createSceneFixtures(fixtures);
@@ -24,8 +23,4 @@ export async function renderTab(name, options) {
 export async function sendMessage(inputLabel, body) {
   await user.paste(await screen.findByLabelText(inputLabel), body);
   await pressButton('Send');
-}
-
-export function setConnected({ network }, isConnected) {
-  act(() => network.setStatus({ isConnected }));
 }

@@ -2,7 +2,6 @@ import {
   closeSheet,
   interceptRequests,
   openProfileMenuItem,
-  pressButton,
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import {
@@ -11,6 +10,7 @@ import {
   fixtures,
   openApp,
   openLink,
+  pressButton,
   setAirplaneMode,
   test,
 } from '../support/test';
@@ -26,16 +26,16 @@ test('settings', async ({ page }) => {
   await pressButton(page, 'Profile menu');
   await captureScreen(page, 'profile-menu');
 
-  await pressButton(page, 'Settings');
+  await pressButton(page, /^Settings/);
   await captureScreen(page, 'settings');
-  await pressButton(page, 'Display name');
+  await pressButton(page, /^Display name/);
   await captureScreen(page, 'settings-name');
   await closeSheet(page);
 
   await scrollToHeading(page, 'Audio and downloads');
   await page.getByRole('switch', { name: 'Download on Wi-Fi only' }).click();
   await captureScreen(page, 'settings-audio');
-  await pressButton(page, 'Streaming quality');
+  await pressButton(page, /^Streaming quality/);
   await captureScreen(page, 'settings-quality');
   await closeSheet(page);
 
@@ -44,7 +44,7 @@ test('settings', async ({ page }) => {
   await pressButton(page, 'Credits');
   await captureScreen(page, 'settings-credits');
   await closeSheet(page);
-  await pressButton(page, 'Sign out');
+  await pressButton(page, /^Sign out/);
   await captureScreen(page, 'sign-out');
 });
 

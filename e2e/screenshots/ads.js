@@ -5,13 +5,10 @@ import {
   expect,
   fixtures,
   openApp,
+  pressButton,
   setAirplaneMode,
   test,
 } from '../support/test';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test('Ad Gate and sponsor video', async ({ page }) => {
   await openApp(page, await createDemoSession('free'));

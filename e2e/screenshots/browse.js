@@ -1,10 +1,12 @@
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/player';
 import {
   createDemoSession,
   expect,
   fixtures,
   openApp,
   openLink,
+  pressButton,
   setAirplaneMode,
   test,
 } from '../support/test';
@@ -13,10 +15,6 @@ const BEND_PORT_ID = '5713587';
 const REYKJAVIK_PORT_ID = '3413829';
 const LONG_TITLE =
   'A Very Long Song About the Night Ferry, the People Who Missed It and the Rain That Kept Falling on the Empty Landing';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function scrollToHeading(page, name) {
   return page
@@ -121,7 +119,7 @@ test('artist and album', async ({ page }) => {
   await captureScreen(page, 'artist-tracks');
 
   await pressButton(page, 'Back');
-  await pressButton(page, /^Album: /);
+  await getButton(page, /^Album: /).click();
   await captureScreen(page, 'album');
 
   await page.getByText(/^Released /).scrollIntoViewIfNeeded();
@@ -142,7 +140,7 @@ test('artist and album with long names', async ({ page }) => {
   await openLink(page, `artists/${artist.id}`);
   await captureScreen(page, 'artist-long-content');
 
-  await pressButton(page, /^Album: /);
+  await getButton(page, /^Album: /).click();
   await captureScreen(page, 'album-long-content');
 });
 

@@ -1,13 +1,10 @@
 import { captureScreen } from '../support/captureScreen';
-import {
-  createLibraryListener,
-  openLibrary,
-  pressButton,
-} from '../support/library';
+import { createLibraryListener, openLibrary } from '../support/library';
 import {
   expect,
   fixtures,
   openApp,
+  pressButton,
   setAirplaneMode,
   test,
 } from '../support/test';

@@ -2,7 +2,6 @@ import {
   closeSheet,
   interceptRequests,
   openProfileMenuItem,
-  pressButton,
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import {
@@ -11,6 +10,7 @@ import {
   fixtures,
   openApp,
   openLink,
+  pressButton,
   test,
 } from '../support/test';
 

@@ -1,4 +1,3 @@
-import { pressButton } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { openAppAtLink, scene, sendMessage } from '../support/scene';
 import {
@@ -7,6 +6,7 @@ import {
   fixtures,
   openApp,
   openLink,
+  pressButton,
   test,
 } from '../support/test';
 

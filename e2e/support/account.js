@@ -1,6 +1,4 @@
-export function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
+import { pressButton } from './test';
 
 export async function openProfileMenuItem(page, name) {
   await pressButton(page, 'Profile menu');

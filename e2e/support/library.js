@@ -25,7 +25,3 @@ export async function openLibrary(page, sectionName) {
   await page.getByRole('tab', { name: 'Library' }).click();
   await page.getByRole('tab', { name: sectionName }).click();
 }
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}

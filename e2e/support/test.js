@@ -50,3 +50,8 @@ export function setAirplaneMode(page, isEnabled) {
     !isEnabled,
   );
 }
+
+/** Presses the first button whose accessible name equals name or matches it. */
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}

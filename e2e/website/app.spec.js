@@ -1,6 +1,13 @@
 // The website and the app together.
-import { openProfileMenuItem, pressButton } from '../support/account';
-import { expect, fixtures, openApp, openLink, test } from '../support/test';
+import { openProfileMenuItem } from '../support/account';
+import {
+  expect,
+  fixtures,
+  openApp,
+  openLink,
+  pressButton,
+  test,
+} from '../support/test';
 import {
   clickButton,
   createListenerAndArtist,
