@@ -26,7 +26,7 @@ function createCrewRestriction({ earlyCrewUntil, artist }) {
 
 /**
  * Returns a function that gives null for a playable track, or else
- * { label?, message, action?, isLocked }. The server has the last word.
+ * { label?, message, action?, isLocked }. The server enforces the same rules.
  */
 export function useTrackRestriction() {
   useEntitlements();

@@ -1,5 +1,4 @@
 import { api } from '../api/client';
-import { selectIsOnline, useConnectionStore } from '../api/connectionStore';
 import {
   applyLikeChanges,
   likedTracksQuery,
@@ -8,14 +7,23 @@ import {
   usePendingLikeStore,
 } from '../api/likes';
 import { queryClient } from '../api/queryClient';
-import { createSerialTask } from '../utils/createSerialTask';
+import { startRetryingWorker } from '../api/retryingWorker';
 import { showSnackbar } from '../utils/snackbar';
 
-function sendChange({ track, isLiked }) {
+/** Resolves to { refusal }, which is null if the server accepted the change. */
+async function sendChange({ track, isLiked }) {
   const sendRequest = isLiked ? api.put : api.delete;
-  return sendRequest('/library/likes/{trackId}', {
-    path: { trackId: track.id },
-  });
+  try {
+    await sendRequest('/library/likes/{trackId}', {
+      path: { trackId: track.id },
+    });
+    return { refusal: null };
+  } catch (error) {
+    if (error.isTransient) {
+      throw error;
+    }
+    return { refusal: error.message };
+  }
 }
 
 /** Writes a confirmed change to the cache, so that it shows until the refetch ends. */
@@ -47,36 +55,21 @@ function removeChange(sentChange) {
   }));
 }
 
-/** Sends the pending likes in order whenever the server is reachable. A refusal rolls one back. */
+function settleChange(change, { refusal }) {
+  if (refusal) {
+    showSnackbar(`Couldn't like "${change.track.title}". ${refusal}`);
+  } else {
+    cacheChange(change);
+  }
+  removeChange(change);
+}
+
+/** Sends the pending likes in order, with backoff. A refusal rolls one back. */
 export function startLikeUploader() {
-  let isStopped = false;
-
-  const requestUpload = createSerialTask(async () => {
-    const [change] = usePendingLikeStore.getState().changes;
-    const isOnline = selectIsOnline(useConnectionStore.getState());
-    if (isStopped || !change || !isOnline) {
-      return;
-    }
-    const [{ reason: error }] = await Promise.allSettled([sendChange(change)]);
-    if (isStopped || error?.isTransient) {
-      return;
-    }
-    if (error) {
-      showSnackbar(`Couldn't like "${change.track.title}". ${error.message}`);
-    } else {
-      cacheChange(change);
-    }
-    // This notifies the subscription below, which sends the next change.
-    removeChange(change);
+  return startRetryingWorker({
+    store: usePendingLikeStore,
+    getNextJob: () => usePendingLikeStore.getState().changes[0],
+    sendJob: sendChange,
+    onReply: settleChange,
   });
-
-  const unsubscribeFromChanges = usePendingLikeStore.subscribe(requestUpload);
-  const unsubscribeFromConnection = useConnectionStore.subscribe(requestUpload);
-  requestUpload();
-
-  return () => {
-    isStopped = true;
-    unsubscribeFromChanges();
-    unsubscribeFromConnection();
-  };
 }

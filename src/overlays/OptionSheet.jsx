@@ -8,10 +8,10 @@ import { useOverlay } from '../hooks/useOverlay';
  * A menu. Each option holds MenuItem props. Give every option isSelected to
  * make it a single choice.
  */
-export function OptionSheet({ title, options }) {
+export function OptionSheet({ title, header, options }) {
   const { close } = useOverlay();
   return (
-    <BottomSheet title={title}>
+    <BottomSheet title={title} header={header}>
       {options.map(({ isSelected, onPress, ...option }) => (
         <MenuItem
           key={option.title}

@@ -8,12 +8,11 @@ import {
   RepeatButton,
   ShuffleButton,
 } from '../components/player/TransportButtons';
+import { NoTracks } from '../components/tracks/NoTracks';
 import { BottomSheet } from '../components/ui/BottomSheet';
-import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { ReorderableList } from '../components/ui/ReorderableList';
 import { Text } from '../components/ui/Text';
-import { openTab } from '../navigation/actions';
 import { openOverlay } from '../navigation/overlayStore';
 import { getCurrentIndex } from '../playback/queue';
 import { moveQueueEntry } from '../playback/queueCommands';
@@ -74,12 +73,10 @@ export function Queue() {
           )
         }
         ListEmptyComponent={
-          <EmptyState
+          <NoTracks
             icon={ListMusic}
             title="Nothing up next"
             message="Choose Add to queue in any track's menu to line it up here."
-            actionText="Find music"
-            onAction={() => openTab('Search')}
           />
         }
       />

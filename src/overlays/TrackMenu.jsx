@@ -12,10 +12,7 @@ import { useLike } from '../api/likes';
 import { useDownloadAction } from '../components/downloads/useDownloadAction';
 import { openAiReport } from '../components/player/openAiReport';
 import { Artwork } from '../components/ui/Artwork';
-import { BottomSheet } from '../components/ui/BottomSheet';
 import { ListItem } from '../components/ui/ListItem';
-import { MenuItem } from '../components/ui/MenuItem';
-import { useOverlay } from '../hooks/useOverlay';
 import { useTrackRestriction } from '../hooks/useTrackRestriction';
 import { openScreen } from '../navigation/actions';
 import { openOverlay } from '../navigation/overlayStore';
@@ -24,6 +21,7 @@ import { sizes } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { sharePage } from '../utils/share';
 import { showSnackbar } from '../utils/snackbar';
+import { OptionSheet } from './OptionSheet';
 
 function listQueueOptions(track) {
   return [
@@ -89,7 +87,6 @@ function TrackHeader({ track, restriction }) {
 
 /** extraOptions are MenuItem props, for actions that belong to the track's list. */
 export function TrackMenu({ track, extraOptions = [] }) {
-  const { close } = useOverlay();
   const { isLiked, toggleLike } = useLike(track);
   const download = useDownloadAction([track]);
   const restriction = useTrackRestriction()(track);
@@ -115,20 +112,10 @@ export function TrackMenu({ track, extraOptions = [] }) {
   ];
 
   return (
-    <BottomSheet
+    <OptionSheet
       header={<TrackHeader track={track} restriction={restriction} />}
-    >
-      {options.map(({ onPress, ...option }) => (
-        <MenuItem
-          key={option.title}
-          {...option}
-          onPress={() => {
-            close();
-            onPress();
-          }}
-        />
-      ))}
-    </BottomSheet>
+      options={options}
+    />
   );
 }
 

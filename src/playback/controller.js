@@ -40,7 +40,7 @@ export function runSyncedCommand(command) {
   });
 }
 
-/** Records that the listener asked for sound, which starts every limit afresh. */
+/** Sets isPlaying, and resets the failure count, the connection timeout and an expired sleep timer. */
 function setPlayIntent() {
   engine.failureCount = 0;
   engine.waitStartedAt = null;

@@ -54,7 +54,7 @@ export function resetEngine() {
   });
 }
 
-/** Silences the audio player and forgets its items. The position stays. */
+/** Pauses the audio player and clears the item references. The position stays. */
 export async function unloadItems() {
   const wasLoaded = engine.activeItem !== null;
   Object.assign(engine, {
@@ -113,7 +113,7 @@ export async function loadCurrentEntry({ source, isRetry = false } = {}) {
       runIfLatest(() =>
         startItem({ ...createPlayerItem(entry, resolvedSource), isRetry }),
       ),
-    // A paused player stays silent about it, and asks again when it resumes.
+    // While paused, the error is ignored. Resuming requests the URL again.
     error =>
       runIfLatest(
         () => usePlayerStore.getState().isPlaying && handleSourceError(error),
@@ -134,7 +134,7 @@ async function startItem(item) {
   await preloadNextItem();
 }
 
-/** With no connection, a track that has not begun gives way to the next download. */
+/** With no connection, it skips from an unstarted track to the next download. */
 async function skipToDownloadOrWait() {
   const downloadedEntry =
     useProgressStore.getState().positionSec === 0 &&

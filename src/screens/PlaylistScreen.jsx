@@ -9,14 +9,13 @@ import { PlaylistHeader } from '../components/playlists/PlaylistHeader';
 import { PlaylistMenuButton } from '../components/playlists/PlaylistMenuButton';
 import { usePlaylistTrackEdits } from '../components/playlists/usePlaylistTrackEdits';
 import { CollectionSkeleton } from '../components/tracks/CollectionHeader';
+import { NoTracks } from '../components/tracks/NoTracks';
 import { TrackListItem } from '../components/tracks/TrackListItem';
 import { Button } from '../components/ui/Button';
-import { EmptyState } from '../components/ui/EmptyState';
 import { QueryList } from '../components/ui/QueryList';
 import { hasReadableData } from '../components/ui/QueryView';
 import { useArtworkHeader } from '../hooks/useArtworkHeader';
 import { usePlayTracks } from '../hooks/usePlayTracks';
-import { openTab } from '../navigation/actions';
 
 function PlaylistOverview({ query, playlist, onEdit, onRemove }) {
   const tracks = playlist?.tracks ?? [];
@@ -49,12 +48,10 @@ function PlaylistOverview({ query, playlist, onEdit, onRemove }) {
           )
         }
         empty={
-          <EmptyState
+          <NoTracks
             icon={ListMusic}
             title="No tracks yet"
             message="Open any track's menu and choose Add to playlist."
-            actionText="Find music"
-            onAction={() => openTab('Search')}
           />
         }
         renderItem={({ item }) => (

@@ -1,13 +1,12 @@
 import History from 'lucide-react-native/icons/history';
 import { useRecentTracks } from '../api/recentTracks';
 import { DetailScreen } from '../components/nav/DetailScreen';
+import { NoTracks } from '../components/tracks/NoTracks';
 import { PlayButtons } from '../components/tracks/PlayButtons';
 import { TrackListItem } from '../components/tracks/TrackListItem';
-import { EmptyState } from '../components/ui/EmptyState';
 import { PageTitle } from '../components/ui/PageTitle';
 import { QueryList } from '../components/ui/QueryList';
 import { usePlayTracks } from '../hooks/usePlayTracks';
-import { openTab } from '../navigation/actions';
 
 export function RecentTracksScreen() {
   const query = useRecentTracks();
@@ -33,12 +32,10 @@ export function RecentTracksScreen() {
           />
         )}
         empty={
-          <EmptyState
+          <NoTracks
             icon={History}
             title="Nothing played yet"
             message="Start with an artist from your port."
-            actionText="Find music"
-            onAction={() => openTab('Search')}
           />
         }
       />

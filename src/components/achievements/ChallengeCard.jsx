@@ -18,7 +18,7 @@ function formatProgress(challenge) {
 }
 
 /** Shows the unfinished challenge that is closest to its target. */
-export function ChallengeCard({ challenges, style }) {
+export function ChallengeCard({ challenges }) {
   const [challenge] = challenges
     .filter(({ isCompleted }) => !isCompleted)
     .sort((first, second) => getRatio(second) - getRatio(first));
@@ -28,7 +28,7 @@ export function ChallengeCard({ challenges, style }) {
     : title;
 
   return (
-    <StatisticCard title="This week" summary={summary} style={style}>
+    <StatisticCard title="This week" summary={summary}>
       <View style={styles.row}>
         <ProgressRing
           size={54}

@@ -6,14 +6,14 @@ import { Text } from '../ui/Text';
 const MIN_WIDTH = 150;
 
 /** A half-width card for a wrapping row. It opens Badges & Streaks. */
-export function StatisticCard({ title, summary, style, children }) {
+export function StatisticCard({ title, summary, children }) {
   // Large text needs the full width.
   const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card
       label={`${title}: ${summary}`}
       onPress={() => openScreen('Badges')}
-      style={[styles.card, { flexBasis }, style]}
+      style={[styles.card, { flexBasis }]}
     >
       <Text variant="overline" color="onSurfaceVariant">
         {title}

@@ -6,12 +6,12 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { StatisticCard } from './StatisticCard';
 
-export function StreakCard({ streak, style }) {
+export function StreakCard({ streak }) {
   const colors = useColors();
   const isActive = streak.currentDays > 0;
   const summary = formatCount(streak.currentDays, 'day');
   return (
-    <StatisticCard title="Streak" summary={summary} style={style}>
+    <StatisticCard title="Streak" summary={summary}>
       <View style={styles.row}>
         <Icon
           source={Flame}

@@ -44,7 +44,7 @@ export function useAdGate({ hasPausedPlayback }) {
   });
   const viewing = useMutation({
     mutationFn: watchAd,
-    // The ad can run out between the check and the tap. The new status explains it.
+    // The ad's budget can be exhausted between the check and the tap. The new status explains it.
     onError: () => query.refetch(),
     meta: { hasInlineError: true },
   });

@@ -1,27 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { sizes } from '../../theme/tokens';
-import { formatCount, formatDuration } from '../../utils/format';
 import { DownloadButton } from '../downloads/DownloadButton';
 import { CollectionHeader } from '../tracks/CollectionHeader';
+import { formatTrackTotals } from '../tracks/formatTracks';
 import { Artwork } from '../ui/Artwork';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function AlbumHeader({ album, onPlay }) {
   const { artist, tracks } = album;
-  const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
-  const caption = [
-    tracks.length === 1 ? 'Single' : 'Album',
-    formatCount(tracks.length, 'track'),
-    formatDuration(durationSec),
-  ].join(' · ');
+  const releaseType = tracks.length === 1 ? 'Single' : 'Album';
 
   return (
     <CollectionHeader
       artwork={album.artwork}
       title={album.title}
-      caption={caption}
+      caption={`${releaseType} · ${formatTrackTotals(tracks)}`}
       onPlay={onPlay}
       actions={<DownloadButton tracks={tracks} isOutlined />}
     >

@@ -86,7 +86,7 @@ function MessageInput({ discussion, placeholder, onSend }) {
   );
 }
 
-/** The bottom edge of a discussion. A readOnlyNotice takes the place of the input. */
+/** The bottom edge of a discussion. A readOnlyNotice replaces the input. */
 export function Composer({ readOnlyNotice, ...props }) {
   const paddingBottom = Math.max(useSafeBottomInset(), 10);
   const { isPostingBanned } = useMe();

@@ -3,11 +3,10 @@ import { isDownloadPlayable } from '../../downloads/rules';
 import { useDownloadedBytes, useDownloads } from '../../downloads/useDownload';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
-import { openTab } from '../../navigation/actions';
 import { formatBytes, formatCount } from '../../utils/format';
 import { ListSummary } from '../library/ListSummary';
+import { NoTracks } from '../tracks/NoTracks';
 import { PlayButtons } from '../tracks/PlayButtons';
-import { EmptyState } from '../ui/EmptyState';
 import { QueryList } from '../ui/QueryList';
 import { DownloadListItem } from './DownloadListItem';
 import { DownloadNotices } from './DownloadNotices';
@@ -15,12 +14,10 @@ import { PaidTierNotice } from './PaidTierNotice';
 
 function NoDownloads() {
   return (
-    <EmptyState
+    <NoTracks
       icon={Download}
       title="No downloads yet"
       message="Download a track, an album or a playlist and it plays with no connection."
-      actionText="Find music"
-      onAction={() => openTab('Search')}
     />
   );
 }

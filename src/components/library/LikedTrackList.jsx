@@ -3,11 +3,10 @@ import { useIsOnline } from '../../api/connectionStore';
 import { fetchUnloadedLikes, useLikedTracks } from '../../api/likes';
 import { useDownloadedTracks } from '../../downloads/useDownload';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
-import { openTab } from '../../navigation/actions';
 import { formatCount } from '../../utils/format';
+import { NoTracks } from '../tracks/NoTracks';
 import { PlayButtons } from '../tracks/PlayButtons';
 import { TrackListItem } from '../tracks/TrackListItem';
-import { EmptyState } from '../ui/EmptyState';
 import { QueryList } from '../ui/QueryList';
 import { ListSummary } from './ListSummary';
 
@@ -44,12 +43,10 @@ export function LikedTrackList({ header }) {
         </>
       }
       empty={
-        <EmptyState
+        <NoTracks
           icon={Heart}
           title="No liked tracks yet"
           message="Tap the heart on a track you love and it will be here, and on the web."
-          actionText="Find music"
-          onAction={() => openTab('Search')}
         />
       }
       renderItem={({ item }) => (

@@ -9,7 +9,7 @@ import { Wordmark } from '../nav/Wordmark';
 import { Text } from '../ui/Text';
 import { HarborScene } from './HarborScene';
 
-/** The harbour scene over a form. The scene gives up its height to the keyboard. */
+/** The harbour scene over a form. The scene collapses while the keyboard is visible. */
 export function OnboardingLayout({ children }) {
   const colors = useColors();
   const isKeyboardVisible = useIsKeyboardVisible();

@@ -5,8 +5,9 @@ import {
   removeQueueEntries,
 } from '../../playback/queueCommands';
 import { spacing } from '../../theme/tokens';
-import { formatCount, formatDuration } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { showSnackbar } from '../../utils/snackbar';
+import { formatTrackTotals } from '../tracks/formatTracks';
 import { TrackListItem } from '../tracks/TrackListItem';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -22,12 +23,7 @@ function clearEntries(entries) {
 }
 
 function describeEntries(entries) {
-  const durationSec = entries.reduce(
-    (sum, { track }) => sum + track.durationSec,
-    0,
-  );
-  const trackCount = formatCount(entries.length, 'track');
-  return `${trackCount} · ${formatDuration(durationSec)}`;
+  return formatTrackTotals(entries.map(({ track }) => track));
 }
 
 function Heading({ title, children }) {

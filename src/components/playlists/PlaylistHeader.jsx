@@ -1,20 +1,17 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { formatCount, formatDuration } from '../../utils/format';
 import { DownloadButton } from '../downloads/DownloadButton';
 import {
   COLLECTION_COVER_SIZE,
   CollectionHeader,
 } from '../tracks/CollectionHeader';
+import { formatTrackTotals } from '../tracks/formatTracks';
 import { IconButton } from '../ui/IconButton';
 import { PlaylistCover } from './PlaylistCover';
 
 function formatCaption(tracks) {
-  const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
-  const details = [
-    formatCount(tracks.length, 'track'),
-    formatDuration(durationSec),
-  ];
-  return ['Playlist', ...(tracks.length > 0 ? details : [])].join(' · ');
+  return tracks.length > 0
+    ? `Playlist · ${formatTrackTotals(tracks)}`
+    : 'Playlist';
 }
 
 export function PlaylistHeader({ playlist, onPlay, onEdit }) {

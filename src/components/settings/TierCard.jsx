@@ -2,9 +2,9 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/me';
 import { useFreeMinutesLeft } from '../../hooks/useFreeMinutesLeft';
-import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
+import { usePaidTierAction } from '../downloads/usePaidTierAction';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -14,6 +14,7 @@ export function TierCard() {
   const me = useMe();
   const minutesLeft = useFreeMinutesLeft();
   const { title, description } = getTierStatus(me);
+  const { actionText, onAction } = usePaidTierAction();
   const accent = me.tier === 'paid' ? 'secondary' : 'primary';
 
   return (
@@ -27,17 +28,15 @@ export function TierCard() {
         {title}
       </Text>
       <Text color="onSurfaceVariant">{description}</Text>
-      {me.showPurchaseLinks && (
+      {onAction && (
         <Button
           variant="surface"
           icon={ArrowUpRight}
           isCompact
-          onPress={() =>
-            openScreen('WebPage', { path: '/account', title: 'Your account' })
-          }
+          onPress={onAction}
           style={styles.button}
         >
-          Manage on web
+          {actionText}
         </Button>
       )}
     </Card>

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
 
-// Below the scroll view's threshold, so that the drag wins.
+// Below the scroll view's threshold, so that the drag activates first.
 const ACTIVATION_DISTANCE = 2;
 
 function listMoveActions({ index, lastIndex }) {
