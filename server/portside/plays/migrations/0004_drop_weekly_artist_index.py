@@ -5,16 +5,17 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('catalog', '0003_add_read_indexes'),
-        ('plays', '0003_index_listener_weeks'),
+        ("catalog", "0003_add_read_indexes"),
+        ("plays", "0003_index_listener_weeks"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='weeklyartisttotal',
-            name='artist',
-            field=models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, to='catalog.artist'),
+            model_name="weeklyartisttotal",
+            name="artist",
+            field=models.ForeignKey(
+                db_index=False, on_delete=django.db.models.deletion.CASCADE, to="catalog.artist"
+            ),
         ),
     ]
