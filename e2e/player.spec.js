@@ -3,6 +3,7 @@ import {
   getButton,
   openPlayer,
   openPlayerWithTracks,
+  openQueue,
   startDrag,
 } from './support/player';
 import { expect, fixtures, test } from './support/test';
@@ -78,7 +79,7 @@ test('dragging the artwork down closes the player', async ({ page }) => {
 
 test('dragging a handle reorders the queue', async ({ page }) => {
   await openPlayerWithTracks(page, createTrackFields(5));
-  await getButton(page, 'Queue').click();
+  await openQueue(page);
 
   await startDrag(page, getHandle(page, 'Track 2'), { offsetY: 130 });
   await page.mouse.up();
@@ -90,7 +91,7 @@ test('a row held at the bottom edge scrolls to the end of the queue', async ({
   page,
 }) => {
   await openPlayerWithTracks(page, createTrackFields(40));
-  await getButton(page, 'Queue').click();
+  await openQueue(page);
 
   await startDrag(page, getHandle(page, 'Track 2'), { offsetY: 520 });
   await expect(getHandle(page, 'Track 40')).toBeInViewport({ ratio: 1 });

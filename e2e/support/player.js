@@ -10,6 +10,12 @@ export async function openPlayer(page) {
   await getButton(page, 'Close player').click({ trial: true });
 }
 
+export async function openQueue(page) {
+  await getButton(page, 'Queue').click();
+  // While the sheet slides, Playwright would scroll the list to reach a row.
+  await getButton(page, 'Add queue to playlist').click({ trial: true });
+}
+
 /** Plays an album from its screen, and waits until audio is heard. */
 export async function playAlbum(page, albumId) {
   await openLink(page, `albums/${albumId}`);
