@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { eraseCachedMessage, storeMessage } from '../../src/api/messages';
+import { eraseCachedMessage, storeMessage } from '../../src/api/messageCache';
 import { queryClient } from '../../src/api/queryClient';
 
 const CHAT = { parentType: 'showChat', parentId: '1' };

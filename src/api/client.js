@@ -1,6 +1,6 @@
 import createClient from 'openapi-fetch';
 import { services } from '../services/registry';
-import { clearSession, useSessionStore } from '../session/sessionStore';
+import { endSession, useSessionStore } from '../session/sessionStore';
 import { createRefusalError, createUnreachableError } from './ApiError';
 import { setServerReachable } from './connectionStore';
 import { recordServerDate } from './serverClock';
@@ -49,7 +49,7 @@ async function sendRequest(method, route, { path, query, body } = {}) {
   }
   // A late 401 for an earlier session must not end the current one.
   if (response.status === 401 && token === useSessionStore.getState().token) {
-    await clearSession();
+    await endSession();
   }
   throw createRefusalError(response.status, error);
 }

@@ -1,5 +1,6 @@
 // The user's messages that the server has not confirmed.
-import { getDiscussionKey, storeMessage } from '../api/messages';
+import { storeMessage } from '../api/messageCache';
+import { getDiscussionKey } from '../api/messages';
 import { invalidateResources } from '../api/queryClient';
 import { createStore } from '../storage/createStore';
 import { STORAGE_KEYS } from '../storage/keys';

@@ -5,8 +5,8 @@ import {
   refreshParent,
   reloadMessages,
   storeMessage,
-  useMessages,
-} from '../api/messages';
+} from '../api/messageCache';
+import { useMessages } from '../api/messages';
 import { invalidateResources } from '../api/queryClient';
 import { useChannel } from '../realtime';
 import { removeOutboxEntry, useOutboxEntries } from './outbox';

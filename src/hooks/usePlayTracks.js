@@ -23,7 +23,7 @@ export function usePlayTracks({ tracks, sourceName, fetchRemainingTracks }) {
   const isOnline = useIsOnline();
   const getRestriction = useTrackRestriction();
 
-  return function startPlaying({ startTrack, isShuffled } = {}) {
+  return function playTrackList({ startTrack, isShuffled } = {}) {
     const playableTracks = tracks.filter(track => !getRestriction(track));
     const restriction = getRestriction(
       startTrack ?? playableTracks[0] ?? tracks[0],

@@ -3,9 +3,20 @@ import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { createStore } from '../storage/createStore';
 import { openScreen } from './actions';
-import { DETAIL_ROUTES } from './routes';
 
 const LINK_PREFIX = 'portside://';
+
+const PATHS_BY_ROUTE_NAME = {
+  Album: 'albums/:albumId',
+  Artist: 'artists/:artistId',
+  Badges: 'badges',
+  CrewBoard: 'crews/:artistId',
+  CrewThread: 'crews/:artistId/threads/:threadId',
+  Inbox: 'inbox',
+  MyMoney: 'money',
+  Show: 'shows/:showId',
+  TalkPost: 'talk/:postId',
+};
 
 /** Holds a link until the main navigator is mounted, which can be after sign-in. */
 const useLinkStore = createStore(
@@ -15,13 +26,9 @@ const useLinkStore = createStore(
 
 /** Opens the screen for a path such as "shows/12?tab=chat". Ignores an unknown path. */
 export function openLinkPath(linkPath) {
-  const screens = Object.fromEntries(
-    Object.entries(DETAIL_ROUTES)
-      .filter(([, { path }]) => path)
-      .map(([name, { path }]) => [name, path]),
-  );
-  const [route] = getStateFromPath(linkPath, { screens })?.routes ?? [];
-  if (route && route.name in screens) {
+  const [route] =
+    getStateFromPath(linkPath, { screens: PATHS_BY_ROUTE_NAME })?.routes ?? [];
+  if (route && route.name in PATHS_BY_ROUTE_NAME) {
     openScreen(route.name, route.params);
   }
 }

@@ -35,50 +35,31 @@ export const TAB_ROUTES = {
   Library: { getComponent: () => LibraryScreen },
 };
 
-/**
- * path is the screen's portside:// link. hidesBottomBars leaves the bottom
- * edge to a composer or a form.
- */
+/** hidesBottomBars leaves the bottom edge to a composer or a form. */
 export const DETAIL_ROUTES = {
-  Album: { getComponent: () => AlbumScreen, path: 'albums/:albumId' },
-  Artist: { getComponent: () => ArtistScreen, path: 'artists/:artistId' },
+  Album: { getComponent: () => AlbumScreen },
+  Artist: { getComponent: () => ArtistScreen },
   ArtistTracks: { getComponent: () => ArtistTracksScreen },
-  Badges: { getComponent: () => BadgesScreen, path: 'badges' },
+  Badges: { getComponent: () => BadgesScreen },
   BlockedUsers: { getComponent: () => BlockedUsersScreen },
   ChangePort: { getComponent: () => ChangePortScreen, hidesBottomBars: true },
   ComposePost: { getComponent: () => ComposePostScreen, hidesBottomBars: true },
-  CrewBoard: {
-    getComponent: () => CrewBoardScreen,
-    path: 'crews/:artistId',
-    hidesBottomBars: true,
-  },
-  CrewThread: {
-    getComponent: () => CrewThreadScreen,
-    path: 'crews/:artistId/threads/:threadId',
-    hidesBottomBars: true,
-  },
+  CrewBoard: { getComponent: () => CrewBoardScreen, hidesBottomBars: true },
+  CrewThread: { getComponent: () => CrewThreadScreen, hidesBottomBars: true },
   DeleteAccount: {
     getComponent: () => DeleteAccountScreen,
     hidesBottomBars: true,
   },
-  Inbox: { getComponent: () => InboxScreen, path: 'inbox' },
+  Inbox: { getComponent: () => InboxScreen },
   Moderation: { getComponent: () => ModerationScreen },
-  MyMoney: { getComponent: () => MyMoneyScreen, path: 'money' },
+  MyMoney: { getComponent: () => MyMoneyScreen },
   Playlist: { getComponent: () => PlaylistScreen },
   PortArtists: { getComponent: () => PortArtistsScreen },
   PortReport: { getComponent: () => PortReportScreen },
   RecentTracks: { getComponent: () => RecentTracksScreen },
   Settings: { getComponent: () => SettingsScreen },
-  Show: {
-    getComponent: () => ShowScreen,
-    path: 'shows/:showId',
-    hidesBottomBars: true,
-  },
-  TalkPost: {
-    getComponent: () => TalkPostScreen,
-    path: 'talk/:postId',
-    hidesBottomBars: true,
-  },
+  Show: { getComponent: () => ShowScreen, hidesBottomBars: true },
+  TalkPost: { getComponent: () => TalkPostScreen, hidesBottomBars: true },
   TouringShows: { getComponent: () => TouringShowsScreen },
   WebPage: { getComponent: () => WebPageScreen, hidesBottomBars: true },
 };

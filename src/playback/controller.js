@@ -28,7 +28,7 @@ import {
   useQueueStore,
 } from './stores';
 
-const RESTART_THRESHOLD_SEC = 3;
+const MAX_SKIP_BACK_POSITION_SEC = 3;
 // The server refuses an old startedAt, so a play that resumes later is a new play.
 const MAX_PLAY_AGE_MS = 24 * 60 * 60 * 1000;
 
@@ -155,7 +155,7 @@ export function skipToPrevious() {
     const entry = getAdjacentEntry(useQueueStore.getState(), -1);
     if (
       entry &&
-      useProgressStore.getState().positionSec <= RESTART_THRESHOLD_SEC
+      useProgressStore.getState().positionSec <= MAX_SKIP_BACK_POSITION_SEC
     ) {
       return startEntry(entry);
     }

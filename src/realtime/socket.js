@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { getServerUrl } from '../api/client';
 import { useConnectionStore } from '../api/connectionStore';
 import { services } from '../services/registry';
-import { clearSession, useSessionStore } from '../session/sessionStore';
+import { endSession, useSessionStore } from '../session/sessionStore';
 import { getBackoffDelay } from '../utils/backoff';
 
 export const PING_INTERVAL_MS = 25 * 1000;
@@ -92,7 +92,7 @@ function connect() {
   socket.onclose = ({ code }) => {
     const isCurrentToken = token === useSessionStore.getState().token;
     if (code === SESSION_ENDED_CLOSE_CODE && isCurrentToken) {
-      clearSession();
+      endSession();
     } else {
       reconnectWithBackoff();
     }

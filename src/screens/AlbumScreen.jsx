@@ -16,7 +16,7 @@ export function AlbumScreen({ route }) {
   const query = useAlbum(route.params.albumId);
   const album = hasReadableData(query) ? query.data : null;
   const tracks = album?.tracks ?? [];
-  const startPlaying = usePlayTracks({ tracks, sourceName: album?.title });
+  const playTrackList = usePlayTracks({ tracks, sourceName: album?.title });
   const { screenProps, scrollProps } = useArtworkHeader({
     artwork: album?.artwork,
     title: album?.title,
@@ -43,7 +43,7 @@ export function AlbumScreen({ route }) {
         subject="this album"
         skeleton={<CollectionSkeleton />}
         ListHeaderComponent={
-          album && <AlbumHeader album={album} onPlay={startPlaying} />
+          album && <AlbumHeader album={album} onPlay={playTrackList} />
         }
         ListFooterComponent={album && <AlbumFooter album={album} />}
         renderItem={({ item, index }) => (
@@ -51,7 +51,7 @@ export function AlbumScreen({ route }) {
             track={item}
             leading={<RowNumber value={index + 1} />}
             subtitle={formatClockTime(item.durationSec)}
-            onPlay={() => startPlaying({ startTrack: item })}
+            onPlay={() => playTrackList({ startTrack: item })}
           />
         )}
       />

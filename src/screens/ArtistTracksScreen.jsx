@@ -14,7 +14,7 @@ export function ArtistTracksScreen({ route }) {
   const artist = useArtist(artistId).data;
   const query = useArtistTracks(artistId);
   const tracks = query.data ?? [];
-  const startPlaying = usePlayTracks({
+  const playTrackList = usePlayTracks({
     tracks,
     sourceName: artist?.name,
     fetchRemainingTracks:
@@ -30,13 +30,13 @@ export function ArtistTracksScreen({ route }) {
           <PageTitle
             title="Tracks"
             subtitle={artist && formatCount(artist.trackCount, 'track')}
-            action={tracks.length > 0 && <PlayButtons onPlay={startPlaying} />}
+            action={tracks.length > 0 && <PlayButtons onPlay={playTrackList} />}
           />
         }
         renderItem={({ item }) => (
           <ArtistTrackListItem
             track={item}
-            onPlay={() => startPlaying({ startTrack: item })}
+            onPlay={() => playTrackList({ startTrack: item })}
           />
         )}
         empty={

@@ -19,7 +19,7 @@ import { usePlayTracks } from '../hooks/usePlayTracks';
 
 function PlaylistOverview({ query, playlist, onEdit, onRemove }) {
   const tracks = playlist?.tracks ?? [];
-  const startPlaying = usePlayTracks({ tracks, sourceName: playlist?.name });
+  const playTrackList = usePlayTracks({ tracks, sourceName: playlist?.name });
   const { screenProps, scrollProps } = useArtworkHeader({
     artwork: playlist?.artworks[0],
     title: playlist?.name,
@@ -42,7 +42,7 @@ function PlaylistOverview({ query, playlist, onEdit, onRemove }) {
           playlist && (
             <PlaylistHeader
               playlist={playlist}
-              onPlay={startPlaying}
+              onPlay={playTrackList}
               onEdit={onEdit}
             />
           )
@@ -57,7 +57,7 @@ function PlaylistOverview({ query, playlist, onEdit, onRemove }) {
         renderItem={({ item }) => (
           <TrackListItem
             track={item}
-            onPlay={() => startPlaying({ startTrack: item })}
+            onPlay={() => playTrackList({ startTrack: item })}
             menuOptions={[
               {
                 icon: CircleMinus,

@@ -11,7 +11,10 @@ import { usePlayTracks } from '../hooks/usePlayTracks';
 export function RecentTracksScreen() {
   const query = useRecentTracks();
   const tracks = query.data ?? [];
-  const startPlaying = usePlayTracks({ tracks, sourceName: 'Recently played' });
+  const playTrackList = usePlayTracks({
+    tracks,
+    sourceName: 'Recently played',
+  });
 
   return (
     <DetailScreen>
@@ -22,13 +25,13 @@ export function RecentTracksScreen() {
           <PageTitle
             title="Recently played"
             subtitle="Tracks you heard for 30 seconds or more."
-            action={tracks.length > 0 && <PlayButtons onPlay={startPlaying} />}
+            action={tracks.length > 0 && <PlayButtons onPlay={playTrackList} />}
           />
         }
         renderItem={({ item }) => (
           <TrackListItem
             track={item}
-            onPlay={() => startPlaying({ startTrack: item })}
+            onPlay={() => playTrackList({ startTrack: item })}
           />
         )}
         empty={

@@ -3,7 +3,7 @@ import { api } from '../api/client';
 import { meQuery } from '../api/me';
 import { queryClient } from '../api/queryClient';
 import { services } from '../services/registry';
-import { clearSession, setSession, useSessionStore } from './sessionStore';
+import { endSession, activateSession, useSessionStore } from './sessionStore';
 
 const RENEWAL_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -22,12 +22,12 @@ export async function startSession({ token, user }) {
   // First, so that a keychain failure leaves nothing of user in the stored cache.
   await services.keychain.setToken(token);
   queryClient.setQueryData(meQuery.queryKey, user);
-  setSession({ token, userId: user.id });
+  activateSession({ token, userId: user.id });
 }
 
 /** Signs out on this phone even when the server cannot be reached. */
 export async function signOut() {
-  await Promise.allSettled([api.delete('/auth/session'), clearSession()]);
+  await Promise.allSettled([api.delete('/auth/session'), endSession()]);
 }
 
 async function renewTokenIfDue() {
@@ -43,7 +43,7 @@ async function renewTokenIfDue() {
   }
   await services.keychain.setToken(renewal.token);
   if (isSameUser()) {
-    setSession({ token: renewal.token, userId });
+    activateSession({ token: renewal.token, userId });
   }
 }
 

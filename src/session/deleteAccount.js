@@ -3,7 +3,7 @@ import { pausePlayback } from '../playback/controller';
 import { discardPlays } from '../playback/playLog';
 import { uploadUnsentPlays } from '../playback/playUploader';
 import { reportActivePlay } from '../playback/playMeter';
-import { clearSession, useSessionStore } from './sessionStore';
+import { endSession, useSessionStore } from './sessionStore';
 
 /** Deletes the account on the server, then everything of it on this phone. */
 export async function deleteAccount() {
@@ -14,6 +14,6 @@ export async function deleteAccount() {
   await uploadUnsentPlays(userId);
 
   await api.delete('/me');
-  await clearSession();
+  await endSession();
   discardPlays(userId);
 }

@@ -26,7 +26,7 @@ export async function restoreSession() {
 }
 
 /** Call it once the keychain holds token. */
-export function setSession({ token, userId }) {
+export function activateSession({ token, userId }) {
   useSessionStore.setState({
     status: 'signedIn',
     token,
@@ -35,7 +35,7 @@ export function setSession({ token, userId }) {
   });
 }
 
-export async function clearSession() {
+export async function endSession() {
   useSessionStore.setState({ status: 'signedOut', ...NO_SESSION });
   await services.keychain.removeToken();
 }

@@ -13,7 +13,7 @@ import { BadgeArtwork } from './BadgeArtwork';
 const SIZE = 220;
 const RAY_COUNT = 20;
 const SHEET_ENTRY_DELAY_MS = 200;
-const BOUNCE_SPRING = { mass: 1, stiffness: 170, damping: 11 };
+const ENTRY_SPRING = { mass: 1, stiffness: 170, damping: 11 };
 
 function Rays() {
   const { chartSeries } = useColors();
@@ -45,7 +45,7 @@ function Rays() {
 export function BadgeBurst({ badge }) {
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.set(withDelay(SHEET_ENTRY_DELAY_MS, withSpring(1, BOUNCE_SPRING)));
+    progress.set(withDelay(SHEET_ENTRY_DELAY_MS, withSpring(1, ENTRY_SPRING)));
   }, [progress]);
   const raysStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 0.3 + 0.7 * progress.get() }],

@@ -4,7 +4,7 @@ import { BadgeArtwork } from './BadgeArtwork';
 import { showNewBadges, useNewBadges } from './newAwards';
 
 /** Offers the listener's unseen badges. It renders nothing without any. */
-export function NewBadgeCard({ style }) {
+export function NewBadgeCard() {
   const badges = useNewBadges();
   if (badges.length === 0) {
     return null;
@@ -17,7 +17,6 @@ export function NewBadgeCard({ style }) {
       label={`${title}: ${names}`}
       onPress={() => showNewBadges(badges)}
       leading={<BadgeArtwork badge={badges[0]} size={48} />}
-      style={style}
     >
       <Text variant="overline" color="primary">
         {title}

@@ -17,7 +17,7 @@ import { ArtistTrackListItem } from './ArtistTrackListItem';
 const LISTED_TRACK_COUNT = 4;
 
 export function ArtistProfile({ artist }) {
-  const startPlaying = usePlayTracks({
+  const playTrackList = usePlayTracks({
     tracks: artist.tracks,
     sourceName: artist.name,
     fetchRemainingTracks:
@@ -29,7 +29,7 @@ export function ArtistProfile({ artist }) {
 
   return (
     <>
-      <ArtistHeader artist={artist} onPlay={hasTracks && startPlaying} />
+      <ArtistHeader artist={artist} onPlay={hasTracks && playTrackList} />
       {hasTracks ? (
         <SectionHeader
           title="Tracks"
@@ -46,7 +46,7 @@ export function ArtistProfile({ artist }) {
         <ArtistTrackListItem
           key={track.id}
           track={track}
-          onPlay={() => startPlaying({ startTrack: track })}
+          onPlay={() => playTrackList({ startTrack: track })}
         />
       ))}
       {artist.shows.length > 0 && <ArtistShows shows={artist.shows} />}

@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 
 function EarlyTracks({ artist, tracks }) {
   const sourceName = `${artist.name} Crew`;
-  const startPlaying = usePlayTracks({ tracks, sourceName });
+  const playTrackList = usePlayTracks({ tracks, sourceName });
   return (
     <>
       <SectionHeader title="Early tracks" subtitle="Only the Crew has these" />
@@ -21,7 +21,7 @@ function EarlyTracks({ artist, tracks }) {
           key={track.id}
           track={track}
           subtitle={`Out to everyone ${format(track.earlyCrewUntil, 'MMM d')}`}
-          onPlay={() => startPlaying({ startTrack: track })}
+          onPlay={() => playTrackList({ startTrack: track })}
         />
       ))}
     </>

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { deleteMessage } from '../../api/messages';
+import { deleteMessage } from '../../api/messageCache';
 import { deleteTalkPost } from '../../api/talk';
 import { openOverlay } from '../../navigation/overlayStore';
 import { useSessionStore } from '../../session/sessionStore';

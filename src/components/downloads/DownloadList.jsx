@@ -27,7 +27,7 @@ export function DownloadList({ header }) {
   const downloads = useDownloads();
   const byteCount = useDownloadedBytes();
   const tracks = downloads.filter(isDownloadPlayable).map(({ track }) => track);
-  const startPlaying = usePlayTracks({ tracks, sourceName: 'Downloads' });
+  const playTrackList = usePlayTracks({ tracks, sourceName: 'Downloads' });
 
   return (
     <QueryList
@@ -45,7 +45,7 @@ export function DownloadList({ header }) {
                 title={formatCount(downloads.length, 'track')}
                 caption={`${formatBytes(byteCount)} on this phone`}
               >
-                {tracks.length > 0 && <PlayButtons onPlay={startPlaying} />}
+                {tracks.length > 0 && <PlayButtons onPlay={playTrackList} />}
               </ListSummary>
             </>
           )}
@@ -55,7 +55,7 @@ export function DownloadList({ header }) {
       renderItem={({ item }) => (
         <DownloadListItem
           download={item}
-          onPlay={() => startPlaying({ startTrack: item.track })}
+          onPlay={() => playTrackList({ startTrack: item.track })}
         />
       )}
     />

@@ -17,7 +17,7 @@ export function FeaturedAlbumCard({ album }) {
   // Loading the tracks ahead leaves only the stream request for the tap.
   const query = useAlbum(album.id);
   const tracks = query.data?.tracks ?? [];
-  const startPlaying = usePlayTracks({ tracks, sourceName: album.title });
+  const playTrackList = usePlayTracks({ tracks, sourceName: album.title });
   const openAlbum = () => openScreen('Album', { albumId: album.id });
   const overline = album.isNew ? 'New this week' : 'Latest release';
 
@@ -53,7 +53,7 @@ export function FeaturedAlbumCard({ album }) {
               iconColor="primary"
               label={`Play ${album.title}`}
               isPending={query.isLoading}
-              onPress={tracks.length > 0 ? () => startPlaying() : openAlbum}
+              onPress={tracks.length > 0 ? () => playTrackList() : openAlbum}
               style={styles.playButton}
             >
               Play

@@ -10,7 +10,10 @@ import { Tile } from '../ui/Tile';
 export function RecentTracksSection({ tracks }) {
   const currentTrack = useCurrentTrack();
   const getRestriction = useTrackRestriction();
-  const startPlaying = usePlayTracks({ tracks, sourceName: 'Recently played' });
+  const playTrackList = usePlayTracks({
+    tracks,
+    sourceName: 'Recently played',
+  });
 
   return (
     <>
@@ -28,7 +31,7 @@ export function RecentTracksSection({ tracks }) {
             subtitle={track.artist.name}
             label={`Play ${track.title} by ${track.artist.name}`}
             isDimmed={Boolean(getRestriction(track))}
-            onPress={() => startPlaying({ startTrack: track })}
+            onPress={() => playTrackList({ startTrack: track })}
             onLongPress={() => openOverlay('TrackMenu', { track })}
           />
         ))}

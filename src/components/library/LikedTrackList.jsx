@@ -16,7 +16,7 @@ export function LikedTrackList({ header }) {
   const { query, tracks, trackCount } = useLikedTracks({
     fallbackTracks: isOnline ? undefined : downloadedTracks,
   });
-  const startPlaying = usePlayTracks({
+  const playTrackList = usePlayTracks({
     tracks,
     sourceName: 'Liked tracks',
     fetchRemainingTracks: query.hasNextPage && fetchUnloadedLikes,
@@ -37,7 +37,7 @@ export function LikedTrackList({ header }) {
                 query.data || isOnline ? 'Newest first' : 'On this phone'
               }
             >
-              <PlayButtons onPlay={startPlaying} />
+              <PlayButtons onPlay={playTrackList} />
             </ListSummary>
           )}
         </>
@@ -52,7 +52,7 @@ export function LikedTrackList({ header }) {
       renderItem={({ item }) => (
         <TrackListItem
           track={item}
-          onPlay={() => startPlaying({ startTrack: item })}
+          onPlay={() => playTrackList({ startTrack: item })}
         />
       )}
     />

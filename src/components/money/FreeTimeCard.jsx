@@ -10,7 +10,7 @@ import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
 
 /** The free tier's minutes left. It opens the Ad Gate, and renders nothing on the paid tier. */
-export function FreeTimeCard({ style }) {
+export function FreeTimeCard() {
   const minutesLeft = useFreeMinutesLeft();
   const canWatchAd = useFreeTime(isAdOffered);
   if (minutesLeft === null) {
@@ -40,7 +40,6 @@ export function FreeTimeCard({ style }) {
           </Text>
         </ProgressRing>
       }
-      style={style}
     >
       <Text variant="rowTitle" weight="semibold">
         {title}

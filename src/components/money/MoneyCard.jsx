@@ -61,7 +61,7 @@ function Figures({ query }) {
 }
 
 /** This month's estimate. It opens My Money. */
-export function MoneyCard({ style }) {
+export function MoneyCard() {
   const query = useLedger();
   const title = `Your ${formatMonth(getCurrentMonth())} so far`;
   const summary = query.data
@@ -72,7 +72,7 @@ export function MoneyCard({ style }) {
       color="secondaryContainer"
       label={`${title}${summary}`}
       onPress={() => openScreen('MyMoney')}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       <View style={styles.header}>
         <Text variant="overline" color="secondary" style={styles.title}>

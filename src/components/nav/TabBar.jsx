@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Capsule } from './Capsule';
 
-const TAB_ICONS = {
+const ICONS_BY_TAB_NAME = {
   Home: House,
   Search,
   Shows: Ticket,
@@ -22,7 +22,7 @@ const TAB_ICONS = {
 export function TabBar({ activeTabName }) {
   return (
     <Capsule role="tablist" style={styles.bar}>
-      {Object.entries(TAB_ICONS).map(([name, icon]) => {
+      {Object.entries(ICONS_BY_TAB_NAME).map(([name, icon]) => {
         const isActive = name === activeTabName;
         const color = isActive ? 'primary' : 'onSurfaceVariant';
         return (

@@ -8,18 +8,14 @@ import { Scrim } from './Scrim';
  * colour. scrimOpacities run from top to bottom at equal distances. The
  * default keeps onSurface text at a contrast of 4.5 over any artwork.
  */
-export function ArtworkBackdrop({
-  artwork,
-  scrimOpacities = [0.66, 0.72],
-  style,
-}) {
+export function ArtworkBackdrop({ artwork, scrimOpacities = [0.66, 0.72] }) {
   const { background } = useColors();
   const uri = getArtworkUrl(artwork, 'small');
 
   return (
     <View
       aria-hidden
-      style={[styles.backdrop, { backgroundColor: background }, style]}
+      style={[styles.backdrop, { backgroundColor: background }]}
     >
       {uri && <Image source={{ uri }} blurRadius={30} style={styles.image} />}
       <Scrim opacities={scrimOpacities} />
