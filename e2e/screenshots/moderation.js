@@ -28,7 +28,7 @@ test('report AI', async ({ page }) => {
   );
   await openApp(page, session);
   await openLink(page, `artists/${artists[0].id}`);
-  await pressButton(page, 'More for Focus Loop');
+  await pressButton(page, /^More for Focus Loop/);
   await pressButton(page, 'Report AI');
   await page.getByRole('radio', { name: 'The vocals sound' }).click();
   await captureScreen(page, 'report-ai');
