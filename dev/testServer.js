@@ -77,17 +77,17 @@ async function startTestServer({ name, hasDemoData, hasWorker }) {
   );
   const exits = processes.map(child => once(child, 'exit'));
 
-  async function stop() {
+  async function stopServer() {
     processes.forEach(child => child.kill('SIGKILL'));
     await Promise.all(exits);
     fs.rmSync(dataDirectory, { recursive: true, force: true });
   }
 
   await waitUntilHealthy({ serverUrl, logPath }).catch(async error => {
-    await stop();
+    await stopServer();
     throw error;
   });
-  return { serverUrl, stop };
+  return { serverUrl, stop: stopServer };
 }
 
 module.exports = { startTestServer };

@@ -58,7 +58,7 @@ async function createReportedPost(author) {
   return target;
 }
 
-async function decide(label, reason) {
+async function submitDecision(label, reason) {
   await pressButton(label);
   if (reason) {
     await user.paste(screen.getByLabelText(/^Reason/), reason);
@@ -88,7 +88,7 @@ test('a dismissal restores an automatically hidden track', async () => {
   const { target } = await createReportedTrack(5);
   const { session } = await renderModeration(target);
 
-  await decide('Dismiss');
+  await submitDecision('Dismiss');
 
   expect(await screen.findByText('No open reports')).toBeVisible();
   expect((await fetchTrack(session, target)).id).toBe(target.targetId);
@@ -97,7 +97,7 @@ test('a dismissal restores an automatically hidden track', async () => {
 test('hiding a track needs a reason', async () => {
   await renderModeration((await createReportedTrack(1)).target);
 
-  await decide('Hide track');
+  await submitDecision('Hide track');
 
   expect(await screen.findByText('Give a reason.')).toBeOnTheScreen();
 });
@@ -107,7 +107,7 @@ test.each([
   ['Suspend artist', 'Artist suspended'],
 ])('"%s" is logged with its moderator and reason', async (label, outcome) => {
   await renderModeration((await createReportedTrack(1)).target);
-  await decide(label, 'Generated vocals.');
+  await submitDecision(label, 'Generated vocals.');
   await screen.findByText('No open reports');
 
   await openSection('Log');
@@ -124,7 +124,7 @@ test.each([
   const author = await fixtures.createListener();
   await renderModeration(await createReportedPost(author));
 
-  await decide(label, 'Spam.');
+  await submitDecision(label, 'Spam.');
 
   await screen.findByText('No open reports');
   expect(await fetchMe(author)).toMatchObject({ isPostingBanned });
@@ -136,7 +136,7 @@ test('a hidden track can be unhidden', async () => {
   const { session } = await renderModeration(target);
   await openSection('Restricted');
 
-  await decide('Unhide track');
+  await submitDecision('Unhide track');
 
   expect(await screen.findByText('No hidden tracks')).toBeVisible();
   expect((await fetchTrack(session, target)).id).toBe(target.targetId);
@@ -150,7 +150,7 @@ test('a suspended artist can be reinstated', async () => {
   await openSection('Restricted');
   await pressButton('Artists');
 
-  await decide('Reinstate artist');
+  await submitDecision('Reinstate artist');
 
   expect(await screen.findByText('No suspended artists')).toBeVisible();
 });
@@ -163,7 +163,7 @@ test('a ban can be lifted', async () => {
   await openSection('Restricted');
   await pressButton('Users');
 
-  await decide('Lift ban');
+  await submitDecision('Lift ban');
 
   await screen.findByText('No banned users');
   expect((await fetchMe(author)).isPostingBanned).toBe(false);

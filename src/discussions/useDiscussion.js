@@ -56,10 +56,10 @@ export function useDiscussion(discussion) {
   const unconfirmedMessages = entries
     .filter(entry => !isStored(entry))
     .map(entry => ({ ...entry, author }));
-  const refetch = () =>
+  const refetchAll = () =>
     Promise.all([query.refetch(), refreshParent(discussion)]);
   return {
-    query: { ...query, refetch },
+    query: { ...query, refetch: refetchAll },
     messages: [...storedMessages, ...unconfirmedMessages],
   };
 }

@@ -1,14 +1,14 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribe(listener) {
+function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }
 
 export function useIsAppActive() {
   return useSyncExternalStore(
-    subscribe,
+    subscribeToAppState,
     () => AppState.currentState !== 'background',
   );
 }

@@ -60,7 +60,7 @@ function handleFrame(frame) {
   frameListeners.forEach(listener => listener(frame));
 }
 
-function disconnect() {
+function closeSocket() {
   clearTimeout(timer);
   if (socket) {
     // A half-open connection emits no close event, so none is awaited.
@@ -72,12 +72,12 @@ function disconnect() {
 }
 
 function reconnectWithBackoff() {
-  disconnect();
-  scheduleStep(connect, getBackoffDelay(failureCount++));
+  closeSocket();
+  scheduleStep(openSocket, getBackoffDelay(failureCount++));
 }
 
-function connect() {
-  disconnect();
+function openSocket() {
+  closeSocket();
   if (!useConnectionStore.getState().isConnected) {
     return;
   }
@@ -103,7 +103,7 @@ function connect() {
 /** Skips the backoff delay, or tests a socket that may have died unnoticed. */
 function checkSocket() {
   if (!socket) {
-    connect();
+    openSocket();
   } else if (!isAwaitingReply) {
     sendPing();
   }
@@ -112,9 +112,9 @@ function checkSocket() {
 /** Keeps one socket connected. Returns a stop function. */
 export function startSocket() {
   failureCount = 0;
-  connect();
+  openSocket();
   const unsubscribe = useConnectionStore.subscribe(({ isConnected }) =>
-    isConnected ? checkSocket() : disconnect(),
+    isConnected ? checkSocket() : closeSocket(),
   );
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
@@ -125,6 +125,6 @@ export function startSocket() {
   return () => {
     unsubscribe();
     appStateSubscription.remove();
-    disconnect();
+    closeSocket();
   };
 }

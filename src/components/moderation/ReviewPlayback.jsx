@@ -22,17 +22,17 @@ export function ReviewPlayback({ url, hasPicture, onRestart }) {
   const [isBuffering, setIsBuffering] = useState(true);
   const [positionSec, setPositionSec] = useState(0);
   const isMusicPlaying = usePlayerStore(state => state.isPlaying);
-  const pause = () => setStatus('paused');
+  const pauseReview = () => setStatus('paused');
 
   // A headset button can resume the music.
   useEffect(() => {
     if (isMusicPlaying) {
-      pause();
+      pauseReview();
     }
   }, [isMusicPlaying]);
 
   const { label, ...buttonProps } = {
-    playing: { label: 'Pause', icon: Pause, onPress: pause },
+    playing: { label: 'Pause', icon: Pause, onPress: pauseReview },
     paused: { label: 'Play', icon: Play, onPress: () => setStatus('playing') },
     ended: { label: 'Play again', icon: Play, onPress: onRestart },
     failed: { label: 'Try again', onPress: onRestart },
@@ -46,7 +46,7 @@ export function ReviewPlayback({ url, hasPicture, onRestart }) {
           isPaused={status !== 'playing'}
           onProgress={seconds => setPositionSec(Math.floor(seconds))}
           onBufferingChange={setIsBuffering}
-          onInterruption={pause}
+          onInterruption={pauseReview}
           onEnd={() => setStatus('ended')}
           onError={() => setStatus('failed')}
         />

@@ -36,10 +36,10 @@ export function useShowFeed(scope) {
     return { query: playedQuery, rows, hottestShow };
   }
   const portShows = portQuery.data?.shows ?? [];
-  const refetch = () =>
+  const refetchAll = () =>
     Promise.all([playedQuery.refetch(), portQuery.refetch()]);
   return {
-    query: { ...portQuery, refetch },
+    query: { ...portQuery, refetch: refetchAll },
     rows: [
       ...rows,
       ...listOtherRows({ playedShows, portShows, city: port.city }),

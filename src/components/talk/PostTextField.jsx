@@ -13,14 +13,14 @@ export function PostTextField({
   requiredMessage,
   ...props
 }) {
-  const validate = text =>
+  const validateText = text =>
     cleanValue(text) === ''
       ? requiredMessage
       : findLengthError(cleanValue(text), maxLength);
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate },
+    rules: { validate: validateText },
   });
 
   return (
