@@ -134,7 +134,7 @@ DATABASES = {
         },
     }
 }
-BATCH_PAUSE_SECONDS = 0.05
+BATCH_PAUSE_SECONDS = 0.02
 # migrate loads the bundled cities that have at least this population.
 PORT_MIN_POPULATION = 0
 

@@ -36,4 +36,5 @@ class ArtistTrackListView(ListAPIView[Track]):
 
     def get_queryset(self) -> QuerySet[Track]:
         artist = get_object_or_404(selectors.list_visible_artists(), id=self.kwargs["artist_id"])
-        return selectors.list_visible_tracks().filter(artist=artist)
+        tracks = selectors.list_visible_tracks().filter(artist=artist)
+        return tracks.only(*selectors.TRACK_SUMMARY_FIELDS)

@@ -4,7 +4,8 @@ from datetime import UTC, datetime
 
 
 def format_month(instant: datetime) -> str:
-    return instant.astimezone(UTC).strftime("%Y-%m")
+    utc_instant = instant.astimezone(UTC)
+    return f"{utc_instant.year:04d}-{utc_instant.month:02d}"
 
 
 def get_month_start(month: str) -> datetime:

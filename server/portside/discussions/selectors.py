@@ -4,6 +4,7 @@ from django.db.models import Count, Q, QuerySet
 
 from portside.accounts.models import Block, User
 from portside.catalog.models import Artist
+from portside.catalog.selectors import ARTIST_SUMMARY_FIELDS, prefix_fields
 from portside.common.errors import NotFoundError
 from portside.crews.selectors import get_accessible_crew_artist
 from portside.discussions.models import Message, ParentType, TalkPost, TalkTag
@@ -15,6 +16,16 @@ from portside.shows.selectors import get_visible_show
 POPULAR_TAG_COUNT = 20
 # Popularity is counted over this many of the newest posts, which bounds the query.
 POPULAR_TAG_POST_COUNT = 300
+# The columns that lists display: the row itself and its attribution.
+MESSAGE_LIST_FIELDS = [
+    *(field.name for field in Message._meta.concrete_fields),
+    "author__display_name",
+    *prefix_fields("artist", ARTIST_SUMMARY_FIELDS),
+]
+POST_LIST_FIELDS = [
+    *(field.name for field in TalkPost._meta.concrete_fields),
+    "author__display_name",
+]
 
 Parent = Show | TalkPost | Artist
 
@@ -54,9 +65,8 @@ def list_messages(
     *, user: User, parent_type: str, parent_id: int, thread_id: int | None = None
 ) -> QuerySet[Message]:
     get_readable_parent(user=user, parent_type=parent_type, parent_id=parent_id)
-    return list_unblocked_messages(user=user).filter(
-        parent_type=parent_type, parent_id=parent_id, thread=thread_id
-    )
+    messages = list_unblocked_messages(user=user).only(*MESSAGE_LIST_FIELDS)
+    return messages.filter(parent_type=parent_type, parent_id=parent_id, thread=thread_id)
 
 
 def get_readable_message(*, user: User, message_id: int) -> Message:
@@ -84,7 +94,7 @@ def list_posts(*, user: User, port: Port | None, tag: str = "") -> QuerySet[Talk
     posts = list_unblocked_posts(user=user).filter(port=port, deleted_at=None)
     if tag_name := normalize_tag(tag):
         posts = posts.filter(id__in=TalkTag.objects.filter(name=tag_name).values("post"))
-    return posts.prefetch_related("tags").order_by("-created_at", "id")
+    return posts.only(*POST_LIST_FIELDS).prefetch_related("tags").order_by("-created_at", "id")
 
 
 def list_popular_tags(*, user: User) -> list[Any]:

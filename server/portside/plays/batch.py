@@ -36,14 +36,16 @@ class PlayBatch:
         *,
         user: User,
         paid_periods: Sequence[tuple[datetime, datetime]],
-        start_times: Sequence[datetime],
+        reports: Sequence[PlayReport],
     ) -> None:
         self.user = user
         self.last_closed_month = get_last_closed_month()
         self.paid_periods = paid_periods
         self.spent_free_seconds = 0
-        self.daily_seconds = self.load_daily_seconds(start_times)
-        self.plays = self.load_plays(start_times)
+        start_times = [report.started_at for report in reports]
+        self.time_range = (min(start_times), max(start_times))
+        self.daily_seconds = self.load_daily_seconds()
+        self.plays = self.load_plays(track_ids={report.track_id for report in reports})
         self.changed_plays: dict[PlayKey, PlayEvent] = {}
         self.extensions: list[PlayExtension] = []
         self.credits: list[Credit] = []
@@ -52,16 +54,19 @@ class PlayBatch:
     def free_time(self) -> FreeTime:
         return get_free_time(user=self.user)
 
-    def load_daily_seconds(self, start_times: Sequence[datetime]) -> Counter[date]:
+    def load_daily_seconds(self) -> Counter[date]:
         # A local date is within a day of the UTC date, and so within two of any other.
         margin = timedelta(days=2)
-        date_range = (min(start_times).date() - margin, max(start_times).date() + margin)
+        first_start, last_start = self.time_range
+        date_range = (first_start.date() - margin, last_start.date() + margin)
         totals = DailyTotal.objects.filter(user=self.user, date__range=date_range)
         return Counter(dict(totals.values_list("date", "seconds")))
 
-    def load_plays(self, start_times: Sequence[datetime]) -> dict[PlayKey, PlayEvent]:
+    def load_plays(self, *, track_ids: set[int]) -> dict[PlayKey, PlayEvent]:
         """Return stored plays, with their extensions included in the in-memory seconds_played."""
-        stored_plays = PlayEvent.objects.filter(user=self.user, started_at__in=start_times)
+        stored_plays = PlayEvent.objects.filter(
+            user=self.user, started_at__range=self.time_range, track__in=track_ids
+        )
         closed_plays = {play.id: play for play in stored_plays if self.is_closed(play.month)}
         if closed_plays:
             extensions = PlayExtension.objects.filter(play__in=closed_plays)

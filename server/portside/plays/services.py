@@ -36,10 +36,9 @@ def record_plays(*, user: User, plays: Sequence[PlayReport]) -> list[RejectionCo
 
     # Limits are spent on the earliest plays, in whatever order the client sent them.
     accepted_plays.sort(key=lambda play: play.started_at)
-    start_times = [play.started_at for play in accepted_plays]
     paid_periods = list_paid_tier_periods(user=user)
     with transaction.atomic():
-        batch = PlayBatch(user=user, paid_periods=paid_periods, start_times=start_times)
+        batch = PlayBatch(user=user, paid_periods=paid_periods, reports=accepted_plays)
         for play in accepted_plays:
             track = tracks[play.track_id]
             batch.add_report(
