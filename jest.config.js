@@ -1,10 +1,8 @@
-const preset = require('react-native/jest-preset');
-
 module.exports = {
   preset: 'react-native',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
-  transform: { ...preset.transform, '^.+\\.(jsx|mjs)$': 'babel-jest' },
+  transform: { '^.+\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|@react-navigation|@shopify|@dr.pogodin|react-native|lucide-react-native|standard-navigation))',
   ],
