@@ -13,5 +13,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  // Tests mostly wait for the server, so two cores also gain from workers.
+  maxWorkers: 3,
   testTimeout: 60 * 1000,
 };

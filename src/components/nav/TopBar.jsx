@@ -69,7 +69,7 @@ export function TopBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginVertical: 6, paddingLeft: 20, paddingRight: 3 },
+  bar: { zIndex: 1, marginVertical: 6, paddingLeft: 20, paddingRight: 3 },
   spacer: { flexGrow: 1, minWidth: 10 },
   port: {
     minHeight: 32,
