@@ -1,6 +1,6 @@
 import heapq
 from collections.abc import Callable
-from datetime import datetime
+from datetime import UTC, datetime
 from functools import partial
 from itertools import count
 from typing import ParamSpec
@@ -35,10 +35,11 @@ class Timeline:
             heapq.heappush(self._queue, (instant, next(self._sequence), call))
 
     def run(self) -> None:
-        with time_machine.travel(self.end.timestamp(), tick=False) as clock:
+        with time_machine.travel(self.end.astimezone(UTC), tick=False) as clock:
             while self._queue:
                 instant, _, action = heapq.heappop(self._queue)
-                clock.move_to(instant.timestamp())
+                # A float timestamp can round to one microsecond before instant.
+                clock.move_to(instant.astimezone(UTC))
                 action()
 
 

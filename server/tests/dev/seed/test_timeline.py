@@ -37,3 +37,15 @@ def test_action_can_schedule_another_action():
     timeline.run()
 
     assert calls == ["follow-up"]
+
+
+def test_the_clock_keeps_the_microseconds_of_each_instant():
+    timeline = Timeline(end=END)
+    instants = [END - ONE_DAY + timedelta(microseconds=offset) for offset in range(100)]
+    observed_times = []
+    for instant in instants:
+        timeline.schedule(instant, lambda: observed_times.append(timezone.now()))
+
+    timeline.run()
+
+    assert observed_times == instants
