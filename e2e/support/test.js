@@ -31,7 +31,9 @@ export async function openApp(page, session) {
   await devTools.send('Emulation.setSafeAreaInsetsOverride', {
     insets: { top: 44, bottom: 24 },
   });
-  await page.goto(`${process.env.PREVIEW_URL}app.html`);
+  const { fontScale } = test.info().project.metadata;
+  const query = fontScale ? `?fontScale=${fontScale}` : '';
+  await page.goto(`${process.env.PREVIEW_URL}app.html${query}`);
   await expect(page.getByText('Sign in or join')).toBeVisible();
   if (session) {
     await page.evaluate(value => window.preview.switchSession(value), session);
