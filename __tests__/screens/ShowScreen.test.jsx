@@ -164,3 +164,18 @@ test('a link to an unknown show says that it is unavailable', async () => {
 
   expect(await screen.findByText('No longer available')).toBeVisible();
 });
+
+test("another listener's comment arrives live", async () => {
+  const show = await scene.createShow();
+  const session = await fixtures.createListener();
+  await renderLink(`shows/${show.id}?tab=comments`, { session });
+  await screen.findByText('No comments yet');
+
+  await scene.postMessage(
+    await fixtures.createListener(),
+    show.comments,
+    'All ages?',
+  );
+
+  expect(await screen.findByText('All ages?')).toBeVisible();
+});

@@ -7,13 +7,11 @@ import {
   subscribeToFrames,
 } from '../realtime/socket';
 
-const LIVE_PARENT_TYPES = ['showChat', 'crew'];
+const SOCKET_SEND_PARENT_TYPES = ['showChat', 'crew'];
 
-/** Returns the socket channel of discussion, or null if it has no live updates. */
+/** Returns the socket channel of discussion. A Crew's threads share one. */
 export function getChannelName({ parentType, parentId }) {
-  return LIVE_PARENT_TYPES.includes(parentType)
-    ? `${parentType}:${parentId}`
-    : null;
+  return `${parentType}:${parentId}`;
 }
 
 function waitForReply(clientId) {
@@ -40,15 +38,18 @@ function waitForReply(clientId) {
 }
 
 /**
- * Resolves to the stored Message, or rejects with an ApiError. A live
- * discussion uses the socket while it is open; everything else uses REST. The
+ * Resolves to the stored Message, or rejects with an ApiError. Chat and Crew
+ * messages use the socket while it is open; everything else uses REST. The
  * server deduplicates both by clientId.
  */
 export function transmitMessage(newMessage) {
   const { parentType, parentId, threadId, clientId, body } = newMessage;
   const channel = getChannelName(newMessage);
   const content = { threadId, clientId, body };
-  if (channel && sendFrame({ type: 'chat.send', channel, ...content })) {
+  if (
+    SOCKET_SEND_PARENT_TYPES.includes(parentType) &&
+    sendFrame({ type: 'chat.send', channel, ...content })
+  ) {
     return waitForReply(clientId);
   }
   return api.post('/messages', { body: { parentType, parentId, ...content } });

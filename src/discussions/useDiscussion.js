@@ -16,7 +16,8 @@ function useLiveUpdates(discussion) {
   useChannel(getChannelName(discussion), {
     onSubscribed: () => reloadMessages(discussion),
     // The refetch fails too, and the screen explains that error.
-    onRefused: () => invalidateResources(['artists', 'crews', 'me', 'shows']),
+    onRefused: () =>
+      invalidateResources(['artists', 'crews', 'me', 'shows', 'talk']),
     onEvent: ({ type, data }) => {
       if (type === 'chat.message') {
         storeMessage(data);

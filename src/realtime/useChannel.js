@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { subscribeToChannel } from './channels';
 
 /**
- * Subscribes while the component is mounted and channel is not null.
+ * Subscribes while the component is mounted.
  *
- * @param {string | null} channel
+ * @param {string} channel
  * @param {import('./channels').ChannelHandlers} handlers May change on every render.
  */
 export function useChannel(channel, handlers) {
@@ -13,13 +13,13 @@ export function useChannel(channel, handlers) {
     handlersRef.current = handlers;
   });
 
-  useEffect(() => {
-    if (channel) {
-      return subscribeToChannel(channel, {
+  useEffect(
+    () =>
+      subscribeToChannel(channel, {
         onEvent: frame => handlersRef.current.onEvent?.(frame),
         onSubscribed: () => handlersRef.current.onSubscribed?.(),
         onRefused: code => handlersRef.current.onRefused?.(code),
-      });
-    }
-  }, [channel]);
+      }),
+    [channel],
+  );
 }

@@ -17,13 +17,12 @@ from portside.common.serializers import ID_PATTERN
 from portside.crews.selectors import list_active_memberships
 from portside.discussions.models import ParentType
 from portside.discussions.selectors import get_readable_parent
-from portside.discussions.services.messages import LIVE_PARENT_TYPES
 
 ACCOUNT_CHANNEL = "account"
 PRIVATE_CHANNELS = {ACCOUNT_CHANNEL, "library"}
 PUBLIC_CHANNELS = {"catalog"}
 # A leading zero is refused, because no event is broadcast under such a name.
-CHAT_CHANNEL_PATTERN = re.compile(f"({'|'.join(LIVE_PARENT_TYPES)}):(?!0)({ID_PATTERN})")
+CHAT_CHANNEL_PATTERN = re.compile(f"({'|'.join(ParentType.values)}):(?!0)({ID_PATTERN})")
 # Bounds the delay of a change that no event announces, such as an edit in the admin.
 MAX_ACCESS_AGE = timedelta(minutes=5)
 

@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from portside.discussions.models import Message
+from tests.discussions.helpers import create_message, create_talk_post
 from tests.factories import CrewFactory, ShowFactory, UserFactory
 
 
@@ -108,3 +109,24 @@ def test_unblock_applies_to_an_open_socket(user, api_client, channel, open_user_
     open_user_socket(author).send_chat(channel)
 
     assert reader.receive()["type"] == "chat.message"
+
+
+@pytest.mark.parametrize(
+    ("parent_type", "create_parent"), [("show", ShowFactory), ("talk", create_talk_post)]
+)
+def test_subscriber_receives_a_comment_or_reply(user, open_user_socket, parent_type, create_parent):
+    parent = create_parent()
+    reader = open_user_socket(user, f"{parent_type}:{parent.id}")
+
+    create_message(parent_type, parent, body="See you there")
+
+    assert reader.receive()["data"]["body"] == "See you there"
+
+
+def test_show_comment_does_not_reach_the_chat(user, open_user_socket):
+    show = ShowFactory()
+    reader = open_user_socket(user, f"showChat:{show.id}", "catalog")
+
+    create_message("show", show)
+
+    assert reader.receive_pending_frames() == []

@@ -27,7 +27,6 @@ from portside.discussions.services import guards, replies
 from portside.shows.models import Show
 
 MAX_MESSAGES_PER_MINUTE = 20
-LIVE_PARENT_TYPES = (ParentType.SHOW_CHAT, ParentType.CREW)
 
 
 @transaction.atomic
@@ -106,13 +105,12 @@ def find_badge_artist(*, user: User, parent: Parent) -> Artist | None:
 
 
 def broadcast_message_event(*, message: Message, event_type: str, data: Any) -> None:
-    if message.parent_type in LIVE_PARENT_TYPES:
-        broadcast_event(
-            channel=f"{message.parent_type}:{message.parent_id}",
-            event_type=event_type,
-            data=data,
-            author_id=message.author_id,
-        )
+    broadcast_event(
+        channel=f"{message.parent_type}:{message.parent_id}",
+        event_type=event_type,
+        data=data,
+        author_id=message.author_id,
+    )
 
 
 @transaction.atomic
