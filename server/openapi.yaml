@@ -2606,8 +2606,9 @@ components:
           - ad
           - artist
           - user
+          - displayName
           type: string
-          x-spec-enum-id: dc59898c19773b7a
+          x-spec-enum-id: 08738f524899c88b
         targetId:
           type: string
           pattern: ^[0-9]{1,18}$
@@ -2676,8 +2677,10 @@ components:
           - message
           - show
           - ad
+          - artist
+          - displayName
           type: string
-          x-spec-enum-id: f0bcb6ddf1ffd6a6
+          x-spec-enum-id: e922c0e780a192aa
         targetId:
           type: string
           pattern: ^[0-9]{1,18}$
@@ -3685,8 +3688,9 @@ components:
           - ad
           - artist
           - user
+          - displayName
           type: string
-          x-spec-enum-id: dc59898c19773b7a
+          x-spec-enum-id: 08738f524899c88b
         id:
           type: string
           pattern: ^[0-9]{1,18}$

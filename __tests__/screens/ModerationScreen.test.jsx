@@ -130,6 +130,18 @@ test.each([
   expect(await fetchMe(author)).toMatchObject({ isPostingBanned });
 });
 
+test('removing a reported name erases it', async () => {
+  const author = await fixtures.createListener();
+  const target = { targetType: 'displayName', targetId: author.user.id };
+  await fileReports(target);
+  await renderModeration(target);
+
+  await submitDecision('Remove name', 'Advertising.');
+
+  await screen.findByText('No open reports');
+  expect((await fetchMe(author)).displayName).toBe('');
+});
+
 test('a hidden track can be unhidden', async () => {
   const { target } = await createReportedTrack(0);
   await recordDecision({ ...target, action: 'hide' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { formatWeek } from '../../src/components/report/formatWeek';
 import { findPortId, renderDetailScreen } from '../support/browse';
-import { user } from '../support/renderApp';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 async function createScene(city) {
@@ -81,6 +81,24 @@ test('a blocked listener leaves the leaderboard', async () => {
   await user.press(screen.getByRole('button', { name: 'Block' }));
 
   expect(await screen.findByText('Nobody on the board')).toBeVisible();
+});
+
+test('a name on the leaderboard can be reported', async () => {
+  const scene = await createScene('Tartu');
+  await fixtures.uploadPlay(
+    await scene.createListener('Ines'),
+    scene.longTrack,
+  );
+  await renderLeaderboard(scene.session);
+  await pressButton(/Ines/);
+  await pressButton('Report name');
+  await user.press(
+    await screen.findByRole('radio', { name: 'Spam or advertising' }),
+  );
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText(/^Report sent/)).toBeOnTheScreen();
 });
 
 test('a listener who left leaderboards is told why they have no rank', async () => {

@@ -103,3 +103,29 @@ test('earlier replies load on request', async () => {
 
   expect(await screen.findByText('Message 1')).toBeVisible();
 });
+
+test("another listener's reply arrives live and is counted", async () => {
+  const { session, neighbor } = await createPortListeners('Aarhus');
+  const post = await scene.createPost(neighbor);
+  const discussion = { parentType: 'talk', parentId: post.id };
+  await renderLink(`talk/${post.id}`, { session });
+  await screen.findByText(/^No replies yet/);
+
+  await scene.postMessage(neighbor, discussion, 'Found one.');
+
+  expect(await screen.findByText('Found one.')).toBeVisible();
+  expect(await screen.findByText('1 reply')).toBeVisible();
+});
+
+test("an author's name can be reported from their post", async () => {
+  const { session, neighbor } = await createPortListeners('Ghent');
+  await scene.createPost(neighbor, { title: 'Cheap tickets' });
+  await renderTab('Talk', { session });
+  await pressButton('More for Cheap tickets');
+
+  await pressButton('Report name');
+
+  expect(
+    await screen.findByRole('radio', { name: 'Offensive or hateful' }),
+  ).toBeOnTheScreen();
+});

@@ -14,12 +14,12 @@ class TargetType(models.TextChoices):
     AD = "ad"
     ARTIST = "artist"
     USER = "user"
+    # The target ID is the user's.
+    DISPLAY_NAME = "displayName"
 
 
-# Artists and users are targets of decisions only. A report names one piece of their content.
-REPORTABLE_TYPE_CHOICES = [
-    choice for choice in TargetType.choices if choice[0] not in (TargetType.ARTIST, TargetType.USER)
-]
+# A user is a target of decisions only. A report names one piece of their content.
+REPORTABLE_TYPE_CHOICES = [choice for choice in TargetType.choices if choice[0] != TargetType.USER]
 
 
 class ReportState(models.TextChoices):

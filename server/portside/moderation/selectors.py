@@ -30,6 +30,7 @@ RESTRICTING_ACTIONS = {
     TargetType.AD: Action.HIDE,
     TargetType.TALK_POST: Action.REMOVE,
     TargetType.MESSAGE: Action.REMOVE,
+    TargetType.DISPLAY_NAME: Action.REMOVE,
     TargetType.ARTIST: Action.SUSPEND,
     TargetType.USER: Action.BAN,
 }

@@ -15,7 +15,19 @@ from portside.discussions.models import Message, TalkPost
 from portside.moderation.models import TargetType
 from portside.shows.models import Show
 
-TargetRow = Track | TalkPost | Message | Show | SponsorAd | Artist | User
+
+@dataclass(frozen=True)
+class DisplayName:
+    """The name of user as a piece of content, which can be removed without banning user."""
+
+    user: User
+
+    @property
+    def id(self) -> int:
+        return self.user.id
+
+
+TargetRow = Track | TalkPost | Message | Show | SponsorAd | Artist | User | DisplayName
 
 TARGET_QUERYSETS: dict[str, QuerySet[Any]] = {
     TargetType.TRACK: Track.objects.exclude(status=TrackStatus.DRAFT).select_related(
@@ -27,6 +39,7 @@ TARGET_QUERYSETS: dict[str, QuerySet[Any]] = {
     TargetType.AD: SponsorAd.objects.all(),
     TargetType.ARTIST: Artist.objects.select_related("user"),
     TargetType.USER: User.objects.all(),
+    TargetType.DISPLAY_NAME: User.objects.all(),
 }
 
 
@@ -86,6 +99,7 @@ def describe_target(row: TargetRow) -> Target:
                 row=row,
                 title=row.name,
                 is_restricted=row.status == ArtistStatus.SUSPENDED,
+                text=row.bio,
                 owner=row.user,
                 artist=row,
                 artwork_key=row.artwork_key,
@@ -100,6 +114,9 @@ def describe_target(row: TargetRow) -> Target:
         case User():
             is_banned = row.posting_banned_at is not None
             return Target(TargetType.USER, row, row.display_name, is_banned, owner=row)
+        case DisplayName(user=user):
+            name = user.display_name
+            return Target(TargetType.DISPLAY_NAME, row, name, is_restricted=not name, owner=user)
 
 
 def load_targets(*, keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:
@@ -108,7 +125,7 @@ def load_targets(*, keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:
     for key in keys:
         ids_by_type[key.type].append(key.id)
     targets = (
-        describe_target(row)
+        describe_target(DisplayName(row) if target_type == TargetType.DISPLAY_NAME else row)
         for target_type, ids in ids_by_type.items()
         for row in TARGET_QUERYSETS[target_type].filter(id__in=ids)
     )

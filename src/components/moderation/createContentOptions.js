@@ -1,12 +1,25 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
+import IdCard from 'lucide-react-native/icons/id-card';
 import { blockUser } from '../../api/blocks';
 import { openOverlay } from '../../navigation/overlayStore';
 import { useSessionStore } from '../../session/sessionStore';
 import { showSnackbar } from '../../utils/snackbar';
+import { REPORT_FORMS } from './reportReasons';
 
-export function createBlockOption(author) {
-  const name = author.artist?.name ?? author.displayName;
+function createProfileReportOption({ id, displayName, artist }) {
+  const report = artist
+    ? { targetType: 'artist', targetId: artist.id, title: artist.name }
+    : { targetType: 'displayName', targetId: id, title: displayName };
+  return {
+    icon: IdCard,
+    title: REPORT_FORMS[report.targetType].heading,
+    onPress: () => openOverlay('Report', report),
+  };
+}
+
+function createBlockOption(author) {
+  const name = author.artist?.name || author.displayName || 'Listener';
   return {
     icon: Ban,
     title: `Block ${name}`,
@@ -26,9 +39,19 @@ export function createBlockOption(author) {
   };
 }
 
+/** Returns OptionSheet options that report the name or profile of author and block them. */
+export function createAuthorOptions(author) {
+  // A moderator's removal leaves displayName blank until the user chooses another.
+  const hasProfile = Boolean(author.artist || author.displayName);
+  return [
+    hasProfile && createProfileReportOption(author),
+    createBlockOption(author),
+  ].filter(Boolean);
+}
+
 /**
- * Returns OptionSheet options that report content and block its author. The
- * list is empty for the user's own content.
+ * Returns OptionSheet options for content and its author. The list is empty
+ * for the user's own content.
  *
  * @param {object} content
  * @param {'talkPost' | 'message' | 'show' | 'ad'} content.targetType
@@ -45,5 +68,7 @@ export function createContentOptions({ targetType, targetId, title, author }) {
     title: 'Report',
     onPress: () => openOverlay('Report', { targetType, targetId, title }),
   };
-  return author ? [reportOption, createBlockOption(author)] : [reportOption];
+  return author
+    ? [reportOption, ...createAuthorOptions(author)]
+    : [reportOption];
 }

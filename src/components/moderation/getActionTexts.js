@@ -35,7 +35,10 @@ export function getActionTexts(action, target) {
     remove: {
       label: `Remove ${noun}`,
       outcome: `${typeName} removed`,
-      effect: `The ${noun} is erased for good. Replies to it stay.`,
+      effect:
+        target?.type === 'displayName'
+          ? 'The name is erased, and they have to choose another.'
+          : `The ${noun} is erased for good. Replies to it stay.`,
     },
     suspend: {
       label: 'Suspend artist',

@@ -28,6 +28,22 @@ export const REPORT_FORMS = {
       'Offensive content',
     ],
   },
+  displayName: {
+    heading: 'Report name',
+    reasons: [
+      'Offensive or hateful',
+      'Pretends to be someone else',
+      'Spam or advertising',
+    ],
+  },
+  artist: {
+    heading: 'Report profile',
+    reasons: [
+      'Offensive name, picture or bio',
+      'Pretends to be another artist',
+      'Spam or a scam',
+    ],
+  },
   ad: {
     heading: 'Report ad',
     reasons: [

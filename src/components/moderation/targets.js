@@ -1,4 +1,5 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import IdCard from 'lucide-react-native/icons/id-card';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Music from 'lucide-react-native/icons/music';
@@ -15,6 +16,7 @@ export const TARGET_TYPES = {
   ad: { name: 'Ad', icon: Clapperboard, restriction: 'Hidden' },
   artist: { name: 'Artist', icon: MicVocal, restriction: 'Suspended' },
   user: { name: 'User', icon: User, restriction: 'Banned' },
+  displayName: { name: 'Name', icon: IdCard, restriction: 'Removed' },
 };
 
 export function getTargetKey({ target }) {

@@ -5,7 +5,7 @@ import { openScreen } from '../../navigation/actions';
 import { openOverlay } from '../../navigation/overlayStore';
 import { sizes, spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
-import { createBlockOption } from '../moderation/createContentOptions';
+import { createAuthorOptions } from '../moderation/createContentOptions';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -73,7 +73,10 @@ function LeaderboardRow({ entry, maxSeconds, isViewer }) {
   const openOptions = () =>
     openOverlay('OptionSheet', {
       title: name,
-      options: [createBlockOption({ id: entry.userId, displayName: name })],
+      options: createAuthorOptions({
+        id: entry.userId,
+        displayName: entry.displayName,
+      }),
     });
 
   return (

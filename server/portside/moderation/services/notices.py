@@ -2,7 +2,7 @@
 
 from django.conf import settings
 
-from portside.moderation.models import Action, Decision
+from portside.moderation.models import Action, Decision, TargetType
 from portside.moderation.targets import Target
 from portside.notifications.models import NotificationKind
 from portside.notifications.services import notify_users
@@ -22,6 +22,12 @@ LIFTED_RESTRICTION_TITLES: dict[str, str] = {
 TITLES = RESTRICTION_TITLES | LIFTED_RESTRICTION_TITLES
 
 
+def format_title(*, action: str, target: Target) -> str:
+    if (action, target.type) == (Action.REMOVE, TargetType.DISPLAY_NAME):
+        return "A moderator removed your display name"
+    return TITLES[action].format(title=target.title)
+
+
 def notify_owner(*, decision: Decision, target: Target) -> None:
     # An author never learns that a post was reported unless a moderator acts on it.
     if target.owner is None or (decision.action == Action.DISMISS and target.artist is None):
@@ -34,7 +40,7 @@ def notify_owner(*, decision: Decision, target: Target) -> None:
     notify_users(
         user_ids=[target.owner.id],
         kind=NotificationKind.MODERATION,
-        title=TITLES[decision.action].format(title=target.title),
+        title=format_title(action=decision.action, target=target),
         body="\n\n".join(paragraphs),
         link_path="inbox",
         dedupe_key=f"decision:{decision.id}",

@@ -5,8 +5,8 @@ from django.db.models import Q
 from django.utils import timezone
 
 from portside.accounts.models import User
-from portside.catalog.models import Track
-from portside.catalog.selectors import list_visible_tracks
+from portside.catalog.models import Artist, Track
+from portside.catalog.selectors import list_visible_artists, list_visible_tracks
 from portside.common.errors import ServiceError
 from portside.common.text import clean_text
 from portside.discussions.models import Message
@@ -36,13 +36,16 @@ def file_report(*, user: User, target_type: str, target_id: int, reason: str) ->
     """Report a target once. Repeating the call while the report is open returns that report."""
     reason = clean_text(reason, field_name="reason", max_length=REASON_MAX_LENGTH)
     if stored := user.reports.filter(target_type=target_type, target_id=target_id).first():
-        if stored.state != ReportState.OPEN:
+        if stored.state == ReportState.OPEN:
+            return stored
+        # After a review, the user may choose another name under the same target ID.
+        if target_type != TargetType.DISPLAY_NAME:
             raise ServiceError(
                 code="already_reviewed",
                 message="A moderator has already reviewed your report about this.",
                 status_code=409,
             )
-        return stored
+        stored.delete()
 
     target = get_target(key=TargetKey(target_type, target_id))
     check_reportable(user=user, target=target)
@@ -60,6 +63,8 @@ def check_reportable(*, user: User, target: Target) -> None:
         raise create_not_found_error()
     match target.row:
         case Track() if not list_visible_tracks().filter(id=target.id).exists():
+            raise create_not_found_error()
+        case Artist() if not list_visible_artists().filter(id=target.id).exists():
             raise create_not_found_error()
         case Show():
             get_visible_show(show_id=target.id)

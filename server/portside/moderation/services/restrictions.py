@@ -9,7 +9,7 @@ from portside.catalog.events import broadcast_catalog_change
 from portside.catalog.models import Artist, ArtistStatus, Track, TrackStatus
 from portside.discussions.models import Message, TalkPost
 from portside.discussions.services import erase_message, erase_post
-from portside.moderation.targets import TargetRow
+from portside.moderation.targets import DisplayName, TargetRow
 from portside.shows.models import Show
 
 
@@ -30,6 +30,11 @@ def set_restriction(*, row: TargetRow, is_restricted: bool) -> None:
             erase_post(post=row)
         case Message() if is_restricted:
             erase_message(message=row)
+        case DisplayName(user=user) if is_restricted:
+            # The app and the website ask a user without a name to choose one.
+            user.display_name = ""
+            user.save(update_fields=["display_name"])
+            broadcast_account_change(user_id=user.id)
         case Artist() if row.status != ArtistStatus.DELETED:
             row.status = ArtistStatus.SUSPENDED if is_restricted else ArtistStatus.ACTIVE
             row.save(update_fields=["status"])
