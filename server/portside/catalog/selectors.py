@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from django.db.models import Exists, OuterRef, QuerySet
@@ -52,6 +53,12 @@ def get_visible_track(*, track_id: int) -> Track:
     if track is None:
         raise NotFoundError("This track isn’t available.")
     return track
+
+
+def load_visible_tracks(*, track_ids: Sequence[int]) -> list[Track]:
+    """Return the visible tracks among track_ids, in that order, with TRACK_SUMMARY_FIELDS."""
+    tracks = list_visible_tracks().only(*TRACK_SUMMARY_FIELDS).in_bulk(track_ids)
+    return [tracks[track_id] for track_id in track_ids if track_id in tracks]
 
 
 def get_album_detail(*, album_id: int) -> AlbumDetail:

@@ -2,7 +2,18 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from typing import Any
 
-from django.db.models import Case, Count, Exists, Min, OuterRef, Q, QuerySet, Value, When
+from django.db.models import (
+    Aggregate,
+    Case,
+    Exists,
+    F,
+    OuterRef,
+    Q,
+    QuerySet,
+    TextField,
+    Value,
+    When,
+)
 from django.utils import timezone
 
 from portside.accounts.models import DeviceSession, User
@@ -15,11 +26,23 @@ from portside.library.models import Download, DownloadAvailability, Like, Playli
 PLAYLIST_ARTWORK_COUNT = 4
 
 
+class GroupConcat(Aggregate):
+    function = "GROUP_CONCAT"
+    output_field = TextField()
+
+
 @dataclass
 class PlaylistSummary:
     playlist: Playlist
     track_count: int = 0
+    # The first distinct covers, in track order.
     artwork_keys: list[str] = field(default_factory=list)
+
+    def add_track(self, *, artwork_key: str) -> None:
+        self.track_count += 1
+        has_room = len(self.artwork_keys) < PLAYLIST_ARTWORK_COUNT
+        if has_room and artwork_key and artwork_key not in self.artwork_keys:
+            self.artwork_keys.append(artwork_key)
 
 
 @dataclass
@@ -38,12 +61,14 @@ def list_likes(*, user: User) -> QuerySet[Like]:
     return likes.only("user", *prefix_fields("track", TRACK_SUMMARY_FIELDS)).order_by("-id")
 
 
-def list_liked_track_ids(*, user: User, tracks: Collection[Track] | None = None) -> list[int]:
-    """Return the IDs of all tracks that user likes, or only of those among tracks."""
-    likes = user.likes.all()
-    if tracks is not None:
-        likes = likes.filter(track__in=[track.id for track in tracks])
-    return list(likes.values_list("track_id", flat=True))
+def list_liked_track_ids(*, user: User) -> list[str]:
+    """Return the IDs as the API's strings. One joined value loads faster than a row for each."""
+    joined_ids = user.likes.aggregate(ids=GroupConcat("track_id"))["ids"]
+    return joined_ids.split(",") if joined_ids else []
+
+
+def filter_liked_track_ids(*, user: User, track_ids: Collection[int]) -> set[int]:
+    return set(user.likes.filter(track__in=track_ids).values_list("track_id", flat=True))
 
 
 def list_playlists(*, user: User) -> QuerySet[Playlist]:
@@ -60,30 +85,24 @@ def get_playlist(*, user: User, playlist_id: int) -> Playlist:
 def summarize_playlists(*, playlists: Sequence[Playlist]) -> list[PlaylistSummary]:
     """Count the visible tracks of each playlist and find its first covers, in one query."""
     summaries = {playlist.id: PlaylistSummary(playlist) for playlist in playlists}
-    cover_groups = (
+    entries = (
         list_visible_tracks()
         .filter(playlist_entries__playlist__in=playlists)
         .values_list("playlist_entries__playlist", "album__artwork_key")
-        .annotate(track_count=Count("id"), first_position=Min("playlist_entries__position"))
-        .order_by("first_position")
+        .order_by("playlist_entries__playlist", "playlist_entries__position")
     )
-    for playlist_id, artwork_key, track_count, _ in cover_groups:
-        summary = summaries[playlist_id]
-        summary.track_count += track_count
-        if artwork_key and len(summary.artwork_keys) < PLAYLIST_ARTWORK_COUNT:
-            summary.artwork_keys.append(artwork_key)
+    for playlist_id, artwork_key in entries:
+        summaries[playlist_id].add_track(artwork_key=artwork_key)
     return list(summaries.values())
 
 
 def get_playlist_detail(*, playlist: Playlist) -> PlaylistDetail:
-    [summary] = summarize_playlists(playlists=[playlist])
     tracks = list_visible_tracks().filter(playlist_entries__playlist=playlist)
-    return PlaylistDetail(
-        playlist,
-        track_count=summary.track_count,
-        artwork_keys=summary.artwork_keys,
-        tracks=list(tracks.only(*TRACK_SUMMARY_FIELDS).order_by("playlist_entries__position")),
-    )
+    tracks = tracks.only(*TRACK_SUMMARY_FIELDS).order_by("playlist_entries__position")
+    detail = PlaylistDetail(playlist, tracks=list(tracks))
+    for track in detail.tracks:
+        detail.add_track(artwork_key=track.album.artwork_key)
+    return detail
 
 
 def list_device_downloads(*, session: DeviceSession) -> QuerySet[Download, Any]:
@@ -106,10 +125,18 @@ def list_device_downloads(*, session: DeviceSession) -> QuerySet[Download, Any]:
     )
 
 
-def list_user_downloads(*, user: User) -> QuerySet[Download]:
-    """Return the downloads of all of user's devices, newest first."""
+def list_user_downloads(*, user: User) -> QuerySet[Download, Any]:
+    """Return the downloads of all of user's devices as dictionaries, by device and newest first."""
     return (
         Download.objects.filter(device_session__user=user)
-        .select_related("device_session", "track__artist", "track__album")
-        .order_by("-id")
+        .order_by("-device_session__created_at", "device_session", "-id")
+        .values(
+            "id",
+            "device_session_id",
+            "track_id",
+            "state",
+            "bytes",
+            device_name=F("device_session__device_name"),
+            artist_name=F("track__artist__name"),
+        )
     )

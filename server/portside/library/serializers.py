@@ -17,9 +17,9 @@ MAX_DOWNLOAD_BYTES = 2**31 - 1
 class IdListField(serializers.ListField):
     child = IdField()
 
-    def to_representation(self, value: list[int]) -> list[str]:
+    def to_representation(self, value: list[str]) -> list[str]:
         # Calling the child for each of up to MAX_LIKE_COUNT IDs would double the request's time.
-        return list(map(str, value))
+        return value
 
 
 class LikeIdsSerializer(Serializer):

@@ -6,7 +6,7 @@ from django.db.models import QuerySet, Sum
 
 from portside.accounts.models import User
 from portside.catalog.models import Track
-from portside.catalog.selectors import TRACK_SUMMARY_FIELDS, list_visible_tracks
+from portside.catalog.selectors import load_visible_tracks
 from portside.plays.models import MIN_COUNTED_SECONDS, PlayEvent, PlayExtension
 
 RECENT_TRACK_COUNT = 30
@@ -21,9 +21,7 @@ def list_recent_tracks(*, user: User, limit: int = RECENT_TRACK_COUNT) -> list[T
     """Return the distinct visible tracks of user's latest counted plays, newest first."""
     plays = list_counted_plays().filter(user=user).order_by("-started_at")
     played_ids = plays.values_list("track_id", flat=True)[:RECENT_PLAY_SCAN_COUNT]
-    track_ids = list(dict.fromkeys(played_ids))[:limit]
-    tracks = list_visible_tracks().only(*TRACK_SUMMARY_FIELDS).in_bulk(track_ids)
-    return [tracks[track_id] for track_id in track_ids if track_id in tracks]
+    return load_visible_tracks(track_ids=list(dict.fromkeys(played_ids))[:limit])
 
 
 def get_port_time_zone(*, user: User) -> str:

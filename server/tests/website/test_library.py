@@ -22,6 +22,21 @@ def test_likes_continue_on_a_second_page(browser_client, user, monkeypatch):
     assert browser_client.get("/library?page=2").context["tracks"] == [tracks[0]]
 
 
+def test_a_hidden_like_is_counted_but_not_named(browser_client, user):
+    user.likes.create(track=TrackFactory(title="Focus Loop", hidden=True))
+
+    page_text = browser_client.get("/library").text
+
+    assert "1 liked track isn’t available right now." in page_text
+    assert "Focus Loop" not in page_text
+
+
+def test_a_track_title_is_escaped_once(browser_client, user):
+    user.likes.create(track=TrackFactory(title='"R&B" <3'))
+
+    assert 'data-title="&quot;R&amp;B&quot; &lt;3"' in browser_client.get("/library").text
+
+
 def test_search_finds_a_track_without_its_diacritics(browser_client):
     track = TrackFactory(title="Søvn")
 

@@ -38,6 +38,7 @@ class ArtistProfile:
     track_count: int
     albums: list[Album]
     shows: list[Show]
+    has_crew: bool
     crew_enabled: bool
     crew: CrewCard | None
     percentile: int | None
@@ -60,6 +61,7 @@ def get_artist_profile(*, artist_id: int, viewer: User | None) -> ArtistProfile:
         track_count=tracks.count(),
         albums=list(albums.order_by(F("release_date").desc(nulls_last=True), "-id")[:ALBUM_COUNT]),
         shows=list(shows[:SHOW_COUNT]),
+        has_crew=crew is not None,
         crew_enabled=crew is not None and crew.is_enabled,
         crew=find_crew_card(crew=crew, viewer=viewer) if crew and viewer else None,
         percentile=get_listener_percentile(user=viewer, artist=artist) if viewer else None,

@@ -1,16 +1,11 @@
-"""{% load website %}: icons, artwork and the parts of a track row."""
+"""{% load website %}: icons, artwork and durations."""
 
-from collections.abc import Collection
 from functools import cache, lru_cache
 
 from django import template
 from django.template.loader import render_to_string
 from lucide.templatetags.lucide import lucide
 
-from portside.accounts.models import User
-from portside.catalog.models import Track
-from portside.catalog.selectors import is_crew_only
-from portside.library.selectors import list_liked_track_ids
 from portside.media.signing import get_artwork_paths
 
 register = template.Library()
@@ -30,16 +25,6 @@ def render_artwork(artwork_key: str, size: str = "small", is_round: bool = False
     """Draw a cover or its placeholder: small is 48 px, medium 160 px, large the full width."""
     context = {"url": get_artwork_url(artwork_key, size), "size": size, "is_round": is_round}
     return render_to_string("website/includes/artwork.html", context)
-
-
-@register.simple_tag
-def is_track_locked(track: Track, crew_artist_ids: set[int]) -> bool:
-    return is_crew_only(track=track) and track.artist_id not in crew_artist_ids
-
-
-@register.simple_tag
-def get_liked_track_ids(user: User | None, tracks: Collection[Track]) -> set[int]:
-    return set(list_liked_track_ids(user=user, tracks=tracks)) if user else set()
 
 
 @register.filter

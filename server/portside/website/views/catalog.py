@@ -4,7 +4,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.http import require_safe
 
-from portside.catalog.selectors import get_album_detail, list_visible_albums
+from portside.catalog.selectors import ALBUM_SUMMARY_FIELDS, get_album_detail, list_visible_albums
 from portside.discovery.selectors.artist_profile import get_artist_profile
 from portside.shows.selectors import get_visible_show
 from portside.website.authentication import find_signed_in_user
@@ -15,9 +15,13 @@ OTHER_ALBUM_COUNT = 6
 
 @require_safe
 def show_artist(request: HttpRequest, artist_id: int) -> HttpResponse:
-    user = find_signed_in_user(request)
-    profile = get_artist_profile(artist_id=artist_id, viewer=user)
-    context = {"profile": profile, "artist": profile.artist, **get_player_context(user=user)}
+    # The page displays no percentile, RSVP or hot vote, so it needs no viewer.
+    profile = get_artist_profile(artist_id=artist_id, viewer=None)
+    context = {
+        "profile": profile,
+        "artist": profile.artist,
+        **get_player_context(user=find_signed_in_user(request)),
+    }
     return render(request, "website/catalog/artist.html", context)
 
 
@@ -29,7 +33,9 @@ def show_album(request: HttpRequest, album_id: int) -> HttpResponse:
         "album": album,
         "tracks": tracks,
         "total_seconds": sum(track.duration_sec for track in tracks),
-        "other_albums": other_albums.order_by("-id")[:OTHER_ALBUM_COUNT],
+        "other_albums": other_albums.only(*ALBUM_SUMMARY_FIELDS).order_by("-id")[
+            :OTHER_ALBUM_COUNT
+        ],
         **get_player_context(user=find_signed_in_user(request)),
     }
     return render(request, "website/catalog/album.html", context)

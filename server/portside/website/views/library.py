@@ -8,6 +8,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, render
 from django.views.decorators.http import require_POST, require_safe
 
+from portside.catalog.selectors import load_visible_tracks
 from portside.discovery.selectors.catalog_search import search_catalog
 from portside.library import selectors
 from portside.library.services import downloads
@@ -29,9 +30,14 @@ def render_section(request: HttpRequest, section_name: str, **context: Any) -> H
 @require_sign_in
 @require_safe
 def show_likes(request: HttpRequest) -> HttpResponse:
-    likes = selectors.list_likes(user=get_signed_in_user(request))
-    page = Paginator(likes, PAGE_SIZE).get_page(request.GET.get("page"))
-    return render_section(request, "likes", page=page, tracks=[like.track for like in page])
+    # Pages include unavailable tracks, because counting without them reads every liked track.
+    track_ids = get_signed_in_user(request).likes.order_by("-id").values_list("track_id", flat=True)
+    page = Paginator(track_ids, PAGE_SIZE).get_page(request.GET.get("page"))
+    tracks = load_visible_tracks(track_ids=list(page))
+    unavailable_count = len(page) - len(tracks)
+    return render_section(
+        request, "likes", page=page, tracks=tracks, unavailable_count=unavailable_count
+    )
 
 
 @require_sign_in
@@ -53,12 +59,12 @@ def show_playlist(request: HttpRequest, playlist_id: int) -> HttpResponse:
 @require_sign_in
 @require_safe
 def show_downloads(request: HttpRequest) -> HttpResponse:
-    user_downloads = (
-        selectors.list_user_downloads(user=get_signed_in_user(request))
-        .annotate(is_visible=selectors.has_visible_track())
-        .order_by("-device_session__created_at", "device_session", "-id")
-    )
+    user_downloads = selectors.list_user_downloads(user=get_signed_in_user(request))
     page = Paginator(user_downloads, PAGE_SIZE).get_page(request.GET.get("page"))
+    tracks = load_visible_tracks(track_ids=[download["track_id"] for download in page])
+    tracks_by_id = {track.id: track for track in tracks}
+    for download in page:
+        download["track"] = tracks_by_id.get(download["track_id"])
     return render_section(request, "downloads", page=page)
 
 

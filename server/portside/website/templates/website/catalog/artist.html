@@ -60,11 +60,11 @@
           </ul>
         </section>
       {% endif %}
-      {% if profile.crew_enabled or profile.crew %}
+      {% if profile.crew_enabled or profile.has_crew and artist.id in crew_artist_ids %}
         <section class="card card-accent stack">
-          <h2 class="card-title">{% if profile.crew.is_member %}You’re in the Crew{% else %}Join the Crew{% endif %}</h2>
+          <h2 class="card-title">{% if artist.id in crew_artist_ids %}You’re in the Crew{% else %}Join the Crew{% endif %}</h2>
           <p class="muted">Early tracks, and a board where the artist posts.</p>
-          <a class="button" href="{% url 'website:crew' artist.id %}">{% icon "users-round" 18 %}{% if profile.crew.is_member %}Manage membership{% else %}See the Crew{% endif %}</a>
+          <a class="button" href="{% url 'website:crew' artist.id %}">{% icon "users-round" 18 %}{% if artist.id in crew_artist_ids %}Manage membership{% else %}See the Crew{% endif %}</a>
         </section>
       {% endif %}
     </div>

@@ -5,26 +5,27 @@
   {% if page and signed_in_user.tier == "free" %}
     <p class="notice">{% icon "lock" %}<span>These downloads are locked until you <a href="{% url 'website:account' %}">renew the paid tier</a>.</span></p>
   {% endif %}
-  {% regroup page by device_session as devices %}
-  {% for device, downloads in devices %}
+  {% icon "trash-2" as remove_icon %}
+  {% regroup page by device_session_id as devices %}
+  {% for device_id, downloads in devices %}
     <section class="stack stack-tight">
-      <h2>On <bdi>{{ device.device_name|default:"an unnamed device" }}</bdi></h2>
+      <h2>On <bdi>{{ downloads.0.device_name|default:"an unnamed device" }}</bdi></h2>
       <ul class="list">
         {% for download in downloads %}
           <li class="list-item">
-            {% if download.is_visible %}{% artwork download.track.album.artwork_key %}{% else %}{% artwork "" %}{% endif %}
+            {% if download.track %}{% artwork download.track.album.artwork_key %}{% else %}{% artwork "" %}{% endif %}
             <div class="list-item-text">
-              {% if download.is_visible %}
+              {% if download.track %}
                 <a class="list-item-title" href="{% url 'website:album' download.track.album_id %}"><bdi>{{ download.track.title }}</bdi></a>
               {% else %}
                 <span class="list-item-title muted">Unavailable track</span>
               {% endif %}
               <span class="caption">
-                <bdi>{{ download.track.artist.name }}</bdi> ·
-                {% if download.state == "done" %}{{ download.bytes|filesizeformat }}{% elif download.state == "failed" %}<span class="field-error">Download failed</span>{% else %}{{ download.get_state_display }}{% endif %}
+                <bdi>{{ download.artist_name }}</bdi> ·
+                {% if download.state == "done" %}{{ download.bytes|filesizeformat }}{% elif download.state == "failed" %}<span class="field-error">Download failed</span>{% else %}{{ download.state|capfirst }}{% endif %}
               </span>
             </div>
-            <button id="download-{{ download.id }}" class="icon-button" data-action="removeDownload" data-url="{% url 'website:remove-download' device.id download.track_id %}" aria-label="Remove download of {% if download.is_visible %}{{ download.track.title }}{% else %}an unavailable track{% endif %}">{% icon "trash-2" %}</button>
+            <button id="download-{{ download.id }}" class="icon-button" data-action="removeDownload" data-url="{% url 'website:remove-download' device_id download.track_id %}" aria-label="Remove download of {% if download.track %}{{ download.track.title }}{% else %}an unavailable track{% endif %}">{{ remove_icon }}</button>
           </li>
         {% endfor %}
       </ul>
