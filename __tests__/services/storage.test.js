@@ -25,3 +25,11 @@ test('removeItem removes only its key', () => {
   expect(storage.getItem('removed')).toBeNull();
   expect(storage.getItem('kept')).toBe('second');
 });
+
+test('getAllKeys lists the stored keys', () => {
+  const storage = createStorage();
+  storage.setItem('first', 'value');
+  storage.setItem('second', 'value');
+
+  expect(storage.getAllKeys()).toEqual(['first', 'second']);
+});

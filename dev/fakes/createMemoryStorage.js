@@ -5,5 +5,6 @@ export function createMemoryStorage() {
     getItem: key => items.get(key) ?? null,
     setItem: (key, value) => items.set(key, value),
     removeItem: key => items.delete(key),
+    getAllKeys: () => [...items.keys()],
   };
 }

@@ -1,6 +1,7 @@
 import { BrowserVideoPlayer } from '../fakes/BrowserVideoPlayer';
 import { createBrowserAudioPlayer } from '../fakes/createBrowserAudioPlayer';
 import { createBrowserFiles } from '../fakes/createBrowserFiles';
+import { createBrowserStorage } from '../fakes/createBrowserStorage';
 import { createFakeAdService } from '../fakes/createFakeAdService';
 import { createFakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -8,7 +9,6 @@ import { IframeWebView } from '../fakes/IframeWebView';
 
 const OFFLINE_KEY = 'preview.isOffline';
 
-/** Storage is per browser tab, so that two tabs are two phones. */
 export function createPreviewServices() {
   const network = createFakeNetwork({
     fetch: (request, options) => window.fetch(request, options),
@@ -24,7 +24,7 @@ export function createPreviewServices() {
     ...createFakeServices({
       serverUrl: window.location.origin,
       network,
-      storage: sessionStorage,
+      storage: createBrowserStorage(),
       secureStorage: sessionStorage,
     }),
     ads: createFakeAdService({ mode: 'video' }),

@@ -8,8 +8,11 @@ import { syncDownloads } from './syncDownloads';
 import { runTransferQueue } from './transferQueue';
 
 function hasStateChange({ downloads }, { downloads: previousDownloads }) {
-  return Object.keys({ ...downloads, ...previousDownloads }).some(
-    trackId => downloads[trackId]?.state !== previousDownloads[trackId]?.state,
+  const isChanged = trackId =>
+    downloads[trackId]?.state !== previousDownloads[trackId]?.state;
+  return (
+    Object.keys(downloads).some(isChanged) ||
+    Object.keys(previousDownloads).some(isChanged)
   );
 }
 

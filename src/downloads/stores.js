@@ -18,7 +18,13 @@ import { STORAGE_KEYS } from '../storage/keys';
 /** downloads is keyed by track ID, and artworkFileNames by the image's URL path. */
 export const useDownloadStore = createStore(
   { downloads: {}, artworkFileNames: {}, nextSequenceNumber: 1 },
-  { storageKey: STORAGE_KEYS.downloads },
+  {
+    storageKey: STORAGE_KEYS.downloads,
+    mapNames: ['downloads', 'artworkFileNames'],
+    version: 2,
+    // Version 1 stored the same state as one value. The write after a migration splits it.
+    migrate: state => state,
+  },
 );
 
 /** The progress of each running transfer, from 0 to 1, by track ID. */

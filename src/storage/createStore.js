@@ -1,15 +1,10 @@
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { services } from '../services/registry';
+import { createEntryStorage, removeStoredState } from './entryStorage';
 import { DEVICE_STORAGE_KEYS, STORAGE_KEYS } from './keys';
 
 const registrations = [];
-
-const storage = createJSONStorage(() => ({
-  getItem: key => services.storage.getItem(key),
-  setItem: (key, value) => services.storage.setItem(key, value),
-  removeItem: key => services.storage.removeItem(key),
-}));
 
 /**
  * Creates a Zustand store that is reset at sign-out.
@@ -18,6 +13,10 @@ const storage = createJSONStorage(() => ({
  * @param {object} [options]
  * @param {string} [options.storageKey] Persists the state on every change.
  * @param {Function} [options.partialize] Selects the part that is persisted.
+ * @param {string[]} [options.mapNames] The large maps in the state, which are
+ *   persisted entry by entry.
+ * @param {number} [options.version] Of the persisted shape.
+ * @param {Function} [options.migrate] Converts the state of an earlier version.
  * @param {boolean} [options.survivesSignOut] For a store without storageKey.
  *   DEVICE_STORAGE_KEYS lists the persisted stores that survive.
  */
@@ -25,6 +24,9 @@ export function createStore(initialState, options = {}) {
   const {
     storageKey,
     partialize = state => state,
+    mapNames = [],
+    version = 1,
+    migrate,
     survivesSignOut = DEVICE_STORAGE_KEYS.includes(storageKey),
   } = options;
   const getInitialState = () => initialState;
@@ -32,8 +34,9 @@ export function createStore(initialState, options = {}) {
     storageKey
       ? persist(getInitialState, {
           name: storageKey,
-          version: 1,
-          storage,
+          version,
+          migrate,
+          storage: createEntryStorage(mapNames),
           partialize,
           merge: storedState => ({ ...initialState, ...storedState }),
           // Metro can evaluate a module before or after the runtime starts.
@@ -65,5 +68,5 @@ export function resetSessionStores() {
   // A store whose module has not been evaluated yet has no registration.
   Object.values(STORAGE_KEYS)
     .filter(key => !DEVICE_STORAGE_KEYS.includes(key))
-    .forEach(key => services.storage.removeItem(key));
+    .forEach(removeStoredState);
 }
