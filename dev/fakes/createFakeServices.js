@@ -1,5 +1,6 @@
 import { createSocketPushService } from '../../src/notifications/createSocketPushService';
 import { createFakeAdService } from './createFakeAdService';
+import { createFakeAppearance } from './createFakeAppearance';
 import { createFakeEntitlementService } from './createFakeEntitlementService';
 import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeLocation } from './createFakeLocation';
@@ -16,6 +17,7 @@ export function createFakeServices({
   return {
     serverUrl,
     ads: createFakeAdService(),
+    appearance: createFakeAppearance(),
     device: {
       getDetails: () => ({
         name: 'Preview',

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { sponsorAdService } from '../ads/sponsorAdService';
 import { createSocketPushService } from '../notifications/createSocketPushService';
 import { createAudioPlayer } from './audioPlayer';
@@ -16,6 +17,7 @@ export function createNativeServices({ serverUrl }) {
   return {
     serverUrl,
     ads: sponsorAdService,
+    appearance: Appearance,
     audioPlayer: createAudioPlayer(),
     device,
     entitlements: entitlementService,

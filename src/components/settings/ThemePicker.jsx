@@ -8,53 +8,28 @@ import { GroupHeading } from '../ui/GroupHeading';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** The palettes of the left and right half of each swatch. */
+/** The palettes of the left and right half of each swatch. One palette fills both. */
 const THEME_OPTIONS = {
   system: { label: 'System', halves: [palettes.light, palettes.dark] },
-  light: { label: 'Light', halves: [palettes.light, palettes.light] },
-  dark: { label: 'Dark', halves: [palettes.dark, palettes.dark] },
-  rose: { label: 'Rose', halves: [palettes.rose, palettes.rose] },
+  light: { label: 'Light', halves: [palettes.light] },
+  dark: { label: 'Dark', halves: [palettes.dark] },
+  rose: { label: 'Rose', halves: [palettes.rose] },
 };
 
+const TEXT_LINE = { x: 41, height: 5, rx: 2.5 };
+const CARD = { y: 45, width: 22, height: 17, rx: 5 };
+
 /** A miniature screen. */
-function Swatch({ halves: [left, right] }) {
+function Swatch({ halves: [left, right = left] }) {
   return (
     <Svg viewBox="0 0 72 72" width="100%" height="100%">
       <Rect width={72} height={72} fill={left.background} />
       <Rect x={36} width={36} height={72} fill={right.background} />
       <Circle cx={20} cy={22} r={10} fill={left.primary} />
-      <Rect
-        x={41}
-        y={15}
-        width={22}
-        height={5}
-        rx={2.5}
-        fill={right.onSurface}
-      />
-      <Rect
-        x={41}
-        y={24}
-        width={14}
-        height={5}
-        rx={2.5}
-        fill={right.secondary}
-      />
-      <Rect
-        x={9}
-        y={45}
-        width={22}
-        height={17}
-        rx={5}
-        fill={left.primaryContainer}
-      />
-      <Rect
-        x={41}
-        y={45}
-        width={22}
-        height={17}
-        rx={5}
-        fill={right.secondaryContainer}
-      />
+      <Rect {...TEXT_LINE} y={15} width={22} fill={right.onSurface} />
+      <Rect {...TEXT_LINE} y={24} width={14} fill={right.secondary} />
+      <Rect {...CARD} x={9} fill={left.primaryContainer} />
+      <Rect {...CARD} x={41} fill={right.secondaryContainer} />
     </Svg>
   );
 }
