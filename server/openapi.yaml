@@ -3636,6 +3636,19 @@ components:
       required:
       - expiresAt
       - url
+    Subscription:
+      type: object
+      description: The billing state of the paid tier. paidThrough excludes the renewal
+        grace.
+      properties:
+        paidThrough:
+          type: string
+          format: date-time
+        willRenew:
+          type: boolean
+      required:
+      - paidThrough
+      - willRenew
     TalkPost:
       type: object
       description: A Local Talk post.
@@ -3831,6 +3844,10 @@ components:
           type: string
           format: date-time
           nullable: true
+        subscription:
+          allOf:
+          - $ref: '#/components/schemas/Subscription'
+          nullable: true
         portId:
           type: string
           pattern: ^[0-9]{1,18}$
@@ -3899,6 +3916,7 @@ components:
       - role
       - showPurchaseLinks
       - streakDays
+      - subscription
       - tier
       - tierExpiresAt
       - tierSource

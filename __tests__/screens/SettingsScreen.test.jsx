@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { getTierStatus } from '../../src/components/settings/getTierStatus';
 import { downloadTracks } from '../../src/downloads/commands';
 import { useSettingsStore } from '../../src/storage/settingsStore';
 import { palettes } from '../../src/theme/palettes';
@@ -30,7 +31,7 @@ function waitUntilSaved(session, expectedFields) {
 }
 
 test.each([
-  ['paid', /^Unlimited listening and downloads, active through/],
+  ['paid', /^Unlimited listening and downloads\. (Renews|Ends) on/],
   ['free', /^Short videos unlock listening time/],
   ['lapsed', /^Your paid tier ended on/],
 ])('the %s tier is described', async (tier, description) => {
@@ -38,6 +39,47 @@ test.each([
 
   expect(screen.getByText(description)).toBeVisible();
 });
+
+test.each([
+  [true, 'Renews on Friday, January 31, 2031.'],
+  [false, 'Ends on Friday, January 31, 2031.'],
+])(
+  'with willRenew %s, the paid tier shows the billing date in the time zone of the port',
+  (willRenew, expectedText) => {
+    const { description } = getTierStatus({
+      tier: 'paid',
+      tierExpiresAt: '2031-02-04T00:00:00Z',
+      port: { timeZone: 'America/Los_Angeles' },
+      subscription: { paidThrough: '2031-02-01T00:00:00Z', willRenew },
+    });
+
+    expect(description).toContain(expectedText);
+  },
+);
+
+test('an account cached without its subscription shows no date', () => {
+  const me = { tier: 'paid', tierExpiresAt: '2031-02-04T00:00:00Z' };
+
+  expect(getTierStatus(me).description).toBe(
+    'Unlimited listening and downloads.',
+  );
+});
+
+test.each([
+  ['Dark', 'dark'],
+  ['Rose', 'light'],
+  ['System', 'unspecified'],
+])(
+  'the %s theme gives native views the %s colour scheme',
+  async (name, expectedColorScheme) => {
+    const { services } = await renderSettings();
+    await user.press(screen.getByRole('radio', { name: 'Light' }));
+
+    await user.press(screen.getByRole('radio', { name }));
+
+    expect(services.appearance.getColorScheme()).toBe(expectedColorScheme);
+  },
+);
 
 test('"Manage on web" is absent when the server hides purchase links', async () => {
   await renderWithoutPurchaseLinks('Settings');

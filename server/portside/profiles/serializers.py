@@ -6,6 +6,13 @@ from portside.notifications.models import MUTABLE_KINDS
 from portside.ports.serializers import PortSerializer
 
 
+class SubscriptionSerializer(Serializer):
+    """The billing state of the paid tier. paidThrough excludes the renewal grace."""
+
+    paid_through = serializers.DateTimeField()
+    will_renew = serializers.BooleanField()
+
+
 class UserSerializer(Serializer):
     """The signed-in user's own account."""
 
@@ -16,6 +23,7 @@ class UserSerializer(Serializer):
     tier = serializers.ChoiceField(Tier.choices, source="user.tier")
     tier_source = serializers.ChoiceField(["web"])
     tier_expires_at = serializers.DateTimeField(source="user.paid_tier_expires_at", allow_null=True)
+    subscription = SubscriptionSerializer(allow_null=True)
     port_id = IdField(source="user.port_id", allow_null=True)
     port = PortSerializer(source="user.port", allow_null=True)
     streak_days = serializers.IntegerField(source="streak.current_days")

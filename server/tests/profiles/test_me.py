@@ -6,6 +6,7 @@ from django.utils import timezone
 from portside.accounts.models import User
 from portside.plays.models import DailyTotal
 from portside.profiles.services import update_profile
+from tests.billing.helpers import create_payment
 from tests.factories import ArtistFactory, CrewMemberFactory, PortFactory, UserFactory
 from tests.helpers import create_api_client, get_error_code
 
@@ -18,6 +19,21 @@ def test_lapsed_user_is_free_and_keeps_the_expiry():
     me = get_me(UserFactory(paid_tier_expires_at="2020-01-01T00:00:00Z"))
 
     assert (me["tier"], me["tierExpiresAt"]) == ("free", "2020-01-01T00:00:00Z")
+
+
+def test_subscription_has_the_renewal_date_without_the_grace(set_time):
+    set_time("2027-01-01")
+    user = UserFactory()
+    create_payment(user, will_renew=True)
+
+    me = get_me(user)
+
+    assert me["subscription"] == {"paidThrough": "2027-02-01T00:00:00Z", "willRenew": True}
+    assert me["tierExpiresAt"] == "2027-02-04T00:00:00Z"
+
+
+def test_free_user_has_no_subscription():
+    assert get_me(UserFactory())["subscription"] is None
 
 
 def test_free_time_is_rounded_up_to_minutes():
