@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { selectCurrentTrack, useQueueStore } from '../../src/playback/stores';
 import { renderDetailScreen } from '../support/browse';
 import { waitUntilAudible } from '../support/playback';
-import { user } from '../support/renderApp';
+import { pressButton, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
 async function renderAlbum() {
@@ -47,4 +47,34 @@ test("the artist's name opens their profile", async () => {
   );
 
   expect(await screen.findByRole('heading', { name: 'About' })).toBeVisible();
+});
+
+test('only the current track has the "Now playing" mark', async () => {
+  await renderAlbum();
+
+  await user.press(await screen.findByText('Closer'));
+
+  expect(await screen.findAllByLabelText('Now playing')).toHaveLength(1);
+});
+
+test('the menu adds the whole album to the queue', async () => {
+  await renderAlbum();
+  await pressButton('Album options');
+
+  await pressButton('Add to queue');
+
+  await waitFor(() => expect(useQueueStore.getState().entries).toHaveLength(2));
+});
+
+test('the menu adds the whole album to a new playlist', async () => {
+  await renderAlbum();
+  await pressButton('Album options');
+  await pressButton('Add to playlist');
+  await pressButton('New playlist');
+
+  await user.paste(screen.getByLabelText('Playlist name'), 'Walks');
+  await pressButton('Create playlist');
+
+  await user.press(await screen.findByText('View'));
+  expect(await screen.findByText('Playlist · 2 tracks · 3 min')).toBeVisible();
 });

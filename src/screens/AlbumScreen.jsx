@@ -1,6 +1,7 @@
 import { useAlbum } from '../api/albums';
 import { AlbumFooter } from '../components/albums/AlbumFooter';
 import { AlbumHeader } from '../components/albums/AlbumHeader';
+import { AlbumMenuButton } from '../components/albums/AlbumMenuButton';
 import { DetailScreen } from '../components/nav/DetailScreen';
 import { ShareButton } from '../components/nav/ShareButton';
 import { CollectionSkeleton } from '../components/tracks/CollectionHeader';
@@ -29,10 +30,14 @@ export function AlbumScreen({ route }) {
       {...screenProps}
       actions={
         album && (
-          <ShareButton
-            path={`/albums/${album.id}`}
-            title={`${album.title} by ${album.artist.name}`}
-          />
+          <>
+            {' '}
+            <ShareButton
+              path={`/albums/${album.id}`}
+              title={`${album.title} by ${album.artist.name}`}
+            />
+            <AlbumMenuButton album={album} />
+          </>
         )
       }
     >

@@ -1,29 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import ListEnd from 'lucide-react-native/icons/list-end';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useDeletePlaylist } from '../../api/playlists';
-import { useTrackRestriction } from '../../hooks/useTrackRestriction';
 import { openOverlay } from '../../navigation/overlayStore';
-import { addTracksToQueue } from '../../playback/queueCommands';
-import { formatCount } from '../../utils/format';
-import { showSnackbar } from '../../utils/snackbar';
+import { useQueueOption } from '../tracks/useQueueOption';
 import { IconButton } from '../ui/IconButton';
 
 export function PlaylistMenuButton({ playlist }) {
   const navigation = useNavigation();
   const deletion = useDeletePlaylist();
-  const getRestriction = useTrackRestriction();
-  const playableTracks = playlist.tracks.filter(
-    track => !getRestriction(track),
-  );
-
-  function enqueuePlaylist() {
-    addTracksToQueue(playableTracks);
-    const countText = formatCount(playableTracks.length, 'track');
-    showSnackbar(`Added ${countText} to the queue.`);
-  }
+  const queueOption = useQueueOption(playlist.tracks);
 
   function confirmDeletion() {
     openOverlay('ConfirmDialog', {
@@ -39,11 +26,7 @@ export function PlaylistMenuButton({ playlist }) {
   }
 
   const options = [
-    playableTracks.length > 0 && {
-      icon: ListEnd,
-      title: 'Add to queue',
-      onPress: enqueuePlaylist,
-    },
+    queueOption,
     {
       icon: Pencil,
       title: 'Rename',

@@ -10,6 +10,7 @@ import { DownloadMark } from '../downloads/DownloadMark';
 import { Artwork } from '../ui/Artwork';
 import { IconButton } from '../ui/IconButton';
 import { ListItem } from '../ui/ListItem';
+import { NowPlayingMark } from './NowPlayingMark';
 
 /**
  * A track's row. A track that cannot be played now says why.
@@ -56,6 +57,7 @@ export function TrackListItem({
       trailing={
         trailing ?? (
           <>
+            {isCurrent && <NowPlayingMark />}
             <DownloadMark track={track} />
             <IconButton
               icon={restriction?.isLocked ? Lock : EllipsisVertical}
