@@ -117,3 +117,11 @@ test('an unknown artist is shown as unavailable', async () => {
 
   expect(await screen.findByText('No longer available')).toBeVisible();
 });
+
+test('an unavailable artist offers the way to Home', async () => {
+  await renderArtist({ id: '99999999' });
+
+  await user.press(await screen.findByRole('button', { name: 'Go to Home' }));
+
+  expect(await screen.findByText(/^Good /)).toBeVisible();
+});

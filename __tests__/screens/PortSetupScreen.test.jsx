@@ -34,3 +34,11 @@ test('an unknown city shows the empty state', async () => {
 
   expect(await screen.findByText('No city found')).toBeVisible();
 });
+
+test('a region that has the name of its country is named once', async () => {
+  await renderPortSetup();
+
+  await user.paste(screen.getByLabelText('City'), 'Le Port');
+
+  expect(await screen.findByText('Reunion')).toBeVisible();
+});

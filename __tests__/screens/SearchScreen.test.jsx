@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { SEATTLE_PORT_ID } from '../../dev/createFixtureClient';
 import { useDownloadStore } from '../../src/downloads/stores';
 import { selectCurrentTrack, useQueueStore } from '../../src/playback/stores';
+import { findPortId } from '../support/browse';
 import { waitUntilAudible } from '../support/playback';
 import { renderApp, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
@@ -68,6 +69,24 @@ test('the port filter keeps only local artists', async () => {
 
   expect(await findButton('Bollard Near, Artist')).toBeVisible();
   expect(screen.queryAllByText('Bollard Far')).toEqual([]);
+});
+
+test('the port filter also removes suggestions from other ports', async () => {
+  await fixtures.createArtist();
+  const portId = await findPortId('Klamath Falls');
+  await renderApp({ session: await fixtures.createListener({ portId }) });
+  await openSearchTab();
+  await screen.findAllByText('Nearby');
+
+  await user.press(screen.getByText(/ only$/));
+
+  expect(screen.queryAllByText('Nearby')).toEqual([]);
+});
+
+test('the kind filters wait for a search text', async () => {
+  await renderSearch();
+
+  expect(screen.queryByRole('button', { name: 'Albums' })).toBeNull();
 });
 
 test('an empty filtered search offers to search everything', async () => {

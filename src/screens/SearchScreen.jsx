@@ -36,7 +36,7 @@ export function SearchScreen() {
       return (
         <>
           <RecentSearches onSelect={setText} />
-          <ArtistSuggestions />
+          <ArtistSuggestions isPortOnly={filters.isPortOnly} />
         </>
       );
     }
@@ -62,7 +62,13 @@ export function SearchScreen() {
         onSubmitEditing={finishSearch}
         style={styles.field}
       />
-      {isOnline && <SearchFilters filters={filters} onChange={setFilters} />}
+      {isOnline && (
+        <SearchFilters
+          filters={filters}
+          hasSearchText={text !== ''}
+          onChange={setFilters}
+        />
+      )}
       {/* The key returns each new list to its top. */}
       <ScreenScrollView
         key={`${filters.kind}-${searchText === ''}`}

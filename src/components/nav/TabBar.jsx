@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { StyleSheet } from 'react-native';
-import { openTab } from '../../navigation/actions';
+import { handleTabPress } from '../../navigation/tabPress';
 import { BAR_MAX_FONT_SCALE, sizes } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -30,7 +30,7 @@ export function TabBar({ activeTabName }) {
             key={name}
             role="tab"
             aria-selected={isActive}
-            onPress={() => openTab(name)}
+            onPress={() => handleTabPress(name)}
             style={styles.tab}
           >
             <Icon source={icon} size={21} color={color} />

@@ -35,18 +35,22 @@ function ArtistCard({ artist, overline, width }) {
   );
 }
 
-function listSuggestions({ localArtists, touringArtists, nearbyPorts }) {
-  const createSuggestions = (artists, overline) =>
-    artists.map(artist => ({ artist, overline }));
+function createSuggestions(artists, overline) {
+  return artists.map(artist => ({ artist, overline }));
+}
+
+function listSuggestions({ home, isPortOnly }) {
+  const { localArtists, touringArtists, nearbyPorts } = home;
+  const localSuggestions = createSuggestions(localArtists, 'Local');
+  if (isPortOnly) {
+    return localSuggestions.slice(0, SUGGESTION_COUNT);
+  }
   const touringSuggestions = createSuggestions(
     touringArtists.slice(0, 2),
     'On tour',
   );
   return [
-    ...createSuggestions(localArtists, 'Local').slice(
-      0,
-      SUGGESTION_COUNT - touringSuggestions.length,
-    ),
+    ...localSuggestions.slice(0, SUGGESTION_COUNT - touringSuggestions.length),
     ...touringSuggestions,
     ...nearbyPorts.flatMap(({ artists }) =>
       createSuggestions(artists, 'Nearby'),
@@ -55,10 +59,10 @@ function listSuggestions({ localArtists, touringArtists, nearbyPorts }) {
 }
 
 /** Offers artists from the cached Home reply while the search field is empty. */
-export function ArtistSuggestions() {
+export function ArtistSuggestions({ isPortOnly }) {
   const home = useHome().data;
   const { width, fontScale } = useWindowDimensions();
-  const suggestions = home ? listSuggestions(home) : [];
+  const suggestions = home ? listSuggestions({ home, isPortOnly }) : [];
   const rowWidth = width - 2 * spacing.page;
   const cardWidth =
     fontScale >= SINGLE_COLUMN_FONT_SCALE
@@ -77,7 +81,7 @@ export function ArtistSuggestions() {
   return (
     <>
       <SectionHeader
-        title={`Around ${home.port.city}`}
+        title={`${isPortOnly ? 'From' : 'Around'} ${home.port.city}`}
         subtitle="Somewhere to start"
       />
       <View style={styles.grid}>

@@ -15,7 +15,8 @@ export const KIND_TITLES = {
 /** A null kind includes every kind. */
 export const NO_FILTERS = { isPortOnly: false, kind: null };
 
-export function SearchFilters({ filters, onChange }) {
+/** The kinds apply only to results, so they are offered only with hasSearchText. */
+export function SearchFilters({ filters, hasSearchText, onChange }) {
   const { port } = useMe();
   return (
     <Carousel style={styles.scroller} contentContainerStyle={styles.chips}>
@@ -28,17 +29,21 @@ export function SearchFilters({ filters, onChange }) {
       >
         {`${port.city} only`}
       </Chip>
-      {Object.entries(KIND_TITLES).map(([kind, title]) => (
-        <Chip
-          key={kind}
-          isSelected={filters.kind === kind}
-          onPress={() =>
-            onChange({ ...filters, kind: filters.kind === kind ? null : kind })
-          }
-        >
-          {title}
-        </Chip>
-      ))}
+      {hasSearchText &&
+        Object.entries(KIND_TITLES).map(([kind, title]) => (
+          <Chip
+            key={kind}
+            isSelected={filters.kind === kind}
+            onPress={() =>
+              onChange({
+                ...filters,
+                kind: filters.kind === kind ? null : kind,
+              })
+            }
+          >
+            {title}
+          </Chip>
+        ))}
     </Carousel>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { radii, typography } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -15,7 +15,12 @@ export function Chip({ children, icon, isSelected = false, label, ...props }) {
       accessibilityLabel={label}
       hitSlop={6}
       icon={
-        icon && (() => <Icon source={icon} size={15} color={contentColor} />)
+        icon &&
+        (() => (
+          <View style={styles.icon}>
+            <Icon source={icon} size={15} color={contentColor} />
+          </View>
+        ))
       }
       textStyle={[styles.text, { color: contentColor }]}
       style={[
@@ -34,5 +39,6 @@ export function Chip({ children, icon, isSelected = false, label, ...props }) {
 const styles = StyleSheet.create({
   chip: { borderRadius: radii.pill },
   unselected: { backgroundColor: 'transparent' },
+  icon: { marginLeft: 5, marginRight: -2 },
   text: { ...typography.label, marginVertical: 8 },
 });

@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { openTab } from '../../navigation/actions';
 import { EmptyState } from './EmptyState';
 
 /** Explains why a query has no data. subject completes "Couldn't load …". */
@@ -20,6 +21,8 @@ export function ErrorState({ query, subject }) {
         icon={EyeOff}
         title="No longer available"
         message={`It looks like ${subject} was removed or hidden.`}
+        actionText="Go to Home"
+        onAction={() => openTab('Home')}
       />
     );
   }

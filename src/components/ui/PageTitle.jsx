@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: 14,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScrollToTopOnTabPress } from '../../navigation/tabPress';
 import { spacing } from '../../theme/tokens';
 import { Button } from './Button';
 import { hasReadableData, QueryView } from './QueryView';
@@ -36,6 +38,10 @@ export function QueryList({
 }) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef(null);
+  useScrollToTopOnTabPress(() =>
+    listRef.current?.scrollToTop({ animated: true }),
+  );
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -45,6 +51,7 @@ export function QueryList({
 
   return (
     <FlashList
+      ref={listRef}
       data={hasReadableData(query) ? items : []}
       keyExtractor={item => item.id}
       refreshControl={refreshControl}
