@@ -1,5 +1,12 @@
 import { createUniqueEmail } from '../dev/createFixtureClient';
-import { expect, fixtures, openApp, test } from './support/test';
+import {
+  createDemoSession,
+  expect,
+  fixtures,
+  openApp,
+  pressButton,
+  test,
+} from './support/test';
 
 const HALIFAX_PORT_ID = '6324729';
 const PLAYBACK_RATE = 4;
@@ -28,7 +35,33 @@ test('a newcomer signs in with an emailed code, picks a city and sees its artist
   ).toBeInViewport();
 });
 
-test('My Money changes while a paid listener plays a track past 30 seconds', async ({
+test('My Money changes while the demo listener plays a track past 30 seconds', async ({
+  page,
+}) => {
+  await openApp(page, await createDemoSession('paid'));
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByLabel('Search music').fill('June Static');
+  await pressButton(page, 'June Static, Artist');
+  await pressButton(page, 'Play');
+  await pressButton(page, /^June Static gets/);
+  const payoutLine = page.getByLabel(/^June Static: \$/);
+  const getAmount = async () =>
+    Number(
+      (await payoutLine.getAttribute('aria-label')).match(/\$([\d.]+)/)[1],
+    );
+  const initialAmount = await getAmount();
+
+  await page.evaluate(
+    rate => window.preview.services.audioPlayer.setPlaybackRate(rate),
+    PLAYBACK_RATE,
+  );
+
+  await expect
+    .poll(getAmount, { timeout: 60 * 1000 })
+    .toBeGreaterThan(initialAmount);
+});
+
+test('My Money splits the pool by the seconds heard of each artist', async ({
   page,
 }) => {
   const portId = HALIFAX_PORT_ID;

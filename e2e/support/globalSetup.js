@@ -4,12 +4,29 @@ const { startTestServer } = require('../../dev/testServer');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..', '..');
 
+/** Closing a page resets its WebSocket, which Vite's proxy would log as an error. */
+function createPreviewLogger(vite) {
+  const logger = vite.createLogger('error');
+  return {
+    ...logger,
+    error(message, options) {
+      const isClosedPage =
+        message.includes('ws proxy') &&
+        ['ECONNRESET', 'EPIPE'].includes(options?.error?.code);
+      if (!isClosedPage) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 async function startPreview(serverUrl) {
   process.env.SERVER_URL = serverUrl;
   const vite = await import('vite');
   const config = {
     configFile: path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mjs'),
     logLevel: 'error',
+    customLogger: createPreviewLogger(vite),
     build: {
       outDir: path.join(ROOT_DIRECTORY, 'output/preview'),
       emptyOutDir: true,
