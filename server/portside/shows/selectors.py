@@ -2,7 +2,8 @@ from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from django.db import models
-from django.db.models import Exists, OuterRef, QuerySet, Subquery
+from django.db.models import F, FilteredRelation, Q, QuerySet
+from django.db.models.lookups import IsNull
 from django.utils import dateformat, timezone
 
 from portside.accounts.models import User
@@ -11,7 +12,7 @@ from portside.catalog.selectors import ARTIST_SUMMARY_FIELDS, prefix_fields
 from portside.common.errors import NotFoundError
 from portside.plays.models import PlayedArtist
 from portside.ports.models import Port
-from portside.shows.models import CHAT_DURATION_AFTER_START, HotVote, Rsvp, Show
+from portside.shows.models import CHAT_DURATION_AFTER_START, Show
 
 BOOST_DURATION_BEFORE_START = timedelta(days=30)
 HOTTEST_SHOW_WINDOW = timedelta(days=30)
@@ -124,8 +125,10 @@ def list_shows_in_scope(*, user: User, scope: str) -> QuerySet[Show]:
 def annotate_viewer_state(*, shows: QuerySet[Show], user: User) -> QuerySet[Show]:
     """Add rsvp_kind and has_hot_vote, which ShowSerializer reads."""
     return shows.annotate(
-        rsvp_kind=Subquery(Rsvp.objects.filter(show=OuterRef("pk"), user=user).values("kind")),
-        has_hot_vote=Exists(HotVote.objects.filter(show=OuterRef("pk"), user=user)),
+        viewer_rsvp=FilteredRelation("rsvps", condition=Q(rsvps__user=user.id)),
+        viewer_vote=FilteredRelation("votes", condition=Q(votes__user=user.id)),
+        rsvp_kind=F("viewer_rsvp__kind"),
+        has_hot_vote=IsNull(F("viewer_vote__id"), False),
     )
 
 

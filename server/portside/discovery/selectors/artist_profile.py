@@ -46,7 +46,8 @@ class ArtistProfile:
 
 def get_artist_profile(*, artist_id: int, viewer: User | None) -> ArtistProfile:
     """Without a viewer, crew and percentile are None and shows carry no viewer state."""
-    artist = list_visible_artists().select_related("home_port").filter(id=artist_id).first()
+    artists = list_visible_artists().select_related("home_port", "crew")
+    artist = artists.filter(id=artist_id).first()
     if artist is None:
         raise NotFoundError("This artist isn’t available.")
     tracks = list_visible_tracks().filter(artist=artist).only(*TRACK_SUMMARY_FIELDS)
@@ -54,7 +55,7 @@ def get_artist_profile(*, artist_id: int, viewer: User | None) -> ArtistProfile:
     shows = list_upcoming_shows().filter(artist=artist).only(*SHOW_SUMMARY_FIELDS)
     if viewer:
         shows = annotate_viewer_state(shows=shows, user=viewer)
-    crew = Crew.objects.filter(artist=artist).first()
+    crew: Crew | None = getattr(artist, "crew", None)
     return ArtistProfile(
         artist=artist,
         tracks=list(tracks.order_by("-album_id", "position", "id")[:TRACK_COUNT]),
