@@ -94,3 +94,19 @@ test('messages missed in airplane mode appear after reconnecting', async ({
 
   await expect(page.getByText(/^Message \d$/)).toHaveCount(2);
 });
+
+test('the newest message stays visible when the composer grows and the offline banner appears', async ({
+  page,
+}) => {
+  const show = await scene.createShow();
+  await scene.postNumberedMessages(show.chat, 25);
+  await openChat(page, show);
+  await sendMessage(page, 'Newest');
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+
+  await page.getByRole('textbox').fill('One more thing before the doors open');
+  await setAirplaneMode(page, true);
+
+  await expect(page.getByText(/You can't post offline/)).toBeVisible();
+  await expect(getBubble(page, 'Robin: Newest')).toBeInViewport({ ratio: 1 });
+});

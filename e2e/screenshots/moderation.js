@@ -39,6 +39,42 @@ test('report AI', async ({ page }) => {
   await captureScreen(page, 'report-ai-invalid');
 });
 
+test('report a name', async ({ page }) => {
+  await openApp(page, await createDemoSession('paid'));
+  await pressButton(page, 'Read: Port report');
+  await page.getByRole('tab', { name: 'Leaderboard' }).click();
+  await page
+    .getByRole('button', { name: /^No. 3,/ })
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'leaderboard-rows');
+
+  await pressButton(page, /^No. 3,/);
+  await captureScreen(page, 'leaderboard-menu');
+
+  await pressButton(page, 'Report name');
+  await captureScreen(page, 'report-name');
+});
+
+test('moderation of a name', async ({ page }) => {
+  const { user } = await fixtures.createListener({
+    displayName: 'Cheap Tickets Here',
+  });
+  await fixtures.callApi(await fixtures.createListener(), 'POST', '/reports', {
+    targetType: 'displayName',
+    targetId: user.id,
+    reason: 'Spam or advertising',
+  });
+  await page.route('**/moderation/queue*', async route => {
+    const { results } = await (await route.fetch()).json();
+    await route.fulfill({ json: { results: results.slice(-1), next: null } });
+  });
+  await openModeration(page);
+  await captureScreen(page, 'moderation-name');
+
+  await pressButton(page, 'Remove name');
+  await captureScreen(page, 'moderation-name-decision');
+});
+
 test('moderation', async ({ page }) => {
   await openModeration(page);
   await captureScreen(page, 'moderation-reports');

@@ -31,6 +31,11 @@ test('My Money', async ({ page }) => {
   await openMyMoney(page, await createDemoSession('paid'));
   await captureScreen(page, 'money');
 
+  await page
+    .getByRole('button', { name: /^June Static: / })
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'money-lines');
+
   await page.mouse.move(150, 400);
   await page.mouse.wheel(0, 5000);
   await expect(page.getByText("How it's split")).toBeInViewport();

@@ -1,4 +1,5 @@
 import { getInstantAfterHours } from '../../dev/createSceneFixtures';
+import { closeSheet, interceptRequests } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { openAppAtLink, scene, sendMessage } from '../support/scene';
 import {
@@ -7,6 +8,7 @@ import {
   fixtures,
   openApp,
   openLink,
+  pressButton,
   setAirplaneMode,
   test,
 } from '../support/test';
@@ -16,8 +18,8 @@ const REYKJAVIK_PORT_ID = '3413829';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
-async function openDemoShow(page, artistName) {
-  const session = await createDemoSession('paid');
+async function openDemoShow(page, artistName, loginName = 'paid') {
+  const session = await createDemoSession(loginName);
   const route = '/shows?scope=portAll';
   const { results } = await fixtures.callApi(session, 'GET', route);
   const show = results.find(({ artist }) => artist.name === artistName);
@@ -50,32 +52,59 @@ test('shows without data', async ({ page }) => {
   await openTab(page, 'Shows');
   await captureScreen(page, 'shows-empty');
 
-  await page.route('**/api/v1/shows?*', () => {});
+  await interceptRequests(page, '**/api/v1/shows?*');
   await openTab(page, 'On tour');
   await captureScreen(page, 'shows-loading', { isLoading: true });
 
-  await page.route('**/api/v1/shows/*', route =>
-    route.fulfill({ status: 503 }),
-  );
+  await openLink(page, 'shows/999999');
+  await captureScreen(page, 'show-removed');
+
+  await interceptRequests(page, '**/api/v1/shows/*');
   await openLink(page, 'shows/1');
+  await captureScreen(page, 'show-loading', { isLoading: true });
+
+  await interceptRequests(page, '**/api/v1/shows/*', 503);
+  await openLink(page, 'shows/2');
   await captureScreen(page, 'show-error');
+});
+
+test('shows after an error', async ({ page }) => {
+  await interceptRequests(page, '**/api/v1/shows?*', 503);
+  await openApp(page, await createDemoSession('paid'));
+  await openTab(page, 'Shows');
+  await captureScreen(page, 'shows-error');
 });
 
 test('show detail', async ({ page }) => {
   await openDemoShow(page, 'Salt Choir');
   await captureScreen(page, 'show-details');
 
+  await pressButton(page, 'More for this show');
+  await captureScreen(page, 'show-menu');
+  await closeSheet(page);
+
   await openTab(page, 'Comments');
   await captureScreen(page, 'show-comments');
 
   await openTab(page, 'Chat');
-  await sendMessage(page, 'Saving a spot by the stage.');
-  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  await expect(page.getByText('Please play Undertow!')).toBeAttached();
   await captureScreen(page, 'show-chat');
 
   await page.getByRole('textbox').fill('One more thing before the doors open');
   await setAirplaneMode(page, true);
   await captureScreen(page, 'show-chat-offline');
+});
+
+test('chat as the artist', async ({ page }) => {
+  await openDemoShow(page, 'Salt Choir', 'artist');
+  await openTab(page, 'Chat');
+  await captureScreen(page, 'show-chat-artist');
+
+  await pressButton(page, 'Ines: Please play Undertow!');
+  await captureScreen(page, 'message-menu');
+
+  await pressButton(page, 'Block Ines');
+  await captureScreen(page, 'message-block');
 });
 
 test('cancelled show', async ({ page }) => {
@@ -98,7 +127,10 @@ test('refused chat message', async ({ page }) => {
   });
   const show = await scene.createShow({ artist, portId: BERLIN_PORT_ID });
   const session = await fixtures.createListener();
-  await openAppAtLink(page, session, `shows/${show.id}?tab=chat`);
+  await openAppAtLink(page, session, `shows/${show.id}?tab=comments`);
+  await captureScreen(page, 'show-comments-empty');
+
+  await openTab(page, 'Chat');
   await page.getByRole('textbox').fill('Encore! '.repeat(251));
   await captureScreen(page, 'show-chat-too-long');
 

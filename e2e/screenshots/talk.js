@@ -1,3 +1,4 @@
+import { interceptRequests } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { openAppAtLink, scene, sendMessage } from '../support/scene';
 import {
@@ -7,9 +8,11 @@ import {
   openApp,
   openLink,
   pressButton,
+  setAirplaneMode,
   test,
 } from '../support/test';
 
+const LISBON_PORT_ID = '2267057';
 const MADRID_PORT_ID = '3117735';
 const OSLO_PORT_ID = '3143244';
 
@@ -46,6 +49,32 @@ test('talk loading', async ({ page }) => {
   await captureScreen(page, 'talk-loading', { isLoading: true });
 });
 
+test('talk after an error', async ({ page }) => {
+  await interceptRequests(page, '**/api/v1/talk/*', 503);
+  await openTalk(page, await createDemoSession('paid'));
+  await captureScreen(page, 'talk-error');
+});
+
+test('deleted post', async ({ page }) => {
+  const session = await fixtures.createListener({ portId: LISBON_PORT_ID });
+  const post = await scene.createPost(session);
+  await scene.postMessage(
+    await fixtures.createListener({ displayName: 'ليلى الحسيني' }),
+    { parentType: 'talk', parentId: post.id },
+    'Try the Boathouse.',
+  );
+  await openTalk(page, session);
+  await pressButton(page, `More for ${post.title}`);
+  await pressButton(page, 'Delete post');
+  await captureScreen(page, 'talk-delete');
+
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await openLink(page, `talk/${post.id}`);
+  await expect(page.getByText('This post was deleted.')).toBeVisible();
+  await captureScreen(page, 'talk-post-deleted');
+});
+
 test('compose', async ({ page }) => {
   const session = await fixtures.createListener({ portId: OSLO_PORT_ID });
   await openTalk(page, session);
@@ -61,6 +90,9 @@ test('compose', async ({ page }) => {
   await pressButton(page, 'Add tag musicians wanted');
   await pressButton(page, 'Add tag shows');
   await captureScreen(page, 'talk-compose');
+
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'talk-compose-offline');
 });
 
 test('long post and posting ban', async ({ page }) => {
@@ -98,13 +130,39 @@ test('crew', async ({ page }) => {
   await captureScreen(page, 'crew-thread');
 });
 
+test('crew as the artist', async ({ page }) => {
+  const session = await createDemoSession('artist');
+  await openAppAtLink(page, session, `crews/${session.user.artistId}`);
+  await captureScreen(page, 'crew-board-artist');
+
+  await interceptRequests(page, '**/api/v1/crews/*');
+  await openLink(page, 'crews/999999');
+  await captureScreen(page, 'crew-loading', { isLoading: true });
+});
+
 test('empty and locked crew', async ({ page }) => {
   const member = await fixtures.createListener();
-  const { artist } = await scene.createCrew({ member, name: 'Harbor Lights' });
+  const { artist } = await scene.createCrew({
+    member,
+    name: 'Harbor Lights',
+    portId: LISBON_PORT_ID,
+  });
   await openAppAtLink(page, member, `crews/${artist.id}`);
   await captureScreen(page, 'crew-board-empty');
 
   await fixtures.postFixture('crew-lapses', { artistId: artist.id });
   await expect(page.getByText('Join the Crew')).toBeVisible();
   await captureScreen(page, 'crew-locked');
+});
+
+test('inbox while loading and after an error', async ({ page }) => {
+  const session = await createDemoSession('paid');
+  await interceptRequests(page, '**/api/v1/notifications*');
+  await openAppAtLink(page, session, 'inbox');
+  await captureScreen(page, 'inbox-loading', { isLoading: true });
+
+  await interceptRequests(page, '**/api/v1/notifications*', 503);
+  await page.reload();
+  await pressButton(page, /^Inbox/);
+  await captureScreen(page, 'inbox-error');
 });
