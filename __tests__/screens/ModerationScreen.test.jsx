@@ -94,6 +94,14 @@ test('a dismissal restores an automatically hidden track', async () => {
   expect((await fetchTrack(session, target)).id).toBe(target.targetId);
 });
 
+test('checking an empty queue again says that nothing is new', async () => {
+  await renderModeration((await createReportedTrack(0)).target);
+
+  await pressButton('Check again');
+
+  expect(await screen.findByText('Nothing new.')).toBeOnTheScreen();
+});
+
 test('hiding a track needs a reason', async () => {
   await renderModeration((await createReportedTrack(1)).target);
 

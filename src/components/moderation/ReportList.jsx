@@ -1,5 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useModerationQueue } from '../../api/moderation';
+import { showSnackbar } from '../../utils/snackbar';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryList } from '../ui/QueryList';
 import { CardsSkeleton } from './CardsSkeleton';
@@ -17,6 +18,14 @@ function renderQueueItem({ item: { target, availableActions, ...reports } }) {
 
 export function ReportList() {
   const query = useModerationQueue();
+
+  async function refetchQueue() {
+    const { isSuccess, data } = await query.refetch();
+    if (isSuccess && data.length === 0) {
+      showSnackbar('Nothing new.');
+    }
+  }
+
   return (
     <QueryList
       query={query}
@@ -30,7 +39,7 @@ export function ReportList() {
           title="No open reports"
           message="New reports appear here, oldest first."
           actionText="Check again"
-          onAction={() => query.refetch()}
+          onAction={refetchQueue}
         />
       }
     />

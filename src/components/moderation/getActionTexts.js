@@ -24,46 +24,46 @@ export function getActionTexts(action, target) {
       label: 'Dismiss',
       outcome: 'Dismissed',
       effect: isHiddenTrack
-        ? 'The reports are closed, and everyone can play the track again.'
-        : `The reports are closed, and the ${noun} stays as it is.`,
+        ? 'This closes the reports and lets everyone play the track again.'
+        : `This closes the reports and leaves the ${noun} as it is.`,
     },
     hide: {
       label: `Hide ${noun}`,
       outcome: `${typeName} hidden`,
-      effect: `The ${noun} disappears for everyone until a moderator unhides it.`,
+      effect: `This hides the ${noun} from everyone until a moderator unhides it.`,
     },
     remove: {
       label: `Remove ${noun}`,
       outcome: `${typeName} removed`,
       effect:
         target?.type === 'displayName'
-          ? 'The name is erased, and they have to choose another.'
-          : `The ${noun} is erased for good. Replies to it stay.`,
+          ? 'This erases the name, and they have to choose another.'
+          : `This erases the ${noun} for good. Replies to it stay.`,
     },
     suspend: {
       label: 'Suspend artist',
       outcome: 'Artist suspended',
-      effect: `All music and shows by ${ownerName} are hidden. They keep what they earned, and their transfers wait.`,
+      effect: `This hides all music and shows by ${ownerName}. They keep what they earned, and their transfers wait.`,
     },
     ban: {
       label: 'Ban author',
       outcome: 'Author banned',
-      effect: `The ${noun} is erased, and ${ownerName} can't post until a moderator lifts the ban.`,
+      effect: `This erases the ${noun}, and ${ownerName} can't post until a moderator lifts the ban.`,
     },
     unhide: {
       label: `Unhide ${noun}`,
       outcome: `${typeName} unhidden`,
-      effect: `The ${noun} comes back for everyone.`,
+      effect: `This brings the ${noun} back for everyone.`,
     },
     reinstate: {
       label: 'Reinstate artist',
       outcome: 'Artist reinstated',
-      effect: `Music and shows by ${ownerName} come back, and transfers resume. Anything that a moderator hid stays hidden.`,
+      effect: `This brings back music and shows by ${ownerName}, and transfers resume. Anything that a moderator hid stays hidden.`,
     },
     unban: {
       label: 'Lift ban',
       outcome: 'Ban lifted',
-      effect: `${ownerName} can post again.`,
+      effect: `This lets ${ownerName} post again.`,
     },
   }[action];
 }
