@@ -126,3 +126,20 @@ test('a member starts a thread and replies in it', async () => {
   expect(await screen.findByRole('heading', { name: '1 reply' })).toBeVisible();
   expect(screen.getByText('Found it.')).toBeVisible();
 });
+
+test("the board's banner opens the artist's profile", async () => {
+  const { session, artist } = await createMemberCrew();
+  await renderLink(`crews/${artist.id}`, { session });
+
+  await pressButton(/^You're in the Crew: /);
+
+  expect(await screen.findByText('Certified human-made')).toBeVisible();
+});
+
+test('an artist sees the board as their own', async () => {
+  const { artist, artistSession } = await createMemberCrew();
+
+  await renderLink(`crews/${artist.id}`, { session: artistSession });
+
+  expect(await screen.findByText('Your Crew')).toBeVisible();
+});

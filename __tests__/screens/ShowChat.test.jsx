@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getInstantAfterHours } from '../../dev/createSceneFixtures';
 import { setConnected } from '../support/network';
-import { pressButton } from '../support/renderApp';
+import { pressButton, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
 import { renderLink, scene, sendMessage } from '../support/scene';
 
@@ -167,4 +167,61 @@ test('a message whose confirmation was lost appears once after a reconnection', 
 
   expect(await screen.findByText('Sent')).toBeVisible();
   expect(screen.getAllByText('Hello')).toHaveLength(1);
+});
+
+test('a listener who is going is not asked to RSVP for the opening notice', async () => {
+  await renderChat({ startsAt: getInstantAfterHours(8 * 24) });
+
+  await user.press(screen.getByRole('checkbox', { name: 'Going' }));
+
+  expect(
+    await screen.findByText("We'll tell you when the chat opens."),
+  ).toBeVisible();
+});
+
+test('the chat of a cancelled show does not invite an RSVP', async () => {
+  const show = await scene.createShow({
+    startsAt: getInstantAfterHours(8 * 24),
+  });
+  await scene.changeShow(show, { isCancelled: true });
+  const session = await fixtures.createListener();
+
+  await renderLink(`shows/${show.id}?tab=chat`, { session });
+
+  expect(await screen.findByText('No messages')).toBeVisible();
+});
+
+test('an own message shows its time', async () => {
+  await renderChat();
+
+  await sendMessage(INPUT_LABEL, 'Hello');
+
+  expect(await screen.findByText(/^\d+:\d\d [AP]M$/)).toBeVisible();
+});
+
+test('a pending message has no menu to open', async () => {
+  const { traffic } = await renderChat();
+  traffic.losesSends = true;
+
+  await sendMessage(INPUT_LABEL, 'Hello');
+
+  expect(screen.getByRole('button', { name: 'Robin: Hello' })).toBeDisabled();
+});
+
+test("an artist's profile can be reported from their message", async () => {
+  const { show } = await renderChat();
+  await scene.postMessage(
+    await scene.signInAsArtist(show.artist),
+    show.chat,
+    'Doors at 7.',
+  );
+  await pressButton(/Doors at 7/);
+  await pressButton('Report profile');
+  await user.press(
+    await screen.findByRole('radio', { name: 'Spam or a scam' }),
+  );
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText(/^Report sent/)).toBeOnTheScreen();
 });

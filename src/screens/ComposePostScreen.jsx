@@ -63,7 +63,7 @@ export function ComposePostScreen({ navigation }) {
           control={form.control}
           name="title"
           label="Title"
-          placeholder="Ask or share something"
+          placeholder="Ask or share"
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('body')}

@@ -26,7 +26,7 @@ export function CrewBoardScreen({ route }) {
               <EmptyState
                 icon={MessagesSquare}
                 title="No threads yet"
-                message={`Start one below. Only ${board.artist.name} and the Crew can read it.`}
+                message="Start one below. Only the Crew can read it."
               />
             }
           />

@@ -100,7 +100,7 @@ export function ShowScreen({ route, navigation }) {
 
   return (
     <DetailScreen
-      title={show && tab === 'chat' ? `${show.artist.name} show` : 'Show'}
+      title={show && tab === 'chat' ? show.artist.name : 'Show'}
       actions={show && <ShowActions show={show} />}
     >
       <QueryView query={query} subject="this show" skeleton={<ShowSkeleton />}>

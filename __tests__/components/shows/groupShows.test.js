@@ -8,7 +8,7 @@ test.each([
   ['2027-01-11T01:00:00Z', 'Today'],
   ['2027-01-11T07:59:00Z', 'Today'],
   ['2027-01-11T08:00:00Z', 'Next 7 days'],
-  ['2027-02-01T04:00:00Z', 'January 2027'],
+  ['2027-02-01T04:00:00Z', 'Later this month'],
   ['2027-02-01T08:00:00Z', 'February 2027'],
 ])('a Los Angeles show at %s is listed under %p', (startsAt, expectedTitle) => {
   const show = { id: '1', startsAt, timeZone: 'America/Los_Angeles' };

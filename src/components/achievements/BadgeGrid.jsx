@@ -1,22 +1,44 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { openOverlay } from '../../navigation/overlayStore';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { BadgeArtwork } from './BadgeArtwork';
 
 export const GRID_BADGE_SIZE = 86;
 
+function AwardCount({ count }) {
+  const { onSurface, background } = useColors();
+  return (
+    <View
+      style={[
+        styles.count,
+        { backgroundColor: onSurface, borderColor: background },
+      ]}
+    >
+      <Text variant="tabLabel" weight="bold" color="background" isTabular>
+        ×{count}
+      </Text>
+    </View>
+  );
+}
+
 function BadgeTile({ badge }) {
+  const width = useHasLargeText() ? '50%' : '33.3%';
   const awardCount = badge.awards.length;
   const repeats = awardCount > 1 ? ` ${awardCount} times` : '';
   return (
     <Touchable
       label={`${badge.name}, ${badge.isEarned ? `earned${repeats}` : 'locked'}`}
       onPress={() => openOverlay('BadgeDetails', { badge })}
-      style={styles.tile}
+      style={[styles.tile, { width }]}
     >
-      <BadgeArtwork badge={badge} size={GRID_BADGE_SIZE} />
+      <View>
+        <BadgeArtwork badge={badge} size={GRID_BADGE_SIZE} />
+        {awardCount > 1 && <AwardCount count={awardCount} />}
+      </View>
       <Text
         variant="caption"
         weight={badge.isEarned ? 'semibold' : 'medium'}
@@ -24,7 +46,6 @@ function BadgeTile({ badge }) {
         align="center"
       >
         {badge.name}
-        {awardCount > 1 && ` ×${awardCount}`}
       </Text>
     </Touchable>
   );
@@ -47,5 +68,14 @@ const styles = StyleSheet.create({
     rowGap: 20,
     paddingHorizontal: spacing.page - 6,
   },
-  tile: { width: '33.3%', alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+  count: {
+    position: 'absolute',
+    right: -4,
+    bottom: 0,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+  },
 });

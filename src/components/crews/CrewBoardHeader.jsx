@@ -1,14 +1,16 @@
 import { format } from 'date-fns/format';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useMe } from '../../api/me';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
-import { ThemeScope } from '../../theme/ThemeScope';
-import { radii, spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
+import { preventWrapping } from '../../utils/preventWrapping';
+import { ArtistBanner } from '../artists/ArtistBanner';
 import { TrackListItem } from '../tracks/TrackListItem';
-import { Artwork } from '../ui/Artwork';
-import { ArtworkBackdrop } from '../ui/ArtworkBackdrop';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Text } from '../ui/Text';
+
+function formatPublicDate(track) {
+  return preventWrapping(format(track.earlyCrewUntil, 'MMM d'));
+}
 
 function EarlyTracks({ artist, tracks }) {
   const sourceName = `${artist.name} Crew`;
@@ -20,7 +22,7 @@ function EarlyTracks({ artist, tracks }) {
         <TrackListItem
           key={track.id}
           track={track}
-          subtitle={`Out to everyone ${format(track.earlyCrewUntil, 'MMM d')}`}
+          subtitle={`Out to everyone ${formatPublicDate(track)}`}
           onPlay={() => playTrackList({ startTrack: track })}
         />
       ))}
@@ -31,21 +33,14 @@ function EarlyTracks({ artist, tracks }) {
 /** @param {{ board: import('../../api/crews').CrewBoard }} props */
 export function CrewBoardHeader({ board }) {
   const { artist, memberCount, earlyTracks } = board;
+  const isOwner = useMe().artistId === artist.id;
   return (
     <View>
-      <ThemeScope name="dark">
-        <View style={styles.identity}>
-          <ArtworkBackdrop artwork={artist.artwork} />
-          <Artwork artwork={artist.artwork} size={84} isRound />
-          <View style={styles.texts}>
-            <Text variant="overline">You're in the Crew</Text>
-            <Text role="heading" variant="headline" numberOfLines={3}>
-              {artist.name}
-            </Text>
-            <Text>{formatCount(memberCount, 'member')}</Text>
-          </View>
-        </View>
-      </ThemeScope>
+      <ArtistBanner
+        artist={artist}
+        overline={isOwner ? 'Your Crew' : "You're in the Crew"}
+        detail={formatCount(memberCount, 'member')}
+      />
       {earlyTracks.length > 0 && (
         <EarlyTracks artist={artist} tracks={earlyTracks} />
       )}
@@ -53,16 +48,3 @@ export function CrewBoardHeader({ board }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
-    marginHorizontal: spacing.page,
-    padding: 18,
-    borderRadius: radii.card,
-    overflow: 'hidden',
-  },
-  texts: { flex: 1 },
-});

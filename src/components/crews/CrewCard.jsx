@@ -4,18 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-function describeCrew({ crew, showPurchaseLinks }) {
+function describeCrew({ crew, isOwner, showPurchaseLinks }) {
   const benefits = 'Early tracks and the board';
   if (crew.isMember) {
-    return { title: "You're in the Crew", subtitle: benefits };
+    const title = isOwner ? 'Your Crew' : "You're in the Crew";
+    return { title, subtitle: benefits };
   }
   if (showPurchaseLinks && crew.webPriceLabel) {
-    const subtitle = `${benefits} · ${crew.webPriceLabel}`;
+    const subtitle = `${benefits} · ${preventWrapping(crew.webPriceLabel)}`;
     return { title: 'Join the Crew', subtitle };
   }
   return { title: 'The Crew', subtitle: `${benefits}, for members` };
@@ -23,8 +25,13 @@ function describeCrew({ crew, showPurchaseLinks }) {
 
 /** @param {{ crew: import('../../api/schema').components['schemas']['CrewCard'] }} props */
 export function CrewCard({ artist, crew, style }) {
-  const { showPurchaseLinks } = useMe();
-  const { title, subtitle } = describeCrew({ crew, showPurchaseLinks });
+  const { artistId, showPurchaseLinks } = useMe();
+  const isOwner = artistId === artist.id;
+  const { title, subtitle } = describeCrew({
+    crew,
+    isOwner,
+    showPurchaseLinks,
+  });
   const openBoard = () => openScreen('CrewBoard', { artistId: artist.id });
   const openWebPage = () =>
     openScreen('WebPage', {

@@ -30,10 +30,11 @@ function continuesGroup(message, previousMessage) {
 
 function Bubble({ message, color, textColor, style }) {
   const backgroundColor = useColors()[color];
-  const openMenu = () => hasContentMenu(message) && openMessageMenu(message);
+  const openMenu = () => openMessageMenu(message);
   return (
     <Pressable
       role="button"
+      disabled={!hasContentMenu(message)}
       aria-label={`${getAuthorName(message.author)}: ${message.body}`}
       accessibilityHint="Opens the options for this message"
       hitSlop={4}
@@ -53,11 +54,23 @@ function Bubble({ message, color, textColor, style }) {
   );
 }
 
-function OwnMessage({ message, isLast }) {
+/** Only an artist sees their own name, so that they see their badge too. */
+function OwnHeading({ message: { author, createdAt } }) {
+  const timeText = formatSentTime(createdAt);
+  return author.artist ? (
+    <AuthorLine author={author} timeText={timeText} />
+  ) : (
+    <Text variant="caption" color="onSurfaceVariant">
+      {timeText}
+    </Text>
+  );
+}
+
+function OwnMessage({ message, isContinuation, isLast }) {
   const isStored = Boolean(message.id);
   return (
     <View style={styles.ownColumn}>
-      {message.author.artist && <AuthorLine author={message.author} />}
+      {isStored && !isContinuation && <OwnHeading message={message} />}
       <Bubble
         message={message}
         color={isStored ? 'primary' : 'surfaceVariant'}
@@ -100,7 +113,11 @@ export function ChatBubble({ message, previousMessage, isLast }) {
   return (
     <View style={[styles.row, isContinuation && styles.continuation]}>
       {isOwnContent(message) ? (
-        <OwnMessage message={message} isLast={isLast} />
+        <OwnMessage
+          message={message}
+          isContinuation={isContinuation}
+          isLast={isLast}
+        />
       ) : (
         <OtherMessage message={message} isContinuation={isContinuation} />
       )}

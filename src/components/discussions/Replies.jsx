@@ -25,7 +25,7 @@ export function Replies({ post, discussion, openMenu }) {
       }
       empty={
         <Text color="onSurfaceVariant" style={styles.empty}>
-          No replies yet. Yours can be the first.
+          No replies yet.
         </Text>
       }
     />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
 import { formatCents, formatDuration } from '../../utils/format';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { Artwork } from '../ui/Artwork';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
@@ -39,8 +40,8 @@ function SplitExplanation({ ledger }) {
       </Text>
       <Text color="onSurfaceVariant">
         Each artist gets their share of your{' '}
-        {formatDuration(ledger.totalSeconds)} of listening. A play counts after
-        30 seconds, and nothing goes to a shared pool.
+        {preventWrapping(formatDuration(ledger.totalSeconds))} of listening. A
+        play counts after 30 seconds, and nothing goes to a shared pool.
       </Text>
       <Text color="onSurfaceVariant">
         {ledger.status === 'open'

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatCount } from '../../utils/format';
@@ -42,30 +43,43 @@ function describeChart(ledger, seriesCount) {
 function PoolChart({ ledger }) {
   const colors = useColors();
   const amount = formatPool(ledger);
-  return (
-    <DonutChart
-      segments={createChartSegments(ledger.lines, colors)}
-      label={describeChart(ledger, colors.chartSeries.length)}
+  // The ring does not grow with the text, so large captions lie outside it.
+  const hasInnerCaptions = !useHasLargeText();
+  const captionProps = { align: 'center', isFixedSize: hasInnerCaptions };
+  const title = (
+    <Text variant="overline" color="onSurfaceVariant" {...captionProps}>
+      {getPoolTitle(ledger)}
+    </Text>
+  );
+  const status = (
+    <Text
+      variant="caption"
+      color={ledger.status === 'open' ? 'onSurfaceVariant' : 'secondary'}
+      {...captionProps}
     >
-      <Text variant="overline" color="onSurfaceVariant" isFixedSize>
-        {getPoolTitle(ledger)}
-      </Text>
-      <Text
-        variant={
-          amount.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'pageTitle' : 'display'
-        }
-        isFixedSize
+      {formatStatus(ledger)}
+    </Text>
+  );
+  return (
+    <>
+      {!hasInnerCaptions && title}
+      <DonutChart
+        segments={createChartSegments(ledger.lines, colors)}
+        label={describeChart(ledger, colors.chartSeries.length)}
       >
-        {amount}
-      </Text>
-      <Text
-        variant="caption"
-        color={ledger.status === 'open' ? 'onSurfaceVariant' : 'secondary'}
-        isFixedSize
-      >
-        {formatStatus(ledger)}
-      </Text>
-    </DonutChart>
+        {hasInnerCaptions && title}
+        <Text
+          variant={
+            amount.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'pageTitle' : 'display'
+          }
+          isFixedSize
+        >
+          {amount}
+        </Text>
+        {hasInnerCaptions && status}
+      </DonutChart>
+      {!hasInnerCaptions && status}
+    </>
   );
 }
 

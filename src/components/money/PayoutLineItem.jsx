@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { openScreen } from '../../navigation/actions';
 import { sizes, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -11,6 +12,8 @@ import { formatShare } from './formatLedger';
 /** The bar has the colour of the artist's chart segment, and is full at largestShareRatio. */
 export function PayoutLineItem({ line, index, largestShareRatio }) {
   const colors = useColors();
+  // A bar beside large text would have another scale in every row.
+  const isStacked = useHasLargeText();
   const { artist, shareRatio } = line;
   const amount = formatCents(line.amountCents);
   const duration = formatDuration(line.seconds);
@@ -30,24 +33,28 @@ export function PayoutLineItem({ line, index, largestShareRatio }) {
         pressed && { backgroundColor: colors.surfaceVariant },
       ]}
     >
-      <Artwork artwork={artist.artwork} size={44} isRound />
+      {!isStacked && <Artwork artwork={artist.artwork} size={44} isRound />}
       <View style={styles.content}>
         <View style={styles.titles}>
-          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={isStacked ? 4 : 2}
+            style={styles.name}
+          >
             {artist.name}
           </Text>
           <Text variant="rowTitle" weight="semibold" isTabular>
             {amount}
           </Text>
         </View>
-        <View style={styles.details}>
-          <View style={styles.barTrack}>
+        <View style={!isStacked && styles.details}>
+          <View style={!isStacked && styles.barTrack}>
             <View style={[styles.bar, barStyle]} />
           </View>
           <Text
             variant="caption"
             color="onSurfaceVariant"
-            align="right"
+            align={isStacked ? 'left' : 'right'}
             isTabular
             style={styles.share}
           >

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatCents } from '../../utils/format';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -18,8 +19,13 @@ function formatRevenue({ revenueCents, adRevenueMicros }) {
 }
 
 function Figure({ title, amount, color }) {
+  const isRow = useHasLargeText();
   return (
-    <View accessible aria-label={`${title}: ${amount}`} style={styles.figure}>
+    <View
+      accessible
+      aria-label={`${title}: ${amount}`}
+      style={isRow ? styles.row : styles.figure}
+    >
       <Text variant="caption" color="onSurfaceVariant">
         {title}
       </Text>
@@ -57,4 +63,12 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   figure: { flexGrow: 1, alignItems: 'center', gap: 1 },
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 8,
+  },
 });

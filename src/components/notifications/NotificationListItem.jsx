@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { openLinkPath } from '../../navigation/links';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -8,6 +9,7 @@ import { NotificationIcon } from './NotificationIcon';
 
 export function NotificationListItem({ notification }) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { title, body, linkPath, createdAt, readAt } = notification;
   // A notification that links to the inbox has no other screen for its text.
   const isLink = linkPath !== 'inbox';
@@ -24,22 +26,28 @@ export function NotificationListItem({ notification }) {
     >
       <NotificationIcon notification={notification} />
       <View style={styles.texts}>
-        <Text variant="rowTitle" weight={readAt ? 'medium' : 'semibold'}>
-          {title}
-        </Text>
+        <View style={!hasLargeText && styles.heading}>
+          <Text
+            variant="rowTitle"
+            weight={readAt ? 'medium' : 'semibold'}
+            style={!hasLargeText && styles.title}
+          >
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color={readAt ? 'onSurfaceVariant' : 'primary'}
+            style={styles.age}
+          >
+            {formatAge(createdAt)}
+          </Text>
+        </View>
         {Boolean(body) && (
           <Text color="onSurfaceVariant" numberOfLines={isLink ? 2 : undefined}>
             {body}
           </Text>
         )}
       </View>
-      <Text
-        variant="caption"
-        color={readAt ? 'onSurfaceVariant' : 'primary'}
-        style={styles.age}
-      >
-        {formatAge(createdAt)}
-      </Text>
     </Pressable>
   );
 }
@@ -60,5 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   texts: { flex: 1, minHeight: 42, justifyContent: 'center', gap: 1 },
+  heading: { flexDirection: 'row', gap: 10 },
+  title: { flex: 1 },
   age: { marginTop: 2 },
 });

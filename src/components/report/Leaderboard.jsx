@@ -1,24 +1,16 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
 import { openScreen } from '../../navigation/actions';
-import { openOverlay } from '../../navigation/overlayStore';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
-import { createAuthorOptions } from '../moderation/createContentOptions';
-import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { ProgressBar } from '../ui/ProgressBar';
-import { RowNumber } from '../ui/RowNumber';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
-
-function formatMinutes(seconds) {
-  return `${formatNumber(Math.ceil(seconds / 60))} min`;
-}
+import { formatMinutes, LeaderboardRow } from './LeaderboardRow';
 
 function ViewerRankCard({ report }) {
   const { isOnLeaderboards } = useMe();
@@ -65,56 +57,6 @@ function ViewerRankCard({ report }) {
   );
 }
 
-function LeaderboardRow({ entry, maxSeconds, isViewer }) {
-  const name = entry.displayName || 'Listener';
-  const title = isViewer ? `${name} (you)` : name;
-  const minutes = formatMinutes(entry.seconds);
-  const color = isViewer ? 'primary' : 'onSurface';
-  const openOptions = () =>
-    openOverlay('OptionSheet', {
-      title: name,
-      options: createAuthorOptions({
-        id: entry.userId,
-        displayName: entry.displayName,
-      }),
-    });
-
-  return (
-    <Pressable
-      role={isViewer ? undefined : 'button'}
-      onPress={isViewer ? undefined : openOptions}
-      aria-label={`No. ${entry.rank}, ${title}, ${minutes}`}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && !isViewer && styles.pressed,
-      ]}
-    >
-      <RowNumber value={entry.rank} color={color} />
-      <Avatar name={name} size={40} />
-      <View style={styles.rowBody}>
-        <View style={styles.rowTexts}>
-          <Text
-            variant="rowTitle"
-            color={color}
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {title}
-          </Text>
-          <Text variant="label" color={color} isTabular>
-            {minutes}
-          </Text>
-        </View>
-        <ProgressBar
-          progress={entry.seconds / maxSeconds}
-          color={isViewer ? 'primary' : 'outline'}
-          style={styles.bar}
-        />
-      </View>
-    </Pressable>
-  );
-}
-
 export function Leaderboard({ report }) {
   const { leaderboard, viewerEntry, nextWeekStart } = report;
   return (
@@ -155,16 +97,4 @@ const styles = StyleSheet.create({
     marginTop: 14,
     marginHorizontal: spacing.page,
   },
-  row: {
-    minHeight: sizes.bar,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: spacing.page,
-    paddingVertical: 6,
-  },
-  pressed: { opacity: 0.6 },
-  rowBody: { flex: 1, gap: 6 },
-  rowTexts: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  bar: { height: 4 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
 import { Card } from '../ui/Card';
@@ -7,8 +8,9 @@ import { Text } from '../ui/Text';
 const SECONDS_PER_HOUR = 3600;
 
 function Total({ value, singular, plural }) {
+  const isRow = useHasLargeText();
   return (
-    <View accessible style={styles.total}>
+    <View accessible style={isRow ? styles.row : styles.total}>
       <Text variant="headline" weight="regular" isTabular>
         {formatNumber(value)}
       </Text>
@@ -52,4 +54,11 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   total: { flexGrow: 1, alignItems: 'center' },
+  row: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { spacing } from '../../theme/tokens';
-import { Artwork } from '../ui/Artwork';
+import { ArtworkHeading } from '../artists/ArtworkHeading';
 import { ArtworkBackdrop } from '../ui/ArtworkBackdrop';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -23,20 +23,19 @@ export function HottestShowCard({ show, hasCity }) {
           onPress={() => openScreen('Show', { showId: show.id })}
           style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
         >
-          <Artwork artwork={artwork} size={84} />
-          <View style={styles.texts}>
+          <ArtworkHeading artwork={artwork} size={84}>
             <Text variant="overline">{OVERLINE}</Text>
             <Text variant="sectionTitle" numberOfLines={2}>
               {name}
             </Text>
-            <Text numberOfLines={3}>
-              {formatVenueTime(show, 'date')} ·{' '}
+            <Text>{formatVenueTime(show, 'date')}</Text>
+            <Text numberOfLines={2}>
               {hasCity ? show.port.city : show.venueName}
             </Text>
-          </View>
+          </ArtworkHeading>
         </Pressable>
         <View style={styles.footer}>
-          <Text style={styles.texts}>{formatAttendance(show)}</Text>
+          <Text style={styles.attendance}>{formatAttendance(show)}</Text>
           <ThemeScope name="light">
             <HotVoteButton show={show} variant="surface" />
           </ThemeScope>
@@ -53,15 +52,9 @@ const styles = StyleSheet.create({
     padding: 0,
     overflow: 'hidden',
   },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
-    padding: 18,
-    paddingBottom: 10,
-  },
+  summary: { padding: 18, paddingBottom: 10 },
   pressed: { opacity: 0.7 },
-  texts: { flex: 1, gap: 1 },
+  attendance: { flex: 1 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

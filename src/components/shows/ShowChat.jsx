@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet, View } from 'react-native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Discussion } from '../discussions/Discussion';
@@ -11,20 +12,29 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { formatVenueDateTime } from './formatShow';
 
-const EMPTY_STATES = {
-  upcoming: {
+function getEmptyTexts({ chatState, cancelledAt, rsvpKind }) {
+  if (chatState === 'closed') {
+    return {
+      title: 'A quiet one',
+      message: 'Nobody wrote in this chat while it was open.',
+    };
+  }
+  if (cancelledAt) {
+    return { title: 'No messages', message: 'This show was cancelled.' };
+  }
+  if (chatState === 'open') {
+    return {
+      title: 'The chat is open',
+      message: "Say hello to everyone who's going.",
+    };
+  }
+  return {
     title: 'Not open yet',
-    message: "RSVP and we'll tell you when the chat opens.",
-  },
-  open: {
-    title: 'The chat is open',
-    message: "Say hello to everyone who's going.",
-  },
-  closed: {
-    title: 'A quiet one',
-    message: 'Nobody wrote in this chat while it was open.',
-  },
-};
+    message: rsvpKind
+      ? "We'll tell you when the chat opens."
+      : "RSVP and we'll tell you when the chat opens.",
+  };
+}
 
 function ReadOnlyNotice({ show }) {
   return show.chatState === 'upcoming' ? (
@@ -56,18 +66,17 @@ function ClosingTime({ show }) {
 
 export function ShowChat({ show }) {
   const isOpen = show.chatState === 'open';
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <>
-      {isOpen && <ClosingTime show={show} />}
+      {isOpen && !isKeyboardVisible && <ClosingTime show={show} />}
       <Discussion
         discussion={{ parentType: 'showChat', parentId: show.id }}
         layout="chat"
         subject="the chat"
         placeholder="Message the show"
         readOnlyNotice={!isOpen && <ReadOnlyNotice show={show} />}
-        empty={
-          <EmptyState icon={MessagesSquare} {...EMPTY_STATES[show.chatState]} />
-        }
+        empty={<EmptyState icon={MessagesSquare} {...getEmptyTexts(show)} />}
       />
     </>
   );

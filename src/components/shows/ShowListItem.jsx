@@ -1,13 +1,17 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { DateTile } from './DateTile';
-import { describeShow, formatVenueTime, RSVP_LABELS } from './formatShow';
+import {
+  describeShow,
+  formatVenueDateTime,
+  formatVenueTime,
+  RSVP_LABELS,
+} from './formatShow';
 import { HotVoteButton } from './HotVoteButton';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 function formatStatus(show) {
   if (show.cancelledAt) {
@@ -30,11 +34,11 @@ export function ShowListItem({ show, hasCity, isArtistHidden }) {
   const Container = isArtistHidden ? Card : View;
   const { venueName, port } = show;
   const venue = hasCity ? `${venueName}, ${port.city}` : venueName;
-  const weekday = formatVenueTime(show, 'weekday');
-  const time = `${weekday} ${formatVenueTime(show, 'time')}`.replace(
-    /\s/g,
-    NO_BREAK_SPACE,
-  );
+  // DateTile has a fixed size, so large text states the date instead.
+  const hasDateTile = !useHasLargeText();
+  const time = hasDateTile
+    ? `${formatVenueTime(show, 'weekday')} ${formatVenueTime(show, 'time')}`
+    : formatVenueDateTime(show);
   const status = formatStatus(show);
 
   return (
@@ -45,16 +49,18 @@ export function ShowListItem({ show, hasCity, isArtistHidden }) {
         onPress={() => openScreen('Show', { showId: show.id })}
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}
       >
-        <DateTile
-          show={show}
-          color={isArtistHidden ? 'background' : 'surface'}
-        />
+        {hasDateTile && (
+          <DateTile
+            show={show}
+            color={isArtistHidden ? 'background' : 'surface'}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="rowTitle" weight="semibold" numberOfLines={2}>
             {isArtistHidden ? venueName : show.artist.name}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
-            {isArtistHidden ? port.city : venue} · {time}
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={4}>
+            {time} · {isArtistHidden ? port.city : venue}
           </Text>
           {status !== '' && (
             <Text

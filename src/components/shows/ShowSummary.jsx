@@ -5,10 +5,11 @@ import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAttendance } from '../../api/attendance';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
+import { ArtworkHeading } from '../artists/ArtworkHeading';
 import { Notice } from '../discussions/Notice';
-import { Artwork } from '../ui/Artwork';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -84,6 +85,7 @@ function AttendanceButtons({ show: savedShow }) {
 /** The top of Show Detail: who, when and where, any change, and the RSVP. */
 export function ShowSummary({ show, onLayout }) {
   const { artist } = show;
+  const isNameWide = useHasLargeText() || artist.name.length > LONG_NAME_LENGTH;
   return (
     <View onLayout={onLayout} style={styles.summary}>
       <Pressable
@@ -91,17 +93,14 @@ export function ShowSummary({ show, onLayout }) {
         aria-label={describeShow(show)}
         accessibilityHint="Opens the artist's profile"
         onPress={() => openScreen('Artist', { artistId: artist.id })}
-        style={({ pressed }) => [styles.identity, pressed && styles.pressed]}
+        style={({ pressed }) => pressed && styles.pressed}
       >
-        <Artwork artwork={artist.artwork} size={76} />
-        <View style={styles.texts}>
+        <ArtworkHeading artwork={artist.artwork} size={76}>
           <Text variant="overline" color="primary">
             {formatVenueTime(show, 'date')} · {formatVenueTime(show, 'time')}
           </Text>
           <Text
-            variant={
-              artist.name.length > LONG_NAME_LENGTH ? 'headline' : 'pageTitle'
-            }
+            variant={isNameWide ? 'headline' : 'pageTitle'}
             weight="regular"
             numberOfLines={3}
           >
@@ -113,12 +112,12 @@ export function ShowSummary({ show, onLayout }) {
               variant="caption"
               color="onSurfaceVariant"
               numberOfLines={2}
-              style={styles.texts}
+              style={styles.venueName}
             >
               {show.venueName}, {show.port.city}
             </Text>
           </View>
-        </View>
+        </ArtworkHeading>
       </Pressable>
       <StatusNotice show={show} />
       <AttendanceButtons show={show} />
@@ -128,9 +127,8 @@ export function ShowSummary({ show, onLayout }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 14, paddingHorizontal: spacing.page, paddingBottom: 14 },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   pressed: { opacity: 0.7 },
-  texts: { flex: 1 },
+  venueName: { flex: 1 },
   venue: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   rsvpButton: { flexGrow: 1, gap: 6, paddingHorizontal: 12 },

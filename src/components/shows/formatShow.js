@@ -1,4 +1,5 @@
 import { formatNumber } from '../../utils/format';
+import { preventWrapping } from '../../utils/preventWrapping';
 
 export const RSVP_LABELS = { going: 'Going', interested: 'Interested' };
 
@@ -64,8 +65,12 @@ export function formatVenueDateTime(show, instant) {
 }
 
 export function formatAttendance({ goingCount, interestedCount }) {
-  const goingText = `${formatNumber(goingCount)} going`;
-  return `${goingText} · ${formatNumber(interestedCount)} interested`;
+  return [
+    `${formatNumber(goingCount)} going`,
+    `${formatNumber(interestedCount)} interested`,
+  ]
+    .map(preventWrapping)
+    .join(' · ');
 }
 
 /** Returns the accessible name of a row or card that opens show. */

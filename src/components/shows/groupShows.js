@@ -12,9 +12,12 @@ function getGroupTitle(show, now) {
   if (remainingMs < 0) {
     return 'Yesterday';
   }
-  return remainingMs < WEEK_MS
-    ? 'Next 7 days'
-    : formatVenueTime(show, 'monthAndYear');
+  if (remainingMs < WEEK_MS) {
+    return 'Next 7 days';
+  }
+  const month = formatVenueTime(show, 'monthAndYear');
+  const isCurrentMonth = month === formatVenueTime(show, 'monthAndYear', now);
+  return isCurrentMonth ? 'Later this month' : month;
 }
 
 /** Returns ShowList rows, with a title before each period. shows is soonest first. */
