@@ -10,8 +10,14 @@ def enable_database(transactional_db):
 
 
 @pytest.fixture
-def server(tmp_path):
+def data_directory(tmp_path):
+    """A DATA_DIRECTORY whose database is the test's."""
     (tmp_path / "portside.sqlite3").symlink_to(connection.settings_dict["NAME"])
-    process = ServerProcess(data_directory=tmp_path)
+    return tmp_path
+
+
+@pytest.fixture
+def server(data_directory):
+    process = ServerProcess(data_directory=data_directory)
     yield process
     process.close()

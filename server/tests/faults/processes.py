@@ -14,6 +14,7 @@ from tests.factories import DeviceSessionFactory
 
 # What the TLS proxy in front of a production server adds.
 PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "config"]
 
 
 def create_environment(*, data_directory, redis_url=None):
@@ -80,3 +81,40 @@ class ServerProcess:
         self.kill()
         self.client.close()
         self.listener.close()
+
+
+class WorkerProcess:
+    """A Celery worker whose broker is the Redis at redis_socket_path."""
+
+    def __init__(self, *, data_directory, redis_socket_path):
+        self.log_path = data_directory / "worker.log"
+        self.environment = create_environment(
+            data_directory=data_directory, redis_url=f"unix://{redis_socket_path}"
+        ) | {"CELERY_BROKER_URL": f"redis+socket://{redis_socket_path}", "TMPDIR": data_directory}
+        self.process = None
+
+    def start(self, **environment):
+        with self.log_path.open("a") as log:
+            self.process = subprocess.Popen(
+                [*CELERY_COMMAND, "worker", "--concurrency", "1", "--without-mingle"],
+                cwd=settings.SERVER_DIRECTORY,
+                env=self.environment | environment,
+                start_new_session=True,
+                stdout=log,
+                stderr=log,
+            )
+
+    def queue_task(self, task):
+        subprocess.run(
+            [*CELERY_COMMAND, "call", task.name],
+            cwd=settings.SERVER_DIRECTORY,
+            env=self.environment,
+            capture_output=True,
+            check=True,
+        )
+
+    def kill(self):
+        """Send SIGKILL to the worker and to its pool and ffmpeg processes."""
+        if self.process and self.process.returncode is None:
+            os.killpg(self.process.pid, signal.SIGKILL)
+            self.process.wait()
