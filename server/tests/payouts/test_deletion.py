@@ -1,3 +1,4 @@
+import pytest
 from django.utils import timezone
 
 from portside.billing.models import Payment
@@ -128,15 +129,75 @@ def test_deleted_artist_gets_a_final_transfer_after_their_last_month(track_a, se
     assert Transfer.objects.get().amount_cents == 7
 
 
-def test_payout_details_are_erased_once_the_final_transfer_is_paid(track_a, set_time):
+@pytest.fixture
+def deleted_artist(track_a, set_time):
+    """An artist who was deleted on 15 January, and whose January transfer is pending."""
     create_paying_listener(track_a)
     create_payout_details(track_a.artist)
     anonymise_listener(user=track_a.artist.user)
     set_time("2027-02-04")
     close_ledgers()
+    return track_a.artist
+
+
+@pytest.fixture
+def paid_deleted_artist(deleted_artist):
+    mark_transfer_paid(transfer=Transfer.objects.get())
+    return deleted_artist
+
+
+def test_payout_details_are_kept_while_a_transfer_is_pending(deleted_artist, set_time):
+    set_time("2027-04-04")
+
+    close_ledgers()
+
     assert PayoutDetails.objects.exists()
 
-    mark_transfer_paid(transfer=Transfer.objects.get())
+
+def test_payout_details_are_kept_while_a_late_play_can_arrive(paid_deleted_artist, set_time):
+    set_time("2027-03-04")
+
+    close_ledgers()
+
+    assert PayoutDetails.objects.exists()
+
+
+def test_payout_details_are_erased_when_no_money_can_follow(paid_deleted_artist, set_time):
+    set_time("2027-04-04")
+
+    close_ledgers()
+
+    assert not PayoutDetails.objects.exists()
+
+
+def test_payout_details_are_kept_for_a_play_in_an_open_month(
+    paid_deleted_artist, user, track_a, set_time
+):
+    set_time("2027-04-04")
+    create_play(user, track_a, 60)
+
+    close_ledgers()
+
+    assert PayoutDetails.objects.exists()
+
+
+def test_payout_details_are_kept_while_a_carry_can_reach_the_artist(paid_deleted_artist, set_time):
+    create_payment(Payment.objects.get().user)
+    set_time("2027-04-04")
+
+    close_ledgers()
+
+    assert PayoutDetails.objects.exists()
+
+
+def test_a_carry_keeps_no_payout_details_once_its_listener_plays_again(
+    paid_deleted_artist, track_b, set_time
+):
+    listener = Payment.objects.get().user
+    create_payment(listener)
+    set_time("2027-04-04")
+    create_play(listener, track_b, 60)
+
     close_ledgers()
 
     assert not PayoutDetails.objects.exists()
