@@ -1,17 +1,46 @@
 import json
+import uuid
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from tempfile import NamedTemporaryFile
-from typing import Any
+from typing import Any, NamedTuple
 
 from django.core.exceptions import ValidationError
 from django.core.files import File
+from django.core.files.storage import default_storage
 
+from portside.ads.models import SponsorAd
 from portside.uploads.ffmpeg import AudioError, read_input
 
 MAX_VIDEO_BYTES = 100 * 1024 * 1024
 MAX_DURATION_SECONDS = 120
 PROBE_TIMEOUT_SECONDS = 10
 UNSUPPORTED_MESSAGE = "Upload an MP4 file with H.264 video, which every phone can play."
+
+
+class StagedVideo(NamedTuple):
+    """A probed and stored upload, or the error that refused it."""
+
+    storage_path: str = ""
+    duration_sec: int = 0
+    error: ValidationError | None = None
+
+
+@contextmanager
+def stage_video(*, video: File[Any]) -> Iterator[StagedVideo]:
+    """Probe and store video. Delete the file afterwards unless a SponsorAd refers to it."""
+    try:
+        duration_sec = read_video_duration(video=video)
+    except ValidationError as error:
+        yield StagedVideo(error=error)
+        return
+    storage_path = default_storage.save(f"ads/{uuid.uuid4().hex}.mp4", video)
+    try:
+        yield StagedVideo(storage_path, duration_sec)
+    finally:
+        if not SponsorAd.objects.filter(video=storage_path).exists():
+            default_storage.delete(storage_path)
 
 
 def read_video_duration(*, video: File[Any]) -> int:

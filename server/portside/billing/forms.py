@@ -3,21 +3,17 @@
 from typing import Any
 
 from django import forms
-from django.core.validators import MaxValueValidator, MinValueValidator
 
+from portside.billing.fields import DollarField
 from portside.billing.models import Payment, Refund
 from portside.billing.selectors import find_payment, find_refund
 from portside.billing.services import validate_refund_amount
-from portside.billing.validators import MAX_AMOUNT_CENTS, validate_event_time
+from portside.billing.validators import validate_event_time
 from portside.common.errors import convert_to_validation_error
-
-AMOUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(MAX_AMOUNT_CENTS)]
 
 
 class PaymentForm(forms.ModelForm[Payment]):
-    amount_cents = forms.IntegerField(
-        validators=AMOUNT_VALIDATORS, help_text="Net of tax. $15.99 is 1599."
-    )
+    amount = DollarField(help_text="In US dollars, net of tax, such as 15.99.")
     month_count = forms.IntegerField(
         label="Months paid for",
         initial=1,
@@ -28,7 +24,7 @@ class PaymentForm(forms.ModelForm[Payment]):
 
     class Meta:
         model = Payment
-        fields = ["user", "crew_artist", "reference", "amount_cents", "received_at"]
+        fields = ["user", "crew_artist", "reference", "received_at"]
         help_texts = {
             "crew_artist": "Leave empty for the paid tier.",
             "reference": "The bank's or provider's ID of this payment.",
@@ -46,11 +42,11 @@ class PaymentForm(forms.ModelForm[Payment]):
 
 
 class RefundForm(forms.ModelForm[Refund]):
-    amount_cents = forms.IntegerField(validators=AMOUNT_VALIDATORS, help_text="$8.00 is 800.")
+    amount = DollarField(help_text="In US dollars, such as 8.00.")
 
     class Meta:
         model = Refund
-        fields = ["payment", "reference", "amount_cents"]
+        fields = ["payment", "reference", "amount"]
 
     def clean_reference(self) -> str:
         reference: str = self.cleaned_data["reference"]
@@ -58,8 +54,8 @@ class RefundForm(forms.ModelForm[Refund]):
             raise forms.ValidationError("This refund is already recorded.")
         return reference
 
-    def clean_amount_cents(self) -> int:
-        amount_cents: int = self.cleaned_data["amount_cents"]
+    def clean_amount(self) -> int:
+        amount_cents: int = self.cleaned_data["amount"]
         if payment := self.cleaned_data.get("payment"):
             with convert_to_validation_error():
                 validate_refund_amount(payment=payment, amount_cents=amount_cents)

@@ -3,9 +3,12 @@ from typing import Any
 from django.contrib import admin, messages
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
+from django.urls import reverse
 from django.utils import timezone
+from django.utils.html import format_html
 from django.utils.http import content_disposition_header
 
+from portside.catalog.models import ArtistStatus
 from portside.common.admin_columns import AMOUNT_COLUMN, create_cents_column
 from portside.common.admin_filters import create_null_filter
 from portside.common.admin_mixins import ProcessActionsMixin, ReadOnlyMixin
@@ -24,9 +27,11 @@ from portside.payouts.models import (
     TransferStatus,
 )
 from portside.payouts.payout_details import save_payout_details
+from portside.staff.alerts import Alert
+from portside.staff.money import ReadOnlyMoneyMixin
 
 
-class LineInline(ReadOnlyMixin, admin.TabularInline[Any, MonthlyLedger]):
+class LineInline(ReadOnlyMoneyMixin, admin.TabularInline[Any, MonthlyLedger]):
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return super().get_queryset(request).select_related("artist")
 
@@ -40,7 +45,7 @@ class CrewFeeLineInline(LineInline):
 
 
 @admin.register(MonthlyLedger)
-class MonthlyLedgerAdmin(ReadOnlyMixin, admin.ModelAdmin[MonthlyLedger]):
+class MonthlyLedgerAdmin(ReadOnlyMoneyMixin, admin.ModelAdmin[MonthlyLedger]):
     inlines = [PayoutLineInline, CrewFeeLineInline]
     list_display = [
         "month",
@@ -57,7 +62,7 @@ class MonthlyLedgerAdmin(ReadOnlyMixin, admin.ModelAdmin[MonthlyLedger]):
 
 
 @admin.register(Statement)
-class StatementAdmin(ReadOnlyMixin, admin.ModelAdmin[Statement]):
+class StatementAdmin(ReadOnlyMoneyMixin, admin.ModelAdmin[Statement]):
     list_display = [
         "month",
         "artist",
@@ -78,9 +83,8 @@ class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfe
         "artist",
         AMOUNT_COLUMN,
         "status",
-        "artist__status",
+        "describe_next_step",
         "created_at",
-        "exported_at",
     ]
     list_filter = [
         "status",
@@ -94,9 +98,12 @@ class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfe
             set_label="Saved",
         ),
     ]
-    list_select_related = ["artist"]
+    list_select_related = ["artist__payout_details"]
     search_fields = ["=id", "artist__name"]
     search_help_text = "Transfer reference or artist name."
+
+    def get_fields(self, request: HttpRequest, obj: Transfer | None = None) -> Any:
+        return [*self.list_display, "exported_at", "settled_at"]
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Transfer], search_term: str
@@ -104,16 +111,56 @@ class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfe
         search_term = search_term.strip().removeprefix(TRANSFER_REFERENCE_PREFIX)
         return super().get_search_results(request, queryset, search_term)
 
+    def list_alerts(self) -> list[Alert]:
+        pending = Transfer.objects.filter(status=TransferStatus.PENDING)
+        pending_filter = {"status__exact": TransferStatus.PENDING.value}
+        return [
+            Alert(
+                "Transfers without payout details",
+                pending_filter | {"artist_payout_details": "null"},
+                pending.filter(artist__payout_details=None).count(),
+            ),
+            Alert(
+                "Transfers not yet exported",
+                pending_filter | {"exported_at": "null", "artist_payout_details": "set"},
+                pending.filter(exported_at=None).exclude(artist__payout_details=None).count(),
+            ),
+            Alert(
+                "Transfers to confirm with the bank",
+                pending_filter | {"exported_at": "set"},
+                pending.exclude(exported_at=None).count(),
+            ),
+        ]
+
+    @admin.display(description="Next step")
+    def describe_next_step(self, transfer: Transfer) -> str:
+        artist = transfer.artist
+        if transfer.status != TransferStatus.PENDING:
+            return self.get_empty_value_display()
+        if transfer.exported_at:
+            return "Mark as paid or failed"
+        if artist.status == ArtistStatus.SUSPENDED:
+            return "Waits for the artist’s reinstatement"
+        if not hasattr(artist, "payout_details"):
+            url = reverse("admin:payouts_payoutdetails_add", query={"artist": artist.id})
+            return format_html('<a href="{}">Add payout details</a>', url)
+        if artist.payout_details.needs_review:
+            url = reverse("admin:payouts_payoutdetails_change", args=[artist.id])
+            return format_html('<a href="{}">Review payout details</a>', url)
+        return "Export for the bank"
+
     @admin.action(description="Export for the bank (CSV)", permissions=["process"])
-    def export_bank_csv(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> HttpResponse:
+    def export_bank_csv(
+        self, request: HttpRequest, queryset: QuerySet[Transfer]
+    ) -> HttpResponse | None:
         """Skip exported transfers, which the bank would pay a second time."""
-        return create_bank_csv_response(queryset=queryset.filter(exported_at=None))
+        return self.create_bank_csv_response(request, queryset.filter(exported_at=None))
 
     @admin.action(description="Export again, to replace a lost file", permissions=["process"])
     def export_bank_csv_again(
         self, request: HttpRequest, queryset: QuerySet[Transfer]
-    ) -> HttpResponse:
-        return create_bank_csv_response(queryset=queryset.exclude(exported_at=None))
+    ) -> HttpResponse | None:
+        return self.create_bank_csv_response(request, queryset.exclude(exported_at=None))
 
     @admin.action(description="Mark as paid", permissions=["process"])
     def mark_paid(self, request: HttpRequest, queryset: QuerySet[Transfer]) -> None:
@@ -145,14 +192,20 @@ class TransferAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[Transfe
                 failed_count += 1
         self.message_user(request, f"Marked {failed_count} as failed and restored the balances.")
 
-
-def create_bank_csv_response(*, queryset: QuerySet[Transfer]) -> HttpResponse:
-    filename = f"portside-transfers-{timezone.now():%Y-%m-%d}.csv"
-    return HttpResponse(
-        transfers.export_transfers(transfers=queryset),
-        content_type="text/csv; charset=utf-8",
-        headers={"Content-Disposition": content_disposition_header(True, filename)},
-    )
+    def create_bank_csv_response(
+        self, request: HttpRequest, queryset: QuerySet[Transfer]
+    ) -> HttpResponse | None:
+        """Return None, which shows the list again, instead of a file with no rows."""
+        if not transfers.filter_sendable_transfers(transfers=queryset).exists():
+            message = "Nothing to export. The “Next step” column shows what each transfer needs."
+            self.message_user(request, message, messages.WARNING)
+            return None
+        filename = f"portside-transfers-{timezone.now():%Y-%m-%d}.csv"
+        return HttpResponse(
+            transfers.export_transfers(transfers=queryset),
+            content_type="text/csv; charset=utf-8",
+            headers={"Content-Disposition": content_disposition_header(True, filename)},
+        )
 
 
 @admin.register(PayoutDetails)
@@ -166,6 +219,12 @@ class PayoutDetailsAdmin(admin.ModelAdmin[PayoutDetails]):
 
     def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
         return ["artist"] if obj else []
+
+    def list_alerts(self) -> list[Alert]:
+        row_count = PayoutDetails.objects.filter(needs_review=True).count()
+        return [
+            Alert("Payout details that a bank refused", {"needs_review__exact": "1"}, row_count)
+        ]
 
     def save_model(self, request: HttpRequest, obj: PayoutDetails, form: Any, change: bool) -> None:
         save_payout_details(
@@ -187,8 +246,15 @@ class DueRefundAdmin(ReadOnlyMixin, ProcessActionsMixin, admin.ModelAdmin[DueRef
     ]
     search_fields = ["=ledger__user__id"]
 
+    def get_fields(self, request: HttpRequest, obj: DueRefund | None = None) -> Any:
+        return self.list_display
+
     def get_queryset(self, request: HttpRequest) -> QuerySet[DueRefund]:
         return super().get_queryset(request).prefetch_related("ledger__user__payments")
+
+    def list_alerts(self) -> list[Alert]:
+        row_count = DueRefund.objects.filter(refunded_at=None).count()
+        return [Alert("Refunds due to deleted listeners", {"refunded_at": "null"}, row_count)]
 
     @admin.display(description="Amount")
     def format_due_amount(self, due_refund: DueRefund) -> str:

@@ -52,15 +52,17 @@ def create_due_transfers() -> None:
                 unpaid_statements.filter(artist=artist_id).update(transfer=transfer)
 
 
-def export_transfers(*, transfers: QuerySet[Transfer]) -> str:
-    """Return the bank CSV of those transfers that can be sent, and mark them as exported.
+def filter_sendable_transfers(*, transfers: QuerySet[Transfer]) -> QuerySet[Transfer]:
+    """A transfer waits while its artist is suspended or has no usable payout details."""
+    return transfers.filter(
+        status=TransferStatus.PENDING, artist__payout_details__needs_review=False
+    ).exclude(artist__status=ArtistStatus.SUSPENDED)
 
-    A transfer waits while its artist is suspended or has no usable payout details.
-    """
-    sendable = (
-        transfers.filter(status=TransferStatus.PENDING, artist__payout_details__needs_review=False)
-        .exclude(artist__status=ArtistStatus.SUSPENDED)
-        .select_related("artist__payout_details")
+
+def export_transfers(*, transfers: QuerySet[Transfer]) -> str:
+    """Return the bank CSV of those transfers that can be sent, and mark them as exported."""
+    sendable = filter_sendable_transfers(transfers=transfers).select_related(
+        "artist__payout_details"
     )
     exported = list(sendable.order_by("id"))
     output = StringIO()

@@ -47,16 +47,3 @@ class DatePickerField(forms.DateField):
 
 class PictureField(forms.FileField):
     widget = forms.FileInput({"accept": IMAGE_TYPES})
-
-
-class DollarField(forms.DecimalField):
-    """Accepts "4", "$4.50" and "4,50", and cleans to cents."""
-
-    widget = forms.TextInput({"inputmode": "decimal"})
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_digits=8, decimal_places=2, **kwargs)
-
-    def clean(self, value: Any) -> Any:
-        text = (value or "").replace("$", "").replace(",", ".").strip()
-        return int(super().clean(text) * 100)

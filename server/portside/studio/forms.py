@@ -2,12 +2,12 @@
 
 from django import forms
 
+from portside.billing.fields import DollarField
 from portside.catalog.models import BIO_MAX_LENGTH, NAME_MAX_LENGTH
 from portside.ports.models import Port
 from portside.shows.local_time import Occurrence
 from portside.studio.fields import (
     DatePickerField,
-    DollarField,
     PictureField,
     PortField,
     keep_unchanged_port,

@@ -11,7 +11,7 @@ def payment_form(user):
     return {
         "user": user.id,
         "reference": " bank-1 ",
-        "amount_cents": 4797,
+        "amount": "47.97",
         "month_count": 3,
         "received_at_0": "2027-01-14",
         "received_at_1": "00:00",
@@ -25,6 +25,12 @@ def test_recording_a_payment_gives_the_paid_tier(staff_client, user, payment_for
     assert User.objects.get(id=user.id).paid_tier_expires_at == parse_time("2027-04-14")
 
 
+def test_a_payment_is_typed_in_dollars(staff_client, payment_form):
+    staff_client.post("/admin/billing/payment/add/", payment_form)
+
+    assert Payment.objects.get().amount_cents == 4797
+
+
 def test_recording_a_payment_twice_shows_an_error(staff_client, payment_form):
     staff_client.post("/admin/billing/payment/add/", payment_form)
 
@@ -35,7 +41,7 @@ def test_recording_a_payment_twice_shows_an_error(staff_client, payment_form):
 
 
 def test_recording_a_full_refund_ends_the_paid_tier(staff_client, user):
-    form = {"payment": create_payment(user).id, "reference": "refund-1", "amount_cents": 1599}
+    form = {"payment": create_payment(user).id, "reference": "refund-1", "amount": "15.99"}
 
     staff_client.post("/admin/billing/refund/add/", form)
 
@@ -43,7 +49,7 @@ def test_recording_a_full_refund_ends_the_paid_tier(staff_client, user):
 
 
 def test_refund_above_the_payment_shows_an_error(staff_client, user):
-    form = {"payment": create_payment(user).id, "reference": "refund-1", "amount_cents": 1600}
+    form = {"payment": create_payment(user).id, "reference": "refund-1", "amount": "16"}
 
     response = staff_client.post("/admin/billing/refund/add/", form)
 

@@ -28,6 +28,12 @@ def test_ledger_page_shows_its_lines(staff_client):
     assert "Artist A" in staff_client.get(f"/admin/payouts/monthlyledger/{ledger.id}/change/").text
 
 
+def test_ledger_page_shows_dollars(staff_client):
+    ledger = MonthlyLedger.objects.get(lines__isnull=False)
+
+    assert "$11.19" in staff_client.get(f"/admin/payouts/monthlyledger/{ledger.id}/change/").text
+
+
 @pytest.mark.parametrize("action", ["change", "delete"])
 def test_ledger_is_immutable_for_a_superuser(staff_client, action):
     path = f"/admin/payouts/monthlyledger/{MonthlyLedger.objects.first().id}/{action}/"
@@ -50,6 +56,22 @@ def test_a_second_export_omits_an_exported_transfer(staff_client):
     response = run_action(staff_client, Transfer, "export_bank_csv")
 
     assert "Ana Reyes" not in response.text
+
+
+def test_an_export_with_no_rows_shows_a_warning_instead_of_a_file(staff_client):
+    PayoutDetails.objects.all().delete()
+
+    response = run_action(staff_client, Transfer, "export_bank_csv")
+
+    assert "Nothing to export" in staff_client.get(response.url).text
+
+
+def test_a_transfer_without_payout_details_links_to_their_form(staff_client, track_a):
+    PayoutDetails.objects.all().delete()
+
+    response = staff_client.get("/admin/payouts/transfer/")
+
+    assert f"/admin/payouts/payoutdetails/add/?artist={track_a.artist_id}" in response.text
 
 
 @pytest.mark.parametrize(("choice", "expected_count"), [("null", 1), ("set", 0)])
