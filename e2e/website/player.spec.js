@@ -116,6 +116,82 @@ test('playback goes on from an album to the library and back', async ({
   await expect(getPlayer(page).getByLabel('Pause')).toBeVisible();
 });
 
+test('after a visit to the account, the player waits paused at its position', async ({
+  page,
+}) => {
+  await openAlbum(page, { durationSec: 600 });
+  await clickButton(page, 'Play Noon');
+  await clickButton(page, 'Pause');
+  await page.getByLabel('Position').fill('95');
+
+  await clickLink(page, 'Account');
+  await expect(page.getByText('Signed-in devices')).toBeVisible();
+  await clickLink(page, 'Library');
+
+  await expect(getPlayer(page)).toContainText(/Noon.*1:35/s);
+  await expect(getPlayer(page).getByLabel('Play')).toBeVisible();
+});
+
+test('a restored queue goes on to its next track', async ({ page }) => {
+  await openAlbum(page, { durationSec: 600 });
+  await clickButton(page, 'Play Noon');
+  await page.goto('/library');
+
+  await clickButton(page, 'Next');
+
+  await expect(getPlayer(page)).toContainText('Dusk');
+});
+
+test('a track that resumes on a new page stays one play', async ({ page }) => {
+  const { session } = await openAlbum(page, { durationSec: 600 });
+  await clickButton(page, 'Play Dawn');
+  await waitForPosition(page, 8);
+  await page.goto('/library');
+  const restoredSec = Number(await page.getByLabel('Position').inputValue());
+
+  await clickButton(getPlayer(page), 'Play');
+  await waitForPosition(page, restoredSec + 4);
+  await clickButton(page, 'Pause');
+
+  await expect
+    .poll(async () =>
+      (
+        await listPlayedSeconds(session)
+      ).map(seconds => seconds > restoredSec + 1),
+    )
+    .toEqual([true]);
+});
+
+test('another account in the same tab gets no queue', async ({ page }) => {
+  await openAlbum(page);
+  await clickButton(page, 'Play Dawn');
+  await clickLink(page, 'Account');
+  await clickButton(page, 'Sign out');
+  await expect(page.getByText('You’re signed out.')).toBeVisible();
+
+  await openSignedInPage(page, await fixtures.createListener(), '/library');
+
+  await expect(page.getByText('No liked tracks yet')).toBeVisible();
+  await expect(getPlayer(page)).toBeHidden();
+});
+
+test('a press on Play before the scripts have loaded is not lost', async ({
+  page,
+}) => {
+  await openAlbum(page);
+  const scriptRoute = new Promise(resolve => {
+    page.route('**/player/player.js', resolve);
+  });
+  await page.reload({ waitUntil: 'commit' });
+  const route = await scriptRoute;
+  await page.evaluate(() => import('/static/website/js/library/earlyPress.js'));
+
+  await clickButton(page, 'Play Noon');
+  await route.continue();
+
+  await expect(getPlayer(page)).toContainText('Noon');
+});
+
 test('an expired stream URL is replaced', async ({ page }) => {
   await openAlbum(page);
   await page.route(

@@ -2,6 +2,7 @@
 import { openAdGate } from '../player/adGate.js';
 import { refreshFreeTime } from '../player/freeTime.js';
 import { skipUnavailableTrack, startPlayer } from '../player/player.js';
+import { replayEarlyPress } from './earlyPress.js';
 import { refreshPage, startNavigation } from './navigation.js';
 import {
   createPlaylist,
@@ -75,6 +76,7 @@ startNavigation();
 startSearch();
 startDragReordering();
 startPlayer();
+replayEarlyPress();
 connectSocket({
   channels: ['library', 'account', 'catalog'],
   onFrame: handleFrame,

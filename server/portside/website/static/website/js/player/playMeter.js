@@ -14,6 +14,15 @@ let activePlay = null;
 let heardSec = 0;
 let lastPositionSec = 0;
 
+export function getMeterState() {
+  return { activePlay, heardSec };
+}
+
+/** Continues the play of an earlier page, so that leaving and returning is one play. */
+export function restoreMeterState(state) {
+  ({ activePlay, heardSec } = state);
+}
+
 /** Moves the position without crediting anything. */
 export function setMeterPosition(positionSec) {
   lastPositionSec = positionSec;

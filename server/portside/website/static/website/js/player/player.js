@@ -16,7 +16,14 @@ import {
   renderTrack,
 } from './playerView.js';
 import { uploadPlays } from './playLog.js';
-import { finishPlay, meterPosition, setMeterPosition } from './playMeter.js';
+import {
+  finishPlay,
+  getMeterState,
+  meterPosition,
+  restoreMeterState,
+  setMeterPosition,
+} from './playMeter.js';
+import { loadPlayerState, savePlayerState } from './savedState.js';
 
 // Later than this, Previous restarts the track.
 const RESTART_THRESHOLD_SEC = 3;
@@ -170,6 +177,21 @@ function handleTimeUpdate() {
   }
 }
 
+function saveState() {
+  savePlayerState({ queue, queueIndex, positionSec, meter: getMeterState() });
+}
+
+/** Restores paused, because browsers block audio that starts without a gesture. */
+function restoreState() {
+  const state = loadPlayerState();
+  if (state?.queue.length) {
+    queue = state.queue;
+    selectTrack(state.queueIndex);
+    seekTo(state.positionSec);
+    restoreMeterState(state.meter);
+  }
+}
+
 function addAudioListeners() {
   audio.addEventListener('timeupdate', handleTimeUpdate);
   audio.addEventListener('seeking', () => setMeterPosition(audio.currentTime));
@@ -215,7 +237,11 @@ export function startPlayer() {
   });
   window.addEventListener('online', uploadPlays);
   window.addEventListener('pagehide', uploadPlays);
+  window.addEventListener('pagehide', saveState);
+  // A phone's browser discards a background tab without a pagehide event.
+  document.addEventListener('visibilitychange', saveState);
   paintRangeInput(document.querySelector('#player-volume'));
   renderFreeTime();
   uploadPlays();
+  restoreState();
 }
