@@ -36,7 +36,7 @@ export async function uploadFiles(page, files) {
 export async function publishRelease(page) {
   await page.getByLabel(/I certify/).check();
   await clickButton(page, 'Publish');
-  await expect(page.getByText(/is published/)).toBeVisible();
+  await expect(page.getByText(/is (published|scheduled)/)).toBeVisible();
 }
 
 export async function submitShow(page, { venueName, city, daysAhead }) {

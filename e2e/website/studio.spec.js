@@ -6,7 +6,7 @@ import {
   uploadFiles,
 } from '../support/studio';
 import { expect, fixtures, openApp, test } from '../support/test';
-import { clickButton } from '../support/website';
+import { clickButton, clickLink } from '../support/website';
 
 const HALIFAX_PORT_ID = '6324729';
 
@@ -69,4 +69,63 @@ test('a listed show appears as touring in its port', async ({ page }) => {
 
   await expect(page.getByText('Coming through town')).toBeVisible();
   await expect(page.getByText('The Carleton')).toBeVisible();
+});
+
+/** Types a bio without saving it, and returns the types of the dialogs that open afterwards. */
+async function editBio(page) {
+  await createArtistProfile(page, await fixtures.createListener(), {
+    name: 'Tin Whistle',
+    city: 'Cork',
+  });
+  await clickLink(page, 'Profile');
+  await page.getByLabel('Bio').pressSequentially('Two fiddles');
+  const dialogTypes = [];
+  page.on('dialog', dialog => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+  return dialogTypes;
+}
+
+test('leaving a form with unsaved edits asks first', async ({ page }) => {
+  const dialogTypes = await editBio(page);
+
+  await clickLink(page, 'Music');
+
+  await expect(page.getByText('No music yet')).toBeVisible();
+  expect(dialogTypes).toEqual(['beforeunload']);
+});
+
+test('saving a form asks nothing', async ({ page }) => {
+  const dialogTypes = await editBio(page);
+
+  await clickButton(page, 'Save profile');
+
+  await expect(page.getByText('Profile saved.')).toBeVisible();
+  expect(dialogTypes).toEqual([]);
+});
+
+test('a file chosen before the scripts have loaded is uploaded', async ({
+  page,
+}) => {
+  await createArtistProfile(page, await fixtures.createListener(), {
+    name: 'Tin Whistle',
+    city: 'Cork',
+  });
+  const scriptRoute = new Promise(resolve => {
+    page.route('**/uploader.js', resolve);
+  });
+  await clickButton(page, 'New release');
+  const route = await scriptRoute;
+  const file = createAudioFile({
+    name: '1.ogg',
+    title: 'Early',
+    album: 'Early',
+    durationSec: 1,
+  });
+
+  await page.getByLabel(/Drop audio files/).setInputFiles(file);
+  await route.continue();
+
+  await expect(page.getByRole('heading', { name: 'Publish' })).toBeVisible();
 });

@@ -82,7 +82,10 @@ class ShowForm(forms.Form):
         help_text="Optional. Paste coordinates or a map link. Empty means the city centre.",
     )
     ticket_url = forms.CharField(
-        label="Ticket link", required=False, widget=forms.TextInput({"inputmode": "url"})
+        label="Ticket link",
+        required=False,
+        help_text="Optional.",
+        widget=forms.TextInput({"inputmode": "url"}),
     )
     description = forms.CharField(
         label="Details", required=False, widget=forms.Textarea({"rows": 4})

@@ -58,3 +58,13 @@ def test_an_invalid_bank_code_is_refused_beside_its_field(studio_client):
     response = studio_client.post("/studio/earnings/payout-details", values)
 
     assert list(response.context["form"].errors) == ["bank_code"]
+
+
+def test_a_pending_transfer_without_payout_details_asks_for_them(listener, artist):
+    response = create_browser_client(artist.user).get("/studio/earnings")
+
+    assert "without a bank account" in response.text
+
+
+def test_a_new_artist_is_not_warned_about_payout_details(studio_client):
+    assert "without a bank account" not in studio_client.get("/studio/earnings").text

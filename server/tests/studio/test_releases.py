@@ -1,7 +1,8 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
+from django.utils import timezone
 
 from portside.catalog.selectors import list_visible_tracks
 from tests.factories import AlbumFactory, CrewFactory, TrackFactory
@@ -115,6 +116,24 @@ def test_a_release_can_be_taken_down(studio_client, album, album_path):
     studio_client.post(f"{album_path}/status", {"action": "takeDown"})
 
     assert list(list_visible_tracks()) == []
+
+
+def test_publishing_for_a_later_day_says_scheduled(studio_client, album, album_path):
+    TrackFactory(artist=album.artist, album=album, status="draft", release_at=None)
+    form = PUBLICATION | {"publish-release_date": timezone.localdate() + timedelta(days=30)}
+
+    response = studio_client.post(album_path, form, follow=True)
+
+    assert "“Harbour Songs” is scheduled." in response.text
+
+
+def test_taking_a_track_down_is_confirmed(studio_client, album):
+    track = TrackFactory(artist=album.artist, album=album, title="Dawn")
+    path = f"/studio/tracks/{track.id}/status"
+
+    response = studio_client.post(path, {"action": "takeDown"}, follow=True)
+
+    assert "“Dawn” is taken down." in response.text
 
 
 def test_a_published_release_cannot_be_deleted(studio_client, album, album_path):

@@ -2,6 +2,7 @@ from django.contrib import messages
 from django.core.paginator import Paginator
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect, render
+from django.utils import timezone
 from django.views.decorators.http import require_POST, require_safe
 
 from portside.catalog.models import Album, Artist
@@ -63,7 +64,9 @@ def edit_album(request: HttpRequest, artist: Artist, album_id: int) -> HttpRespo
     if details_form.is_valid() and publish_form.is_valid():
         with add_refusal_to_form(publish_form):
             publish_drafts(album=album, form=publish_form)
-            messages.success(request, f"“{album.title}” is published.")
+            is_scheduled = album.tracks.filter(release_at__gt=timezone.now()).exists()
+            outcome = "scheduled" if is_scheduled else "published"
+            messages.success(request, f"“{album.title}” is {outcome}.")
             return redirect("studio:album", album.id)
 
     context = get_album_context(album=album) | {

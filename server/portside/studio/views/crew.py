@@ -24,7 +24,8 @@ def edit_crew(request: HttpRequest, artist: Artist) -> HttpResponse:
     if form.is_valid():
         with add_refusal_to_form(form):
             enable_crew(artist=artist, price_cents=form.cleaned_data["price"])
-            messages.success(request, "Your Crew is open.")
+            was_open = crew is not None and crew.is_enabled
+            messages.success(request, "Price saved." if was_open else "Your Crew is open.")
             return redirect("studio:crew")
     context = {
         "artist": artist,

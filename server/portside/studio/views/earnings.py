@@ -10,7 +10,7 @@ from django.views.decorators.http import require_safe
 from portside.catalog.models import Artist
 from portside.common.months import get_month_start
 from portside.payouts import artist_selectors
-from portside.payouts.models import ArtistEstimate
+from portside.payouts.models import ArtistEstimate, TransferStatus
 from portside.payouts.services import save_payout_details
 from portside.studio.access import require_artist
 from portside.studio.forms import PayoutDetailsForm
@@ -23,15 +23,19 @@ RECENT_ROW_COUNT = 12
 @require_safe
 @require_artist
 def show_earnings(request: HttpRequest, artist: Artist) -> HttpResponse:
+    payout_details = artist_selectors.find_payout_details(artist=artist)
+    transfers = artist_selectors.list_transfers(artist=artist)[:RECENT_ROW_COUNT]
     context = {
         "artist": artist,
         "estimate": artist_selectors.find_current_estimate(artist=artist),
         "bars": list_chart_bars(artist=artist),
         "audiences": artist_selectors.list_port_audiences(artist=artist),
         "statements": artist_selectors.list_statements(artist=artist)[:RECENT_ROW_COUNT],
-        "transfers": artist_selectors.list_transfers(artist=artist)[:RECENT_ROW_COUNT],
+        "transfers": transfers,
+        "has_blocked_transfer": payout_details is None
+        and any(transfer.status == TransferStatus.PENDING for transfer in transfers),
         "balance_cents": artist_selectors.get_balance_cents(artist=artist),
-        "payout_details": artist_selectors.find_payout_details(artist=artist),
+        "payout_details": payout_details,
         "minimum_transfer_cents": settings.MINIMUM_TRANSFER_CENTS,
     }
     return render(request, "studio/earnings.html", context)
@@ -74,4 +78,10 @@ def edit_payout_details(request: HttpRequest, artist: Artist) -> HttpResponse:
             save_payout_details(artist=artist, **form.cleaned_data)
             messages.success(request, "Payout details saved.")
             return redirect("studio:earnings")
-    return render(request, "studio/payout_details.html", {"artist": artist, "form": form})
+    context = {
+        "artist": artist,
+        "form": form,
+        "details": details,
+        "minimum_transfer_cents": settings.MINIMUM_TRANSFER_CENTS,
+    }
+    return render(request, "studio/payout_details.html", context)

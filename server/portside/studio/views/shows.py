@@ -41,7 +41,8 @@ def edit_listing(request: HttpRequest, artist: Artist, show_id: int | None = Non
     if form.is_valid():
         with add_refusal_to_form(form):
             saved_show = save_listing(artist=artist, show=show, form=form)
-            messages.success(request, f"Your show in {saved_show.port} is listed.")
+            outcome = "saved" if show else "listed"
+            messages.success(request, f"Your show in {saved_show.port} is {outcome}.")
             return redirect("studio:shows")
     return render(request, "studio/show.html", {"artist": artist, "show": show, "form": form})
 

@@ -121,8 +121,11 @@ def change_status(request: HttpRequest, artist: Artist, track_id: int) -> HttpRe
         match request.POST.get("action"):
             case "takeDown":
                 take_down_tracks(album=track.album, track=track)
+                messages.success(request, f"“{track.title}” is taken down.")
             case "restore":
                 restore_tracks(album=track.album, track=track)
+                messages.success(request, f"“{track.title}” is restored.")
             case "delete":
                 delete_draft_track(track=track)
+                messages.success(request, f"“{track.title}” is deleted.")
     return redirect("studio:album", track.album_id)

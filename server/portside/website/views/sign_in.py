@@ -15,6 +15,7 @@ from portside.website.authentication import find_signed_in_user, get_next_path, 
 from portside.website.browser_names import get_browser_name
 from portside.website.form_errors import add_refusal_to_form, add_refusal_to_messages
 from portside.website.forms import CodeForm, EmailForm, NameForm
+from portside.website.purchase_links import FROM_APP_KEY
 
 PENDING_EMAIL_KEY = "sign_in_email"
 
@@ -79,6 +80,7 @@ def choose_name(request: HttpRequest) -> HttpResponse:
 def sign_in_from_app(request: HttpRequest) -> HttpResponse:
     with add_refusal_to_messages(request):
         log_in_browser(request, redeem_web_link_token(token=request.GET.get("token", "")))
+        request.session[FROM_APP_KEY] = True
         return HttpResponseRedirect(get_next_path(request))
     return redirect_with_next("website:sign-in", next_path=get_next_path(request))
 

@@ -3,10 +3,12 @@ const input = document.querySelector('[list="port-suggestions"]');
 
 input.addEventListener('input', async () => {
   const query = input.value;
-  const response = await fetch(
+  // The server resolves the typed name too, so a failure only leaves no suggestions.
+  const { results = [] } = await fetch(
     `/api/v1/ports?${new URLSearchParams({ q: query })}`,
-  );
-  const { results = [] } = await response.json();
+  )
+    .then(response => response.json())
+    .catch(() => ({}));
   if (input.value === query) {
     input.list.replaceChildren(
       ...results.map(

@@ -8,7 +8,7 @@
 }
 
 .studio-header .tabs {
-  flex: 0 1 520px;
+  flex: 0 1 32.5rem;
 }
 
 .studio-header .tabs a {
@@ -17,7 +17,7 @@
 
 .studio-identity {
   display: flex;
-  flex: 1 1 200px;
+  flex: 1 1 12.5rem;
   align-items: center;
   gap: 14px;
 }
@@ -28,7 +28,7 @@
 
 .studio-intro {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 380px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 23.75rem), 1fr));
   align-items: center;
   gap: 32px 64px;
 }
@@ -41,7 +41,7 @@
 .release-grid {
   grid-template-columns: repeat(
     auto-fill,
-    minmax(clamp(130px, 16vw, 200px), 1fr)
+    minmax(min(100%, clamp(8.125rem, 16vw, 12.5rem)), 1fr)
   );
 }
 
@@ -60,6 +60,13 @@
   width: clamp(96px, 18vw, 160px);
 }
 
+/* Live regions stay in the page while they are empty. */
+#release-publishing:not(:has(*)),
+#upload-list:empty,
+form:has(> #release-tracks):not(:has(li, .notice)) {
+  margin-top: -16px;
+}
+
 .studio-track {
   gap: 12px;
 }
@@ -70,7 +77,7 @@
 }
 
 .studio-track-actions .icon-button {
-  width: 40px;
+  width: 44px;
 }
 
 .processing {
@@ -123,14 +130,25 @@
   padding: 6px clamp(14px, 3vw, 24px);
 }
 
+.show-title {
+  row-gap: 2px;
+}
+
+/* A chart that overflows starts scrolled to its latest month. */
+.table-container:has(> .bar-chart) {
+  direction: rtl;
+}
+
 .bar-chart {
+  direction: ltr;
+  min-width: max-content;
   display: flex;
   gap: clamp(8px, 2vw, 20px);
 }
 
 .bar-chart li {
   display: flex;
-  flex: 1 0 58px;
+  flex: 1 0 3.625rem;
   flex-direction: column-reverse;
   align-items: center;
   font-size: 0.875rem;
@@ -143,7 +161,7 @@
 }
 
 .bar-chart svg {
-  width: min(100%, 72px);
+  width: clamp(48px, 12vw, 72px);
   height: 180px;
   margin-bottom: 8px;
   fill: var(--secondary);
@@ -156,4 +174,16 @@
 
 .bar-estimate svg {
   fill: color-mix(in srgb, var(--secondary) 50%, var(--surface));
+}
+
+/* Large text on a phone; see large-text.css. */
+@media (max-width: 19em) {
+  .release-header,
+  .studio-track {
+    flex-wrap: wrap;
+  }
+
+  .studio-track .list-item-text {
+    flex-basis: 80%;
+  }
 }

@@ -59,10 +59,14 @@ function queueFile(file) {
   lastUpload = lastUpload.then(() => uploadFile(file, item));
 }
 
-input.addEventListener('change', () => {
+function queueChosenFiles() {
   [...input.files].forEach(queueFile);
   input.value = '';
-});
+}
+
+input.addEventListener('change', queueChosenFiles);
+// The artist can choose files before this module has loaded.
+queueChosenFiles();
 
 window.addEventListener('beforeunload', event => {
   if (form.querySelector('progress')) {

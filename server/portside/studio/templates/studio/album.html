@@ -12,8 +12,8 @@
       <h1><bdi>{{ album.title|default:"New release" }}</bdi></h1>
       <p class="muted">
         {{ items|length }} track{{ items|pluralize }}{% if album.release_date %} · {{ album.release_date|date:"F j, Y" }}{% endif %}
-        {% if is_public %} · <a href="{% url 'website:album' album.id %}">View public page</a>{% endif %}
       </p>
+      {% if is_public and not hides_purchase_links %}<p><a href="{% url 'website:album' album.id %}">View public page</a></p>{% endif %}
     </div>
   </header>
 

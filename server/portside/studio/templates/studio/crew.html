@@ -15,7 +15,7 @@
           <p class="card stack stack-tight"><span class="overline">Members</span><span class="statistic">{{ member_count|intcomma }}</span><span class="caption">Your top 1% of listeners join free.</span></p>
           <p class="card card-money stack stack-tight"><span class="overline">You get</span><span class="statistic money">{{ share_cents|format_cents }}</span><span class="caption">a month from each paying member</span></p>
         </div>
-        <p><a href="{% url 'website:crew' artist.id %}">View the page where fans join</a></p>
+        {% if not hides_purchase_links %}<p><a href="{% url 'website:crew' artist.id %}">View the page where fans join</a></p>{% endif %}
       {% else %}
         <div class="card">{% include "website/includes/empty_state.html" with icon_name="users" title="No Crew yet" message="Choose a price to open yours. You can change it or close the Crew at any time." %}</div>
       {% endif %}

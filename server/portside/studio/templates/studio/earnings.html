@@ -8,6 +8,9 @@
   {% if payout_details.needs_review %}
     <p class="notice notice-error">{% icon "circle-alert" %}<span>Your last transfer failed. Save your payout details again and we’ll send it once more.</span></p>
   {% endif %}
+  {% if has_blocked_transfer %}
+    <p class="notice notice-error">{% icon "circle-alert" %}<span>We can’t send your money without a bank account. <a href="{% url 'studio:payout-details' %}">Add your payout details</a> and it goes out with the next transfers.</span></p>
+  {% endif %}
   <div class="grid">
     <p class="card card-money stack stack-tight">
       <span class="overline">This month so far</span>
@@ -45,11 +48,13 @@
               <span class="cluster cluster-between"><span>{{ audience.port }}</span><span class="caption number">{{ audience.listener_count|intcomma }} listeners</span></span>
               <progress aria-hidden="true" value="{{ audience.listener_count }}" max="{{ audiences.0.listener_count }}"></progress>
             </li>
+          {% empty %}
+            <li class="muted">No ports yet.</li>
           {% endfor %}
         </ul>
         <p class="caption">Listeners by port, this month and last. A port appears once a few people there play you, so nobody can be identified.</p>
       </section>
-      <section class="stack stack-tight">
+      <section class="stack{% if transfers %} stack-tight{% endif %}">
         <h2>Transfers</h2>
         <ul class="list list-divided">
           {% for transfer in transfers %}
@@ -58,7 +63,7 @@
               <span class="chip {% if transfer.status == 'paid' %}chip-success{% elif transfer.status == 'failed' %}chip-error{% endif %}">{{ transfer.get_status_display }}</span>
             </li>
           {% empty %}
-            <li class="muted">None yet.</li>
+            <li class="muted">No transfers yet.</li>
           {% endfor %}
         </ul>
       </section>

@@ -16,5 +16,14 @@
         <a class="button button-text" href="{% url 'studio:earnings' %}">Cancel</a>
       </div>
     </form>
+    <aside class="card card-accent stack">
+      {% if details %}
+        <h2>Ends in {{ details.account_number|slice:"-4:" }}</h2>
+        <p>That’s the account we pay now. We never show the whole number, so type it again to make a change.</p>
+      {% else %}
+        <h2>When you’re paid</h2>
+        <p>Each month closes on the 4th of the next. We send your balance once it reaches {{ minimum_transfer_cents|format_cents }}.</p>
+      {% endif %}
+    </aside>
   </div>
 {% endblock %}

@@ -15,7 +15,7 @@
       {% artwork artist.artwork_key "medium" True %}
       <p class="stack stack-tight"><span class="card-title"><bdi>{{ artist.name }}</bdi></span><span class="muted">{{ artist.home_port }}</span></p>
       <p class="chip chip-success">{% icon "badge-check" 16 %}Certified human-made</p>
-      <a class="button button-outline" href="{% url 'website:artist' artist.id %}">View public page</a>
+      {% if not hides_purchase_links %}<a class="button button-outline" href="{% url 'website:artist' artist.id %}">View public page</a>{% endif %}
     </aside>
   </div>
   {% include "studio/includes/port_suggestions.html" %}

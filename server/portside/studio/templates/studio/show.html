@@ -18,8 +18,8 @@
       <div class="card card-accent stack">
         {% if show %}
           <p class="stack stack-tight"><span class="statistic">{{ show.going_count|intcomma }} going</span><span class="muted">{{ show.interested_count|intcomma }} interested</span></p>
-          <p>If you change the time or the venue, we tell everyone who answered.</p>
-          <a href="{% url 'website:show' show.id %}">View public page</a>
+          {% if not show.cancelled_at %}<p>If you change the time or the venue, we tell everyone who answered.</p>{% endif %}
+          {% if not hides_purchase_links %}<a href="{% url 'website:show' show.id %}">View public page</a>{% endif %}
         {% else %}
           <h2>What happens next</h2>
           <p>We tell the people in that port who play you. The show’s chat opens 7 days before it starts.</p>

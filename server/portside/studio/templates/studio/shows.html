@@ -18,13 +18,15 @@
           <li class="list-item">
             {% include "website/catalog/date_badge.html" %}
             <div class="list-item-text">
-              <a class="list-item-title" href="{% url 'studio:show' show.id %}"><bdi>{{ show.venue_name }}</bdi></a>
+              <p class="cluster cluster-between show-title">
+                <a class="list-item-title" href="{% url 'studio:show' show.id %}"><bdi>{{ show.venue_name }}</bdi></a>
+                {% if show.hidden %}<span class="chip chip-error">Hidden</span>
+                {% elif show.cancelled_at %}<span class="chip chip-error">Cancelled</span>
+                {% elif show.port_id != artist.home_port_id %}<span class="chip">On tour</span>{% endif %}
+              </p>
               <span class="caption">{{ show.port }} · {{ show.starts_at|date:"D, g:i A" }}</span>
               <span class="caption">{{ show.going_count|intcomma }} going · {{ show.interested_count|intcomma }} interested · {{ show.hot_votes|intcomma }} hot vote{{ show.hot_votes|pluralize }}</span>
             </div>
-            {% if show.hidden %}<span class="chip chip-error">Hidden</span>
-            {% elif show.cancelled_at %}<span class="chip chip-error">Cancelled</span>
-            {% elif show.port_id != artist.home_port_id %}<span class="chip">On tour</span>{% endif %}
           </li>
         {% endtimezone %}
       {% endfor %}

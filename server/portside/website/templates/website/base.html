@@ -17,20 +17,23 @@
   <link rel="stylesheet" href="{% static 'website/css/cards.css' %}">
   <link rel="stylesheet" href="{% static 'website/css/lists.css' %}">
   <link rel="stylesheet" href="{% static 'website/css/money.css' %}">
+  <link rel="stylesheet" href="{% static 'website/css/large-text.css' %}">
   <script type="module" src="{% static 'website/js/site.js' %}"></script>
   {% block head %}{% endblock %}
 </head>
 <body>
   <a class="skip-link button" href="#content">Skip to content</a>
   <header class="site-header">
-    <a class="wordmark" href="/">portside</a>
+    <a class="wordmark"{% if not hides_purchase_links %} href="/"{% endif %}>portside</a>
     <nav id="main-navigation" aria-label="Main">
-      <a href="/library"{% if site_section == "library" %} aria-current="page"{% endif %}>{% icon "library" 18 %}Library</a>
+      {% if not hides_purchase_links %}
+        <a href="/library"{% if site_section == "library" %} aria-current="page"{% endif %}>{% icon "library" 18 %}Library</a>
+      {% endif %}
       <a href="/studio"{% if site_section == "studio" %} aria-current="page"{% endif %}>{% icon "mic-vocal" 18 %}Studio</a>
-      {% if signed_in_user %}
-        <a href="/account"{% if site_section == "account" %} aria-current="page"{% endif %}>{% icon "circle-user-round" 18 %}Account</a>
-      {% else %}
+      {% if not signed_in_user %}
         <a class="site-header-action" href="{% block sign_in_url %}{% url 'website:sign-in' %}{% endblock %}">Sign in</a>
+      {% elif not hides_purchase_links %}
+        <a href="/account"{% if site_section == "account" %} aria-current="page"{% endif %}>{% icon "circle-user-round" 18 %}Account</a>
       {% endif %}
     </nav>
   </header>

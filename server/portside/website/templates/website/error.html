@@ -5,7 +5,7 @@
     {% block explanation %}{% endblock %}
   </header>
   <p class="cluster cluster-center">
-    <a class="button" href="/">Go to the home page</a>
+    {% if not hides_purchase_links %}<a class="button" href="/">Go to the home page</a>{% endif %}
     <a class="button button-outline" href="/contact">Contact us</a>
   </p>
 {% endblock %}

@@ -13,7 +13,7 @@
       {% endfor %}
     </ul>
     {% if ledger.lines|length > 5 %}
-      <p class="caption">And {{ ledger.lines|length|add:"-5" }} more, under My Money in the app.</p>
+      <p class="caption">The last slice includes {{ ledger.lines|length|add:"-5" }} more. See them all under My Money in the app.</p>
     {% endif %}
   {% else %}
     <p class="caption text-center">Play an artist and they appear here.</p>

@@ -15,8 +15,8 @@
   <h2>What others see</h2>
   <p>Your display name appears beside your posts and on your port’s leaderboard, which you can leave in Settings. Your email is never shown. Artists see their earnings and listener counts by city, without names.</p>
   <h2>Cookies</h2>
-  <p>This website sets cookies only to keep you signed in, protect forms and show confirmations. It keeps plays in your browser until they have reached us. It has no trackers.</p>
+  <p>This website sets cookies only to keep you signed in, protect forms and show confirmations. It keeps plays in your browser until they have reached us, and your queue until you close the tab. It has no trackers.</p>
   <h2>Your choices</h2>
-  <p>From <a href="/account">your account page</a> you can download your data, sign devices out and delete your account. Deletion removes your profile and what you wrote. Plays and payments stay without your name, so that artists are still paid.</p>
+  <p>From {% include "website/includes/account_link.html" %} you can download your data, sign devices out and delete your account. Deletion removes your profile and what you wrote. Plays and payments stay without your name, so that artists are still paid.</p>
   <p>For anything else, write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.</p>
 {% endblock %}

@@ -5,7 +5,7 @@
 {% block text %}
   <p>These terms are between you and {{ operator_name }}. They cover the Portside app and this website.</p>
   <h2>Your account</h2>
-  <p>You sign in with a code sent to your email address, so keep that mailbox secure. An account is for one person. You can delete it at any time from <a href="/account">your account page</a> or the app’s Settings.</p>
+  <p>You sign in with a code sent to your email address, so keep that mailbox secure. An account is for one person. You can delete it at any time from {% include "website/includes/account_link.html" %} or the app’s Settings.</p>
   <h2>Subscriptions</h2>
   <p>The paid tier and Crews are sold by the month on this website. A subscription that renews does so until you cancel it. After you cancel, you keep the time that you’ve paid for.</p>
   <p>Downloads are for listening in the app while you have the paid tier. If it lapses they are locked, and after 30 days they are removed.</p>

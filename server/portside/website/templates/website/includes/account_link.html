@@ -1,0 +1,1 @@
+{% if hides_purchase_links %}your account page on the website{% else %}<a href="/account">your account page</a>{% endif %}
