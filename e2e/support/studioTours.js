@@ -1,7 +1,10 @@
 // Tours of the studio, in the form of those in websiteTours.js.
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import {
   createArtistProfile,
   createAudioFile,
+  publishRelease,
   submitShow,
   uploadFiles,
 } from './studio';
@@ -28,6 +31,16 @@ async function visitNewStudio(page, inspect) {
   });
   await expect(page.getByRole('alert')).toBeVisible();
   await inspect('studio-show-refused');
+  await submitShow(page, {
+    venueName: 'Musicbox',
+    city: 'Lisbon',
+    daysAhead: 9,
+  });
+  await clickLink(page, 'Musicbox');
+  await clickButton(page, 'Cancel show');
+  await clickButton(page, 'Cancel the show');
+  await clickLink(page, 'Musicbox');
+  await inspect('studio-show-cancelled');
 
   await clickLink(page, 'Music');
   await clickButton(page, 'New release');
@@ -44,6 +57,15 @@ async function visitNewStudio(page, inspect) {
     createAudioFile({ name: '2.ogg', title: 'Lights on the Tagus', album }),
   ]);
   await inspect('studio-release-draft');
+  await page
+    .getByLabel('Release date')
+    .fill(format(addDays(Date.now(), 30), 'yyyy-MM-dd'));
+  await publishRelease(page);
+  await inspect('studio-release-scheduled');
+  await clickButton(page, 'Take release down');
+  await clickButton(page, 'Take down');
+  await expect(page.getByRole('button', { name: /^Restore/ })).toBeVisible();
+  await inspect('studio-release-taken-down');
 }
 
 async function visitEstablishedStudio(page, inspect) {
@@ -63,6 +85,8 @@ async function visitEstablishedStudio(page, inspect) {
   await inspect('studio-shows');
   await page.locator('.list-item-title').first().click();
   await inspect('studio-show');
+  await page.goto('/studio/shows?past');
+  await inspect('studio-shows-past');
 }
 
 export const STUDIO_TOURS = {

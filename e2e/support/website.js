@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { captureScreen } from './captureScreen';
-import { expect, fixtures } from './test';
+import { expect, fixtures, test } from './test';
 
-const PAGE_WIDTHS = [360, 1440];
+const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+const DEFAULT_FONT_SIZE_PX = 16;
 
 /** Opens pagePath on the website, signed in as the user of session. */
 export async function openSignedInPage(page, session, pagePath) {
@@ -10,6 +11,14 @@ export async function openSignedInPage(page, session, pagePath) {
     path: pagePath,
   });
   await page.goto(url);
+}
+
+/** Submits the admin's login form, which must be open, as the demo's superuser. */
+export async function logInToAdmin(page) {
+  await page.getByLabel('Email').fill('moderator@example.com');
+  await page.getByLabel('Password').fill('portside-demo');
+  await clickButton(page, 'Log in');
+  await expect(page.getByRole('button', { name: 'Log out' })).toBeVisible();
 }
 
 /** Runs axe-core on the open page, in light and dark. */
@@ -24,11 +33,28 @@ export async function expectAccessiblePage(page) {
   }
 }
 
-/** Saves web-<name>-<width>.png at a phone's and a desktop's width. */
+/** Returns launchOptions with the default font size that the browser's settings would give. */
+export function addFontScale(launchOptions, fontScale) {
+  const fontSize = DEFAULT_FONT_SIZE_PX * fontScale;
+  return {
+    ...launchOptions,
+    args: [
+      ...launchOptions.args,
+      `--blink-settings=defaultFontSize=${fontSize}`,
+    ],
+  };
+}
+
+/** Saves web-<name>-<width>.png at the project's viewport and, except in "small", a desktop's. */
 export async function capturePage(page, name, options) {
-  for (const width of PAGE_WIDTHS) {
-    await page.setViewportSize({ width, height: width < 600 ? 740 : 900 });
-    await captureScreen(page, `web-${name}-${width}`, {
+  const { project } = test.info();
+  const viewports =
+    project.name === 'small'
+      ? [project.use.viewport]
+      : [project.use.viewport, DESKTOP_VIEWPORT];
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    await captureScreen(page, `web-${name}-${viewport.width}`, {
       fullPage: true,
       ...options,
     });

@@ -9,25 +9,25 @@ import {
   createPlaylist,
   openSignedInPage,
 } from './website';
+import { ADMIN_TOURS } from './websiteAdminTours';
 
 const VIEWPORT_ONLY = { fullPage: false };
 
-async function searchCatalog(query) {
-  const session = await createDemoSession('paid');
-  return fixtures.callApi(
-    session,
-    'GET',
-    `/search?q=${encodeURIComponent(query)}`,
-  );
+let catalogSession = null;
+
+/** Uses an account of its own, so that no demo account gains a device with each call. */
+async function readCatalog(route) {
+  catalogSession ??= await fixtures.createListener();
+  return fixtures.callApi(catalogSession, 'GET', route);
+}
+
+function searchCatalog(query) {
+  return readCatalog(`/search?q=${encodeURIComponent(query)}`);
 }
 
 async function findArtist(name) {
   const { artists } = await searchCatalog(name);
-  return fixtures.callApi(
-    await createDemoSession('paid'),
-    'GET',
-    `/artists/${artists[0].id}`,
-  );
+  return readCatalog(`/artists/${artists[0].id}`);
 }
 
 async function visitPages(page, inspect, pathsByName) {
@@ -116,6 +116,13 @@ async function visitAccount(page, inspect) {
 
   await openSignedInPage(
     page,
+    await fixtures.createListener({ tier: 'lapsed' }),
+    '/account?checkout=returned',
+  );
+  await inspect('account-lapsed');
+
+  await openSignedInPage(
+    page,
     await createDemoSession('artist'),
     '/account/delete',
   );
@@ -129,9 +136,12 @@ async function visitLibrary(page, inspect) {
   await inspect('library-likes');
   await page.goto('/library/playlists');
   await inspect('library-playlists');
-  await page.locator('.tile').first().click();
+  await page.getByRole('link', { name: /^Night drive/ }).click();
   await expect(page.getByLabel('Rename playlist')).toBeVisible();
   await inspect('library-playlist');
+  await clickButton(page, 'Rename playlist');
+  await inspect('library-playlist-rename', VIEWPORT_ONLY);
+  await clickButton(page, 'Cancel');
   await page
     .getByRole('button', { name: /^More for/ })
     .nth(1)
@@ -140,6 +150,7 @@ async function visitLibrary(page, inspect) {
   await clickButton(page, 'Add to playlist');
   await inspect('library-playlist-picker', VIEWPORT_ONLY);
   await visitPages(page, inspect, {
+    'library-search-recent': '/library/search',
     'library-search': '/library/search?q=salt',
     'library-search-no-results': '/library/search?q=zzzz',
     'artist-signed-in': `/artists/${artist.id}`,
@@ -148,10 +159,10 @@ async function visitLibrary(page, inspect) {
 
 async function visitPlayer(page, inspect) {
   const session = await fixtures.createListener({ tier: 'paid' });
-  const { tracks } = await searchCatalog('Fern Valley');
-  const playableTracks = tracks
-    .filter(track => !track.earlyCrewUntil)
-    .slice(0, 3);
+  const playableTracks = [];
+  for (const title of ['Trillium', 'Halftone', 'Porch Light']) {
+    playableTracks.push((await searchCatalog(title)).tracks[0]);
+  }
   for (const [index, state] of ['done', 'downloading', 'failed'].entries()) {
     await fixtures.callApi(
       session,
@@ -176,7 +187,7 @@ async function visitPlayer(page, inspect) {
   await chooseTrackMenuItem(page, playableTracks[0].title, 'Report AI');
   await page.getByRole('dialog').getByRole('textbox').fill(' ');
   await clickButton(page, 'Send report');
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Tell the moderators');
   await inspect('library-report', VIEWPORT_ONLY);
   await clickButton(page, 'Cancel');
   await page.context().setOffline(true);
@@ -215,4 +226,5 @@ export const WEBSITE_TOURS = {
   player: visitPlayer,
   'free tier': visitFreeTier,
   ...STUDIO_TOURS,
+  ...ADMIN_TOURS,
 };

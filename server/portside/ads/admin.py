@@ -19,7 +19,7 @@ class SponsorAdAdmin(admin.ModelAdmin[SponsorAd]):
         "sponsor_name",
         "port",
         "is_active",
-        "duration_sec",
+        "format_duration",
         "format_price",
         "format_spend",
     ]
@@ -29,7 +29,7 @@ class SponsorAdAdmin(admin.ModelAdmin[SponsorAd]):
     autocomplete_fields = ["port"]
 
     def get_readonly_fields(self, request: HttpRequest, obj: SponsorAd | None = None) -> list[str]:
-        return ["duration_sec", "format_spend", "created_at"] if obj else []
+        return ["format_duration", "format_spend", "created_at"] if obj else []
 
     def get_fields(self, request: HttpRequest, obj: SponsorAd | None = None) -> Any:
         # price and budget exist only in the form, which a read-only page does not show.
@@ -58,6 +58,10 @@ class SponsorAdAdmin(admin.ModelAdmin[SponsorAd]):
         form_class: Any = super().get_form(request, obj, *args, **kwargs)
         form_class.staged_video = getattr(request, "staged_video", None)
         return form_class
+
+    @admin.display(description="Length", ordering="duration_sec")
+    def format_duration(self, ad: SponsorAd) -> str:
+        return f"{ad.duration_sec} s"
 
     @admin.display(description="Price per 1,000 views", ordering="price_per_view_micros")
     def format_price(self, ad: SponsorAd) -> str:

@@ -72,3 +72,6 @@ class AdReward(ImmutableModel):
             models.Index(fields=["month", "user"]),
             models.Index(fields=["user", "granted_at"]),
         ]
+
+    def __str__(self) -> str:
+        return f"Ad reward {self.pk}"

@@ -38,7 +38,9 @@ def convert_to_dollar_field(field_name: str) -> Any:
     if unit == "cents":
         return create_cents_column(field_name, description=description)
     if unit == "micros":
-        return create_micros_column(field_name, description=f"{description} (ads)")
+        # A ledger has each carry in both units.
+        suffix = ", fraction of a cent" if stem.startswith("carry") else ""
+        return create_micros_column(field_name, description=description + suffix)
     return field_name
 
 

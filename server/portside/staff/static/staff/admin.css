@@ -1,6 +1,7 @@
 /* Maps the Django admin's variables to the website's tokens. */
 :root {
   color-scheme: light dark;
+  accent-color: var(--primary);
   --font-family-primary: 'Hanken Grotesk', system-ui, sans-serif;
   --primary-fg: var(--on-accent);
   --accent: var(--on-surface);
@@ -26,6 +27,8 @@
   --darkened-bg: color-mix(in srgb, var(--background) 55%, var(--surface));
   --selected-bg: var(--background);
   --selected-row: var(--primary-container);
+  --link-selected-fg: var(--on-surface);
+  --button-bg: var(--primary);
   --button-fg: var(--on-accent);
   --button-hover-bg: var(--on-surface);
   --default-button-bg: var(--primary);
@@ -61,4 +64,147 @@
 
 .theme-toggle {
   display: none;
+}
+
+#result_list tbody th {
+  white-space: nowrap;
+}
+
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 1px;
+}
+
+/* Colour alone would not set a link apart from the sentence around it. */
+:is(.breadcrumbs, .help, .quiet, .messagelist, .paginator) a:any-link {
+  text-decoration: underline;
+}
+
+:is(#content, #changelist #toolbar)
+  :is([type='submit'], .button, .closelink, .deletelink:is(.submit-row *)),
+::file-selector-button {
+  display: inline-block;
+  max-width: 100%;
+  height: auto;
+  box-sizing: border-box;
+  padding: 8px 16px;
+  border-radius: var(--radius-pill);
+  font: 600 0.8125rem/1.2 var(--font-family-primary);
+  text-transform: none;
+  white-space: normal;
+}
+
+/* Only a form's main action is filled. */
+#changelist :is(#toolbar form [type='submit'], .actions .button),
+#content .submit-row :is([name='_addanother'], [name='_continue'], .closelink),
+::file-selector-button {
+  border: 1px solid var(--outline);
+  background: var(--surface);
+  box-shadow: none;
+  color: var(--on-surface);
+  cursor: pointer;
+}
+
+#changelist #toolbar form > div:first-child {
+  flex-wrap: wrap;
+  align-items: center;
+  row-gap: 8px;
+}
+
+#changelist :is(#toolbar #searchbar, .actions select) {
+  box-sizing: border-box;
+  height: calc(1rem + 18px);
+  padding-inline: 10px;
+  vertical-align: middle;
+}
+
+#changelist .actions {
+  align-items: center;
+}
+
+.selector :is(.selector-chooseall, .selector-clearall) {
+  height: auto;
+}
+
+.select2-container--admin-autocomplete .select2-selection--single {
+  height: auto;
+}
+
+::file-selector-button {
+  margin-right: 10px;
+}
+
+.selector-chosen-title {
+  background: var(--primary-container);
+}
+
+.selector-chosen-title :is(label, .helptext) {
+  color: var(--on-surface);
+}
+
+/* A read-only line has no name but "PayoutLine object (1)". */
+.tabular td.original p {
+  display: none;
+}
+
+.inline-group .tabular tr.has_original td {
+  padding-top: 8px;
+}
+
+.dashboard #content {
+  width: auto;
+}
+
+.dashboard #content-main {
+  column-gap: 24px;
+  column-width: 22rem;
+}
+
+.dashboard #content-main .module {
+  break-inside: avoid;
+}
+
+.dashboard .module table th {
+  word-break: normal;
+}
+
+.dashboard .module table td a {
+  padding-right: 0;
+}
+
+.alerts {
+  margin-bottom: 28px;
+}
+
+.alerts ul {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 14rem), 1fr));
+  gap: 12px;
+  margin: 0;
+  padding: 0;
+}
+
+.alerts ul > li {
+  display: grid;
+  list-style: none;
+}
+
+.alerts a:any-link {
+  padding: 16px;
+  border-radius: var(--radius-card);
+  background: var(--primary-container);
+  color: var(--on-surface);
+}
+
+.alerts strong {
+  display: block;
+  color: var(--primary);
+  font-size: 1.875rem;
+  font-weight: 400;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition: none !important;
+  }
 }

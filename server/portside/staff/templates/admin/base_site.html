@@ -9,6 +9,7 @@
   <link rel="icon" href="{% static 'website/images/favicon.svg' %}">
   <link rel="stylesheet" href="{% static 'website/css/tokens.css' %}">
   <link rel="stylesheet" href="{% static 'staff/admin.css' %}">
+  <script type="module" src="{% static 'staff/widgetLabels.js' %}"></script>
 {% endblock %}
 
 {% block branding %}

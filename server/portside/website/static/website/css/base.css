@@ -26,6 +26,7 @@ body {
   color: var(--on-surface);
   font: 400 1rem/1.45 'Hanken Grotesk', system-ui, sans-serif;
   overflow-wrap: anywhere;
+  text-wrap-style: pretty;
 }
 
 h1 {
@@ -33,6 +34,7 @@ h1 {
   font-weight: 400;
   line-height: 1.08;
   letter-spacing: -0.03em;
+  text-wrap-style: balance;
 }
 
 h2 {

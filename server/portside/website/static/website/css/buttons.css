@@ -6,7 +6,7 @@
   gap: 8px;
   min-height: var(--touch-target);
   border: 1px solid transparent;
-  border-radius: var(--radius-pill);
+  border-radius: 1.5rem;
   cursor: pointer;
   text-decoration: none;
   transition: scale 120ms, filter 120ms, background-color 120ms;
@@ -146,12 +146,17 @@
   align-items: center;
   gap: 6px;
   padding: 4px 11px;
-  border-radius: var(--radius-pill);
+  border-radius: 1rem;
   background: var(--primary-container);
   color: var(--primary);
   font-size: 0.8125rem;
   font-weight: 600;
-  white-space: nowrap;
+  overflow-wrap: normal;
+}
+
+.list-item > .chip,
+.player .chip {
+  flex: none;
 }
 
 .chip-success {

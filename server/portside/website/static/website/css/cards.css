@@ -21,8 +21,8 @@
   letter-spacing: -0.03em;
 }
 
-.statistic + .muted {
-  margin-left: 4px;
+p:not(.stack) > .statistic:has(+ .muted) {
+  margin-right: 4px;
 }
 
 .notice {
@@ -35,7 +35,11 @@
 }
 
 .notice > .icon {
-  margin-top: 1px;
+  height: 1lh;
+}
+
+.notice a {
+  color: inherit;
 }
 
 .notice-success {
@@ -98,7 +102,7 @@
 }
 
 .empty-state .muted {
-  max-width: 340px;
+  max-width: 21.25rem;
 }
 
 .empty-state .button {
@@ -136,7 +140,7 @@
 }
 
 .dialog {
-  width: min(100% - 32px, 440px);
+  width: min(100% - 32px, 27.5rem);
   max-width: none;
   padding: 24px;
   border: 1px solid var(--divider);
@@ -158,5 +162,5 @@
 }
 
 .dialog-actions > * {
-  flex: 1 0 auto;
+  flex: 1 1 auto;
 }

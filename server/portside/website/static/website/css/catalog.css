@@ -62,6 +62,7 @@
 
 .counts {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-around;
   gap: 12px;
   text-align: center;
@@ -72,7 +73,7 @@
   flex-direction: column-reverse;
 }
 
-@media (max-width: 600px) {
+@media (max-width: 37.5em) {
   .hero {
     flex-direction: column;
     padding-inline: 16px;
@@ -90,12 +91,13 @@
   }
 
   .hero .cluster {
+    justify-content: center;
     justify-self: stretch;
     gap: 8px;
   }
 
   .hero .button {
-    flex: 1 0 auto;
+    flex: 1 1 auto;
     padding-inline: 18px;
   }
 }

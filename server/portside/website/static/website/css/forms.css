@@ -1,5 +1,6 @@
 .field {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   align-content: start;
   gap: 6px;
   min-width: 0;
@@ -53,7 +54,14 @@ fieldset {
   color: var(--on-surface-variant);
 }
 
+fieldset:disabled :is(input, textarea) {
+  background: var(--surface-variant);
+  color: var(--on-surface-variant);
+}
+
 textarea {
+  min-height: calc(4lh + 24px);
+  field-sizing: content;
   resize: vertical;
 }
 
@@ -87,9 +95,39 @@ input[type='file'] {
 
 input:is([type='checkbox'], [type='radio']) {
   flex: none;
-  width: 22px;
-  height: 22px;
+  display: grid;
+  place-content: center;
+  width: 1.375rem;
+  height: 1.375rem;
   margin: 0;
+  border: 1.5px solid var(--on-surface-variant);
+  border-radius: 0.375rem;
+  appearance: none;
+  cursor: pointer;
+}
+
+input[type='radio'] {
+  border-radius: 50%;
+}
+
+input:is([type='checkbox'], [type='radio']):checked {
+  border-color: var(--primary);
+  background: var(--primary);
+}
+
+input:is([type='checkbox'], [type='radio']):checked::before {
+  content: '';
+  width: 0.375rem;
+  height: 0.75rem;
+  border: solid var(--on-accent);
+  border-width: 0 0.125rem 0.125rem 0;
+  translate: 0 -0.0625rem;
+  rotate: 45deg;
+}
+
+/* The browser's own icon ignores the theme's colours. */
+::-webkit-search-cancel-button {
+  filter: grayscale(1);
 }
 
 .code-input {

@@ -32,7 +32,7 @@
 }
 
 .landing-lead {
-  max-width: 480px;
+  max-width: 30rem;
   color: var(--on-surface-variant);
   font-size: clamp(1.0625rem, 2vw, 1.25rem);
 }
@@ -52,7 +52,7 @@
 .split-example output {
   display: grid;
   flex: none;
-  width: 76px;
+  width: 4.75rem;
   text-align: end;
 }
 
@@ -70,7 +70,7 @@
 
 .landing-section ol.grid,
 .landing-section ul.grid {
-  --column-width: 220px;
+  --column-width: 13.75rem;
   gap: 32px;
 }
 
@@ -126,7 +126,7 @@
   margin-bottom: 8px;
 }
 
-@media (max-width: 420px) {
+@media (max-width: 26.25em) {
   .split-example .artwork {
     width: 36px;
   }
@@ -137,12 +137,12 @@
   }
 
   .split-example output {
-    width: 70px;
+    width: 4.375rem;
   }
 }
 
-@media (min-width: 900px) {
+@media (min-width: 56.25em) {
   .landing-hero {
-    grid-template-columns: minmax(0, 1fr) 440px;
+    grid-template-columns: minmax(0, 1fr) 27.5rem;
   }
 }

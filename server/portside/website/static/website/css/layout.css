@@ -6,7 +6,7 @@
 }
 
 .skip-link:not(:focus) {
-  translate: 0 -100px;
+  translate: 0 -10rem;
 }
 
 .site-header,
@@ -21,12 +21,13 @@
   top: 14px;
   z-index: 10;
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   margin-top: 14px;
   padding: 5px 5px 5px 22px;
   border: 1px solid var(--divider);
-  border-radius: var(--radius-pill);
+  border-radius: 2rem;
   background: var(--surface);
   overflow-wrap: normal;
 }
@@ -41,6 +42,7 @@
 
 .site-header nav {
   display: flex;
+  flex-wrap: wrap;
   gap: 2px;
 }
 
@@ -82,11 +84,11 @@
 }
 
 .page-medium {
-  --page-width: 760px;
+  --page-width: 47.5rem;
 }
 
 .page-narrow {
-  --page-width: 440px;
+  --page-width: 27.5rem;
 }
 
 .page-header {
@@ -162,7 +164,7 @@
   display: grid;
   grid-template-columns: repeat(
     auto-fit,
-    minmax(min(100%, var(--column-width, 260px)), 1fr)
+    minmax(min(100%, var(--column-width, 16.25rem)), 1fr)
   );
   gap: 16px;
 }
@@ -175,13 +177,13 @@
   gap: 32px 48px;
 }
 
-@media (min-width: 900px) {
+@media (min-width: 56.25em) {
   .columns:has(> :nth-child(2) > *) {
-    grid-template-columns: minmax(0, 1fr) 360px;
+    grid-template-columns: minmax(0, 1fr) 22.5rem;
   }
 }
 
-@media (max-width: 600px) {
+@media (max-width: 37.5em) {
   .site-header {
     width: calc(100% - 20px);
     padding-left: 18px;
@@ -192,7 +194,7 @@
   }
 
   .site-header nav a {
-    padding-inline: 11px;
+    padding-inline: clamp(9px, 3.2vw, 14px);
     font-size: 0.875rem;
   }
 

@@ -51,8 +51,8 @@ a.list-item-title:hover {
   display: grid;
   flex: none;
   place-content: center;
-  width: 54px;
-  height: 58px;
+  width: 3.375rem;
+  height: 3.625rem;
   border-radius: var(--radius-input);
   background: var(--primary-container);
   line-height: 1.1;
@@ -128,7 +128,7 @@ a.list-item-title:hover {
 }
 
 .check-list .icon {
-  margin-top: 2px;
+  height: 1lh;
   color: var(--secondary);
 }
 
@@ -136,7 +136,7 @@ a.list-item-title:hover {
   display: grid;
   grid-template-columns: repeat(
     auto-fill,
-    minmax(clamp(130px, 14vw, 156px), 1fr)
+    minmax(min(100%, clamp(8.125rem, 14vw, 9.75rem)), 1fr)
   );
   gap: 22px 16px;
 }
@@ -144,7 +144,7 @@ a.list-item-title:hover {
 .tile-grid-round {
   grid-template-columns: repeat(
     auto-fill,
-    minmax(clamp(92px, 10vw, 120px), 1fr)
+    minmax(clamp(5.75rem, 10vw, 7.5rem), 1fr)
   );
   text-align: center;
 }

@@ -21,7 +21,7 @@
 .split-ring {
   display: grid;
   place-items: center;
-  width: min(100%, 220px);
+  width: min(100%, 13.75rem);
   margin-inline: auto;
 }
 

@@ -9,7 +9,7 @@
 }
 
 body:has(.player:not([hidden])) {
-  padding-bottom: 116px;
+  padding-bottom: 7.25rem;
 }
 
 .snackbar {
@@ -20,6 +20,10 @@ body:has(.player:not([hidden])) {
   background: var(--on-surface);
   color: var(--background);
   font-size: 0.9375rem;
+}
+
+.snackbar .icon {
+  height: 1lh;
 }
 
 .player {
@@ -37,7 +41,7 @@ body:has(.player:not([hidden])) {
 
 .player-track {
   display: grid;
-  flex: 0 1 220px;
+  flex: 0 1 13.75rem;
   min-width: 0;
   line-height: 1.3;
 }
@@ -140,8 +144,8 @@ body:has(.player:not([hidden])) {
 .ad-gate-balance {
   display: grid;
   place-content: center;
-  width: 124px;
-  height: 124px;
+  width: 7.75rem;
+  height: 7.75rem;
   margin: 0 auto 4px;
   border: 8px solid var(--divider);
   border-radius: 50%;
@@ -163,7 +167,7 @@ body:has(.player:not([hidden])) {
   pointer-events: none;
 }
 
-@media (max-width: 860px) {
+@media (max-width: 53.75em) {
   .player {
     flex-wrap: wrap;
     gap: 0 10px;

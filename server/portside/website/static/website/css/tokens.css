@@ -50,7 +50,7 @@
   --backdrop: rgb(25 21 17 / 60%);
   --shadow: 0 12px 36px rgb(25 21 17 / 14%);
   --page-margin: clamp(16px, 5vw, 32px);
-  --page-width: 1120px;
+  --page-width: 70rem;
   --touch-target: 48px;
   --radius-artwork: 10px;
   --radius-input: 12px;

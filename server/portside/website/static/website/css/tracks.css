@@ -84,12 +84,12 @@
 
 .search-field {
   position: relative;
-  flex: 0 1 380px;
+  flex: 0 1 23.75rem;
 }
 
 .search-field .icon {
   position: absolute;
-  top: 14px;
+  top: calc(50% - 10px);
   left: 16px;
   color: var(--on-surface-variant);
   pointer-events: none;
@@ -130,7 +130,7 @@
   position: static;
 }
 
-@media (max-width: 600px) {
+@media (max-width: 37.5em) {
   .track {
     gap: 12px;
   }

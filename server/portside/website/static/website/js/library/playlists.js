@@ -4,6 +4,8 @@ import { openPage, refreshPage } from './navigation.js';
 import { showApiError, showSnackbar } from './snackbar.js';
 import { requestText } from './textDialog.js';
 
+const BLANK_NAME_MESSAGE = 'Give the playlist a name.';
+
 /** Returns the API route of the playlist that contains element. */
 function getPlaylistRoute(element) {
   return `/library/playlists/${
@@ -16,6 +18,7 @@ function requestNewPlaylist() {
     title: 'New playlist',
     label: 'Name',
     actionText: 'Create',
+    blankMessage: BLANK_NAME_MESSAGE,
     save: name => callApi('POST', '/library/playlists', { name }),
   });
 }
@@ -33,6 +36,7 @@ export async function renamePlaylist(button) {
     title: 'Rename playlist',
     label: 'Name',
     actionText: 'Rename',
+    blankMessage: BLANK_NAME_MESSAGE,
     value: button.closest('[data-name]').dataset.name,
     save: name => callApi('PATCH', route, { name }),
   });

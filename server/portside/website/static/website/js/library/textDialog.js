@@ -19,6 +19,7 @@ export async function requestText({
   title,
   label,
   actionText,
+  blankMessage,
   value = '',
   save,
 }) {
@@ -32,6 +33,10 @@ export async function requestText({
   document.querySelector('#text-dialog-form').onsubmit = async event => {
     event.preventDefault();
     if (submitButton.ariaBusy) {
+      return;
+    }
+    if (!input.value.trim()) {
+      setError(blankMessage);
       return;
     }
     submitButton.ariaBusy = 'true';

@@ -77,6 +77,7 @@ async function reportTrack(row) {
     title: `Report “${row.dataset.title}”`,
     label: 'Why do you think it’s AI-generated?',
     actionText: 'Send report',
+    blankMessage: 'Tell the moderators what you noticed.',
     save: reason =>
       callApi('POST', `/tracks/${row.dataset.trackId}/reports`, { reason }),
   });
