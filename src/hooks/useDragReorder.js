@@ -29,7 +29,13 @@ export function useDragReorder({ listRef, items, bottomInset, onMove }) {
   const scrollTimer = useRef(null);
   const dragTop = useSharedValue(0);
   const translation = useRef(0);
+  // FlashList's own offset is wrong between a change of its header's height and the next scroll.
+  const scrollOffset = useRef(0);
   useEffect(() => () => clearInterval(scrollTimer.current), []);
+
+  function handleScroll({ nativeEvent }) {
+    scrollOffset.current = nativeEvent.contentOffset.y;
+  }
 
   function storeDrag(value) {
     dragRef.current = value;
@@ -42,10 +48,7 @@ export function useDragReorder({ listRef, items, bottomInset, onMove }) {
     const centerY = startTop + translation.current + height / 2;
     const index = findRowIndex({
       list,
-      contentY:
-        centerY +
-        list.getAbsoluteLastScrollOffset() -
-        list.getFirstItemOffset(),
+      contentY: centerY + scrollOffset.current - list.getFirstItemOffset(),
       startIndex: toIndex,
       rowCount: list.props.data.length,
     });
@@ -65,7 +68,7 @@ export function useDragReorder({ listRef, items, bottomInset, onMove }) {
     if (isAtTop || isAtBottom) {
       const step = isAtTop ? -SCROLL_STEP : SCROLL_STEP;
       list.scrollToOffset({
-        offset: Math.max(list.getAbsoluteLastScrollOffset() + step, 0),
+        offset: Math.max(scrollOffset.current + step, 0),
         animated: false,
       });
       updateTargetIndex();
@@ -75,8 +78,7 @@ export function useDragReorder({ listRef, items, bottomInset, onMove }) {
   function startDrag(index) {
     const list = listRef.current;
     const { y, height } = list.getLayout(index);
-    const startTop =
-      list.getFirstItemOffset() + y - list.getAbsoluteLastScrollOffset();
+    const startTop = list.getFirstItemOffset() + y - scrollOffset.current;
     translation.current = 0;
     dragTop.set(startTop);
     storeDrag({
@@ -108,5 +110,5 @@ export function useDragReorder({ listRef, items, bottomInset, onMove }) {
     setDrag(dragRef.current);
   }
 
-  return { drag, dragTop, startDrag, updateDrag, endDrag };
+  return { drag, dragTop, handleScroll, startDrag, updateDrag, endDrag };
 }

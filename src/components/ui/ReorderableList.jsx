@@ -105,6 +105,7 @@ export function ReorderableList({
         data={items}
         keyExtractor={item => String(item.id)}
         renderItem={renderRow}
+        onScroll={reorder.handleScroll}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         contentContainerStyle={{ paddingBottom: bottomInset + spacing.section }}
         {...props}
