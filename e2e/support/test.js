@@ -6,6 +6,9 @@ export { expect };
 
 export const fixtures = createFixtureClient(process.env.SERVER_URL);
 
+/** Far from every demo port, so that its fixture artists appear in no other capture. */
+export const REMOTE_PORT_ID = '2179537';
+
 export const test = baseTest.extend({
   // Relative addresses open the website.
   baseURL: process.env.SERVER_URL,
@@ -26,12 +29,15 @@ export function createDemoSession(loginName) {
 }
 
 /** Opens the app with a phone's safe areas, signed in if session is given. */
-export async function openApp(page, session) {
+export async function openApp(
+  page,
+  session,
+  { fontScale } = test.info().project.metadata,
+) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', {
     insets: { top: 44, bottom: 24 },
   });
-  const { fontScale } = test.info().project.metadata;
   const query = fontScale ? `?fontScale=${fontScale}` : '';
   await page.goto(`${process.env.PREVIEW_URL}app.html${query}`);
   await expect(page.getByText('Sign in or join')).toBeVisible();

@@ -13,6 +13,7 @@ import { BottomSheet } from '../components/ui/BottomSheet';
 import { IconButton } from '../components/ui/IconButton';
 import { ReorderableList } from '../components/ui/ReorderableList';
 import { Text } from '../components/ui/Text';
+import { useSafeBottomInset } from '../hooks/useBottomInset';
 import { openOverlay } from '../navigation/overlayStore';
 import { getCurrentIndex } from '../playback/queue';
 import { moveQueueEntry } from '../playback/queueCommands';
@@ -55,6 +56,7 @@ export function Queue() {
     <BottomSheet isFullHeight header={<QueueTitle entries={entries} />}>
       <ReorderableList
         items={upcomingEntries}
+        bottomInset={useSafeBottomInset()}
         getItemLabel={entry => entry.track.title}
         onMove={(entry, index) => moveQueueEntry(entry, firstIndex + index)}
         renderItem={({ item, index, dragHandle }) => (

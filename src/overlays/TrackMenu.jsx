@@ -19,6 +19,7 @@ import { openOverlay } from '../navigation/overlayStore';
 import { addTracksToQueue, playTracksNext } from '../playback/queueCommands';
 import { sizes } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+import { joinDetails } from '../utils/format';
 import { sharePage } from '../utils/share';
 import { showSnackbar } from '../utils/snackbar';
 import { OptionSheet } from './OptionSheet';
@@ -78,7 +79,8 @@ function TrackHeader({ track, restriction }) {
         leading={<Artwork artwork={track.artwork} size={sizes.rowArtwork} />}
         title={track.title}
         subtitle={
-          restriction?.label ?? `${track.artist.name} · ${track.album.title}`
+          restriction?.label ??
+          joinDetails(track.artist.name, track.album.title)
         }
       />
     </View>

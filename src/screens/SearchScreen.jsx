@@ -11,12 +11,17 @@ import { PageTitle } from '../components/ui/PageTitle';
 import { ScreenScrollView } from '../components/ui/ScreenScrollView';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useTextSpace } from '../hooks/useTextSpace';
 import { addRecentSearch } from '../storage/recentSearchStore';
 import { spacing } from '../theme/tokens';
 
 export function SearchScreen() {
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { isTextLarge } = useTextSpace();
+  const catalogHint = isTextLarge
+    ? 'Search music'
+    : 'Artists, albums and tracks';
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const searchText = useDebouncedValue(text.trim());
@@ -56,7 +61,7 @@ export function SearchScreen() {
       {text === '' && !isKeyboardVisible && <PageTitle title="Search" />}
       <SearchField
         label="Search music"
-        placeholder={isOnline ? 'Artists, albums and tracks' : 'Your downloads'}
+        placeholder={isOnline ? catalogHint : 'Your downloads'}
         value={text}
         onChangeText={setText}
         onSubmitEditing={finishSearch}

@@ -15,6 +15,8 @@ function createTheme(palette, baseTheme) {
   const onAccent = baseTheme.dark ? background : surface;
   const divider = applyOpacity(onSurface, 0.11);
   const inversePalette = baseTheme.dark ? palettes.light : palettes.dark;
+  // The dark theme's own background would not set a sheet apart from the screen.
+  const backdropColor = baseTheme.dark ? '#000000' : palettes.dark.background;
   return {
     ...baseTheme,
     fonts: {
@@ -44,7 +46,7 @@ function createTheme(palette, baseTheme) {
       inverseSurface: onSurface,
       inverseOnSurface: background,
       inversePrimary: inversePalette.primary,
-      backdrop: applyOpacity(palettes.dark.background, 0.6),
+      backdrop: applyOpacity(backdropColor, 0.6),
       elevation: {
         level0: 'transparent',
         level1: surface,

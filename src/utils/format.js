@@ -40,6 +40,20 @@ export function formatDuration(totalSeconds) {
     : `${Math.floor(minutes / 60)} h ${padTwoDigits(minutes % 60)} min`;
 }
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** Joins texts with dots. Without the marks, a right-to-left name would turn "0.9 MB" into "MB 0.9". */
+export function joinDetails(...texts) {
+  return texts
+    .map(text =>
+      RIGHT_TO_LEFT_LETTER.test(text)
+        ? `${LEFT_TO_RIGHT_MARK}${text}${LEFT_TO_RIGHT_MARK}`
+        : text,
+    )
+    .join(' · ');
+}
+
 export function formatPortName(port) {
   return `${port.city}, ${port.region || port.country}`;
 }

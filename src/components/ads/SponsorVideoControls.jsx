@@ -19,7 +19,7 @@ export function SponsorVideoHeader({ adView }) {
         <Text variant="overline" color="onSurfaceVariant">
           Sponsored
         </Text>
-        <Text role="heading" variant="cardTitle" numberOfLines={1}>
+        <Text role="heading" variant="cardTitle" numberOfLines={2}>
           {adView.sponsorName}
         </Text>
       </View>

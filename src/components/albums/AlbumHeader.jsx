@@ -14,7 +14,7 @@ export function AlbumHeader({ album, onPlay }) {
 
   return (
     <CollectionHeader
-      artwork={album.artwork}
+      renderCover={size => <Artwork artwork={album.artwork} size={size} />}
       title={album.title}
       caption={`${releaseType} · ${formatTrackTotals(tracks)}`}
       onPlay={onPlay}
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: 8,
     marginVertical: -5,
+    paddingVertical: 11,
   },
   artistName: { flexShrink: 1 },
 });

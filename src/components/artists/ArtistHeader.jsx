@@ -1,24 +1,27 @@
 import Award from 'lucide-react-native/icons/award';
 import { StyleSheet, View } from 'react-native';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatPortName } from '../../utils/format';
+import { NameHeading } from '../tracks/NameHeading';
 import { PlayButtons } from '../tracks/PlayButtons';
 import { Artwork } from '../ui/Artwork';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { CertificationMark } from './CertificationMark';
 
-const PORTRAIT_SIZE = 104;
-const LONG_NAME_LENGTH = 24;
+function usePortraitSize() {
+  return useTextSpace().isNarrow ? 80 : 104;
+}
 
 /** percentile runs from 0 to 99. At 0, "top 100%" would say nothing. */
 function PercentileLabel({ percentile }) {
   const backgroundColor = useColors().primaryContainer;
   return (
     <View style={[styles.percentile, { backgroundColor }]}>
-      <Icon source={Award} size={15} color="primary" />
+      <InlineIcon source={Award} size={15} color="primary" />
       <Text
         variant="caption"
         weight="semibold"
@@ -35,17 +38,15 @@ function PercentileLabel({ percentile }) {
 
 /** Omit onPlay for an artist who has no track. */
 export function ArtistHeader({ artist, onPlay }) {
-  const isNameLong = artist.name.length > LONG_NAME_LENGTH;
+  const portraitSize = usePortraitSize();
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
         <View style={styles.portrait}>
-          <Artwork artwork={artist.artwork} size={PORTRAIT_SIZE} isRound />
+          <Artwork artwork={artist.artwork} size={portraitSize} isRound />
         </View>
         <View style={styles.texts}>
-          <Text role="heading" variant={isNameLong ? 'headline' : 'pageTitle'}>
-            {artist.name}
-          </Text>
+          <NameHeading name={artist.name} />
           <CertificationMark />
           <Text variant="caption">{formatPortName(artist.homePort)}</Text>
         </View>
@@ -63,13 +64,14 @@ export function ArtistHeader({ artist, onPlay }) {
 }
 
 export function ArtistSkeleton() {
+  const portraitSize = usePortraitSize();
   return (
     <Skeleton>
       <View style={[styles.header, styles.skeletonHeader]}>
         <View style={styles.identity}>
           <SkeletonBlock
-            width={PORTRAIT_SIZE}
-            height={PORTRAIT_SIZE}
+            width={portraitSize}
+            height={portraitSize}
             radius={radii.pill}
           />
           <View style={[styles.texts, styles.skeletonTexts]}>
@@ -87,7 +89,7 @@ export function ArtistSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 18, paddingHorizontal: spacing.page },
+  header: { gap: 18, paddingTop: 6, paddingHorizontal: spacing.page },
   identity: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import { formatClockTime } from '../../utils/format';
+import { formatClockTime, joinDetails } from '../../utils/format';
 import { TrackListItem } from '../tracks/TrackListItem';
 
 /** A track among others by the same artist, so it names the album instead. */
@@ -6,7 +6,10 @@ export function ArtistTrackListItem({ track, onPlay }) {
   return (
     <TrackListItem
       track={track}
-      subtitle={`${track.album.title} · ${formatClockTime(track.durationSec)}`}
+      subtitle={joinDetails(
+        track.album.title,
+        formatClockTime(track.durationSec),
+      )}
       onPlay={onPlay}
     />
   );

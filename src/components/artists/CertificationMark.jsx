@@ -1,12 +1,12 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 
 export function CertificationMark() {
   return (
     <View style={styles.mark}>
-      <Icon source={BadgeCheck} size={16} color="secondary" />
+      <InlineIcon source={BadgeCheck} size={16} color="secondary" />
       <Text variant="label" color="secondary" style={styles.text}>
         Certified human-made
       </Text>

@@ -1,13 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { downloadTracks, removeDownloads } from '../../downloads/commands';
 import { getLockRestriction } from '../../downloads/getLockRestriction';
 import { useTransferStore } from '../../downloads/stores';
 import { useWaitReason } from '../../downloads/useDownload';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openOverlay } from '../../navigation/overlayStore';
-import { formatBytes } from '../../utils/format';
+import { formatBytes, joinDetails } from '../../utils/format';
 import { TrackListItem } from '../tracks/TrackListItem';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -22,7 +24,7 @@ function DoneItem({ download, onPlay }) {
     <TrackListItem
       track={track}
       restriction={restriction}
-      subtitle={`${track.artist.name} · ${formatBytes(bytes)}`}
+      subtitle={joinDetails(track.artist.name, formatBytes(bytes))}
       onPlay={onPlay}
       trailing={
         <IconButton
@@ -75,9 +77,23 @@ function QueuedItem({ download: { track } }) {
   );
 }
 
+/** In a narrow window, a text button would leave the title no width. */
+function RetryButton({ track, text }) {
+  const props = {
+    label: `${text} ${track.title}`,
+    onPress: () => downloadTracks([track]),
+  };
+  return useTextSpace().isNarrow ? (
+    <IconButton icon={RotateCw} size={19} color="primary" {...props} />
+  ) : (
+    <Button variant="outlined" isCompact {...props}>
+      {text}
+    </Button>
+  );
+}
+
 function FailedItem({ download: { track, state, failureMessage } }) {
   const isMissing = state === 'missing';
-  const actionText = isMissing ? 'Download' : 'Retry';
   return (
     <IncompleteItem
       track={track}
@@ -85,14 +101,7 @@ function FailedItem({ download: { track, state, failureMessage } }) {
       subtitleColor="error"
       trailing={
         <>
-          <Button
-            variant="outlined"
-            isCompact
-            label={`${actionText} ${track.title}`}
-            onPress={() => downloadTracks([track])}
-          >
-            {actionText}
-          </Button>
+          <RetryButton track={track} text={isMissing ? 'Download' : 'Retry'} />
           <IconButton
             icon={X}
             size={19}

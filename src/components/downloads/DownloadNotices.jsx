@@ -67,7 +67,7 @@ export function DownloadNotices({ downloads }) {
       <Notice
         icon={Wifi}
         title="You're on mobile data"
-        message="Downloads continue when you join a Wi-Fi network."
+        message="Downloads continue on Wi-Fi."
         actionText="Allow mobile data"
         onAction={() =>
           useSettingsStore.setState({ isDownloadWifiOnly: false })

@@ -2,9 +2,11 @@ import Play from 'lucide-react-native/icons/play';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAlbum } from '../../api/albums';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openScreen } from '../../navigation/actions';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { radii, spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
 import { Artwork } from '../ui/Artwork';
 import { ArtworkBackdrop } from '../ui/ArtworkBackdrop';
 import { Button } from '../ui/Button';
@@ -14,6 +16,8 @@ export const FEATURED_CARD_HEIGHT = 140;
 
 /** The port's latest release. The card opens the album; its button plays it. */
 export function FeaturedAlbumCard({ album }) {
+  const { isNarrow } = useTextSpace();
+  const borderColor = useColors().divider;
   // Loading the tracks ahead leaves only the stream request for the tap.
   const query = useAlbum(album.id);
   const tracks = query.data?.tracks ?? [];
@@ -22,7 +26,7 @@ export function FeaturedAlbumCard({ album }) {
   const overline = album.isNew ? 'New this week' : 'Latest release';
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { borderColor }]}>
       <ThemeScope name="dark">
         <ArtworkBackdrop artwork={album.artwork} />
         {/* A sibling of the play button, so that a screen reader reaches both. */}
@@ -35,11 +39,18 @@ export function FeaturedAlbumCard({ album }) {
             pressed && styles.pressed,
           ]}
         />
-        <Artwork artwork={album.artwork} size={104} style={styles.inert} />
+        <Artwork
+          artwork={album.artwork}
+          size={isNarrow ? 88 : 104}
+          style={styles.inert}
+        />
         <View style={styles.details}>
           <View aria-hidden style={styles.inert}>
             <Text variant="overline">{overline}</Text>
-            <Text variant="sectionTitle" numberOfLines={2}>
+            <Text
+              variant={isNarrow ? 'cardTitle' : 'sectionTitle'}
+              numberOfLines={2}
+            >
               {album.title}
             </Text>
             <Text numberOfLines={1}>{album.artist.name}</Text>
@@ -76,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 18,
     paddingVertical: 14,
     borderRadius: radii.card,
+    borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
   pressed: { backgroundColor: 'rgba(255, 255, 255, 0.08)' },

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/me';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 
@@ -12,8 +13,13 @@ function getSalutation(hour) {
 
 export function Greeting() {
   const { displayName } = useMe();
+  const { isTextLarge } = useTextSpace();
   return (
-    <Text variant="headline" numberOfLines={3} style={styles.greeting}>
+    <Text
+      variant={isTextLarge ? 'cardTitle' : 'headline'}
+      numberOfLines={3}
+      style={styles.greeting}
+    >
       {getSalutation(new Date().getHours())}, {displayName}.
     </Text>
   );

@@ -7,7 +7,7 @@ import { Scrim } from '../ui/Scrim';
 import { TabBar } from './TabBar';
 
 const MIN_BOTTOM_MARGIN = 12;
-const SCRIM_OPACITIES = [0, 0.9, 1, 1];
+const SCRIM_OPACITIES = [0, 1, 1, 1];
 
 /** Floats over every screen, and publishes its height so that content can clear it. */
 export function BottomBars({ activeTabName }) {

@@ -20,6 +20,10 @@ const BAR_HEIGHTS = [
 const BAR_PITCH = WIDTH / BAR_HEIGHTS.length;
 const REFLECTION_HALF_WIDTHS = [57, 47, 37, 27, 17];
 
+/** The height of the water and the tallest bar, as a fraction of the scene's width. */
+export const SKYLINE_HEIGHT_RATIO =
+  (HEIGHT - HORIZON_Y + Math.max(...BAR_HEIGHTS)) / WIDTH;
+
 /** Fills its parent with a sunset, anchored to the bottom edge. */
 export function HarborScene() {
   return (

@@ -19,14 +19,16 @@ export function PlayerStatus() {
     freeMinutesLeft !== null && `${freeMinutesLeft} free min left`,
     sleepTimer && describeSleepTimer(sleepTimer),
   ];
+  const text = statusText ?? limits.filter(Boolean).join(' · ');
 
+  // A blank line keeps the controls still when a status comes and goes.
   return (
     <Text
       variant="caption"
       color={statusText ? 'primary' : 'onSurfaceVariant'}
       align="center"
     >
-      {statusText ?? limits.filter(Boolean).join(' · ')}
+      {text || '\u00a0'}
     </Text>
   );
 }

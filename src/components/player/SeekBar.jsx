@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { seekTo } from '../../playback/controller';
 import { useProgressStore } from '../../playback/stores';
 import { sizes } from '../../theme/tokens';
@@ -20,8 +21,9 @@ function Time({ children }) {
   );
 }
 
-/** children lie between the elapsed and the remaining time. */
+/** children lie between the elapsed and the remaining time, or below them when the text is large. */
 export function SeekBar({ durationSec, children }) {
+  const { isTextLarge } = useTextSpace();
   const playerPositionSec = useProgressStore(state => state.positionSec);
   const [dragPositionSec, setDragPositionSec] = useState(null);
   const [width, setWidth] = useState(0);
@@ -88,9 +90,10 @@ export function SeekBar({ durationSec, children }) {
       </GestureDetector>
       <View style={styles.times}>
         <Time>{formatClockTime(positionSec)}</Time>
-        <View style={styles.center}>{children}</View>
+        <View style={styles.center}>{!isTextLarge && children}</View>
         <Time>-{formatClockTime(durationSec - wholeSeconds)}</Time>
       </View>
+      {isTextLarge && children}
     </View>
   );
 }

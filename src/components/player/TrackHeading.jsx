@@ -1,6 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openScreen } from '../../navigation/actions';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -9,20 +10,19 @@ import { Touchable } from '../ui/Touchable';
 import { openAiReport } from './openAiReport';
 import { SleepTimerButton } from './SleepTimerButton';
 
-const MIN_HEADLINE_WIDTH = 360;
 const ARTIST_HIT_SLOP = { top: 20, bottom: 8 };
 
 export function TrackHeading({ track }) {
   const { title, artist } = track;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_HEADLINE_WIDTH;
+  const { isNarrow, isTextLarge } = useTextSpace();
+  const narrowVariant = isTextLarge ? 'cardTitle' : 'sectionTitle';
   return (
     <View style={styles.row}>
       <SleepTimerButton />
       <View style={styles.texts}>
         <Text
           role="heading"
-          variant={isNarrow ? 'sectionTitle' : 'headline'}
+          variant={isNarrow ? narrowVariant : 'headline'}
           align="center"
           numberOfLines={2}
         >

@@ -1,9 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { DownloadButton } from '../downloads/DownloadButton';
-import {
-  COLLECTION_COVER_SIZE,
-  CollectionHeader,
-} from '../tracks/CollectionHeader';
+import { CollectionHeader } from '../tracks/CollectionHeader';
 import { formatTrackTotals } from '../tracks/formatTracks';
 import { IconButton } from '../ui/IconButton';
 import { PlaylistCover } from './PlaylistCover';
@@ -16,12 +13,15 @@ function formatCaption(tracks) {
 
 export function PlaylistHeader({ playlist, onPlay, onEdit }) {
   const { name, artworks, tracks } = playlist;
+  const hasTracks = tracks.length > 0;
   return (
     <CollectionHeader
-      cover={<PlaylistCover artworks={artworks} size={COLLECTION_COVER_SIZE} />}
+      renderCover={
+        hasTracks && (size => <PlaylistCover artworks={artworks} size={size} />)
+      }
       title={name}
       caption={formatCaption(tracks)}
-      onPlay={tracks.length > 0 ? onPlay : undefined}
+      onPlay={hasTracks ? onPlay : undefined}
       actions={
         <>
           <IconButton

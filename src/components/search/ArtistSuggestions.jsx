@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useHome } from '../../api/home';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
 import { Artwork } from '../ui/Artwork';
@@ -11,7 +12,6 @@ import { Text } from '../ui/Text';
 
 const SUGGESTION_COUNT = 8;
 const CARD_GAP = 10;
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 function ArtistCard({ artist, overline, width }) {
   return (
@@ -61,13 +61,13 @@ function listSuggestions({ home, isPortOnly }) {
 /** Offers artists from the cached Home reply while the search field is empty. */
 export function ArtistSuggestions({ isPortOnly }) {
   const home = useHome().data;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { isTextLarge } = useTextSpace();
   const suggestions = home ? listSuggestions({ home, isPortOnly }) : [];
   const rowWidth = width - 2 * spacing.page;
-  const cardWidth =
-    fontScale >= SINGLE_COLUMN_FONT_SCALE
-      ? rowWidth
-      : Math.floor((rowWidth - CARD_GAP) / 2);
+  const cardWidth = isTextLarge
+    ? rowWidth
+    : Math.floor((rowWidth - CARD_GAP) / 2);
 
   if (suggestions.length === 0) {
     return (

@@ -2,11 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { sizes } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 
 const CHEVRON = (
-  <Icon source={ChevronRight} size={18} color="onSurfaceVariant" />
+  <InlineIcon source={ChevronRight} size={18} color="onSurfaceVariant" />
 );
 
 /** The whole row is one control, so trailing is decoration. */
@@ -31,7 +31,7 @@ export function SettingsRow({
       ]}
       {...props}
     >
-      <Icon
+      <InlineIcon
         source={icon}
         size={20}
         color={isDestructive ? 'error' : 'primary'}

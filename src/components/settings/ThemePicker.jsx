@@ -85,8 +85,8 @@ const styles = StyleSheet.create({
   option: { minWidth: '23%', alignItems: 'center', gap: 6 },
   ring: { padding: 2, borderRadius: radii.card, borderWidth: 2 },
   swatch: {
-    width: 60,
-    height: 60,
+    width: 54,
+    height: 54,
     borderRadius: radii.input,
     overflow: 'hidden',
   },

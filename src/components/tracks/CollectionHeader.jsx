@@ -1,36 +1,35 @@
 import { StyleSheet, View } from 'react-native';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { radii, spacing } from '../../theme/tokens';
-import { Artwork } from '../ui/Artwork';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { NameHeading } from './NameHeading';
 import { PlayButtons } from './PlayButtons';
 
-export const COLLECTION_COVER_SIZE = 196;
-const LONG_TITLE_LENGTH = 28;
+function useCoverSize() {
+  return useTextSpace().isShort ? 148 : 196;
+}
 
 /**
- * The header of an album or a playlist. cover replaces the drawing of artwork.
+ * The header of an album or a playlist. renderCover takes the cover's size.
  * children follow the title, and actions lie opposite the play buttons. Omit
  * onPlay while there is nothing to play.
  */
 export function CollectionHeader({
-  artwork,
-  cover = <Artwork artwork={artwork} size={COLLECTION_COVER_SIZE} />,
+  renderCover,
   title,
   caption,
   onPlay,
   actions,
   children,
 }) {
+  const coverSize = useCoverSize();
   return (
     <View style={styles.header}>
-      <View style={styles.cover}>{cover}</View>
-      <Text
-        role="heading"
-        variant={title.length > LONG_TITLE_LENGTH ? 'headline' : 'pageTitle'}
-      >
-        {title}
-      </Text>
+      {renderCover && (
+        <View style={styles.cover}>{renderCover(coverSize)}</View>
+      )}
+      <NameHeading name={title} />
       {children}
       <Text variant="caption" color="onSurfaceVariant">
         {caption}
@@ -46,12 +45,13 @@ export function CollectionHeader({
 }
 
 export function CollectionSkeleton() {
+  const coverSize = useCoverSize();
   return (
     <Skeleton>
       <View style={[styles.header, styles.skeletonHeader]}>
         <SkeletonBlock
-          width={COLLECTION_COVER_SIZE}
-          height={COLLECTION_COVER_SIZE}
+          width={coverSize}
+          height={coverSize}
           style={styles.skeletonCover}
         />
         <SkeletonBlock width="60%" height={32} />
@@ -64,7 +64,12 @@ export function CollectionSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 2, paddingHorizontal: spacing.page, paddingBottom: 14 },
+  header: {
+    gap: 2,
+    paddingTop: 4,
+    paddingHorizontal: spacing.page,
+    paddingBottom: 14,
+  },
   cover: {
     alignSelf: 'center',
     marginBottom: 20,

@@ -11,7 +11,8 @@ import { Text } from './Text';
 
 /**
  * The frame of a sheet overlay. Dragging the handle or header closes it.
- * With isFullHeight, children fill the sheet and do their own scrolling.
+ * With isFullHeight, children fill the sheet down to the screen's edge, and do
+ * their own scrolling.
  */
 export function BottomSheet({ title, header, isFullHeight, children }) {
   const colors = useColors();
@@ -36,7 +37,7 @@ export function BottomSheet({ title, header, isFullHeight, children }) {
         style={[
           styles.sheet,
           isFullHeight && styles.fill,
-          { backgroundColor: colors.surface, paddingBottom },
+          { backgroundColor: colors.surface },
           panelStyle,
         ]}
       >
@@ -56,7 +57,11 @@ export function BottomSheet({ title, header, isFullHeight, children }) {
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom }}
+          >
             {children}
           </ScrollView>
         )}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { radii, sizes } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 /** Keys of the theme's colours. */
@@ -58,7 +58,7 @@ export function Button({
       <>
         {isPending && <ActivityIndicator size={16} color={colors[content]} />}
         {icon && !isPending && (
-          <Icon
+          <InlineIcon
             source={icon}
             size={isCompact ? 16 : 18}
             color={iconColor ?? content}

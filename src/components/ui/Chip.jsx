@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { radii, typography } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 export function Chip({ children, icon, isSelected = false, label, ...props }) {
   const colors = useColors();
@@ -18,7 +18,7 @@ export function Chip({ children, icon, isSelected = false, label, ...props }) {
         icon &&
         (() => (
           <View style={styles.icon}>
-            <Icon source={icon} size={15} color={contentColor} />
+            <InlineIcon source={icon} size={15} color={contentColor} />
           </View>
         ))
       }
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   chip: { borderRadius: radii.pill },
   unselected: { backgroundColor: 'transparent' },
   icon: { marginLeft: 5, marginRight: -2 },
-  text: { ...typography.label, marginVertical: 8 },
+  text: { ...typography.label, marginVertical: 9 },
 });

@@ -1,4 +1,4 @@
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { ListItem } from './ListItem';
 
 /** A row with an icon, for sheets and settings. */
@@ -6,7 +6,7 @@ export function MenuItem({ icon, isDestructive, ...props }) {
   const color = isDestructive ? 'error' : 'onSurface';
   return (
     <ListItem
-      leading={icon && <Icon source={icon} size={20} color={color} />}
+      leading={icon && <InlineIcon source={icon} size={20} color={color} />}
       titleColor={color}
       {...props}
     />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/connectionStore';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 export function OfflineBanner() {
@@ -17,8 +17,13 @@ export function OfflineBanner() {
       role="alert"
       style={[styles.banner, { backgroundColor: colors.inverseSurface }]}
     >
-      <Icon source={CloudOff} size={18} color="inverseOnSurface" />
-      <Text weight="medium" color="inverseOnSurface" style={styles.text}>
+      <InlineIcon source={CloudOff} size={18} color="inverseOnSurface" />
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="inverseOnSurface"
+        style={styles.text}
+      >
         You're offline. Your plays still count.
       </Text>
     </View>

@@ -3,6 +3,9 @@ import { sizes, spacing } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Extends the action's one line to a touch target, without moving it.
+const ACTION_PADDING = 17;
+
 export function SectionHeader({
   title,
   subtitle,
@@ -39,18 +42,19 @@ export function SectionHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
-    gap: 12,
+    columnGap: 12,
+    rowGap: 6,
     marginTop: spacing.section,
     marginBottom: 12,
     paddingHorizontal: spacing.page,
   },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   action: {
     minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
-    justifyContent: 'center',
-    marginVertical: -15,
+    paddingVertical: ACTION_PADDING,
+    marginVertical: -ACTION_PADDING,
   },
 });
