@@ -23,9 +23,9 @@ async function launchOfflineWithDownloads(page) {
   await pressButton(page, 'Download');
   await expect(page.getByLabel('Remove download')).toBeVisible();
   await page.waitForFunction(() => {
-    const storedText = Object.values(sessionStorage).join();
+    const storedText = Object.entries(sessionStorage).join();
     return (
-      /large\.jpg":"artwork-/.test(storedText) && /"tracks"/.test(storedText)
+      /large\.jpg,"artwork-/.test(storedText) && /"tracks"/.test(storedText)
     );
   });
   await setAirplaneMode(page, true);

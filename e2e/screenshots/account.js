@@ -2,6 +2,7 @@ import {
   closeSheet,
   interceptRequests,
   openProfileMenuItem,
+  waitForClosedOverlays,
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import {
@@ -31,6 +32,12 @@ test('settings', async ({ page }) => {
   await pressButton(page, /^Display name/);
   await captureScreen(page, 'settings-name');
   await closeSheet(page);
+
+  await pressButton(page, /^Your port, /);
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('Closest to you')).toBeVisible();
+  await captureScreen(page, 'change-port');
+  await pressButton(page, 'Back');
 
   await scrollToHeading(page, 'Audio and downloads');
   await page.getByRole('switch', { name: 'Download on Wi-Fi only' }).click();
@@ -128,6 +135,13 @@ test('rose theme', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Home' }).click();
   await captureScreen(page, 'rose-home');
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await captureScreen(page, 'rose-library');
+  await pressButton(page, /^More for/);
+  await captureScreen(page, 'rose-track-menu');
+  await pressButton(page, 'Go to artist');
+  await waitForClosedOverlays(page);
+  await captureScreen(page, 'rose-artist');
   await openLink(page, 'money');
   await captureScreen(page, 'rose-my-money');
 });

@@ -7,12 +7,12 @@ import {
   openApp,
   openLink,
   pressButton,
+  REMOTE_PORT_ID,
   setAirplaneMode,
   test,
 } from '../support/test';
 
 const BEND_PORT_ID = '5713587';
-const REYKJAVIK_PORT_ID = '3413829';
 const LONG_TITLE =
   'A Very Long Song About the Night Ferry, the People Who Missed It and the Rain That Kept Falling on the Empty Landing';
 
@@ -102,6 +102,22 @@ test('search', async ({ page }) => {
   await captureScreen(page, 'search-offline');
 });
 
+test('search while loading and after an error', async ({ page }) => {
+  await openDemoApp(page);
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await suspendRoute(page, '/search?*');
+  await page.getByLabel('Search music').fill('salt');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'search-loading', { isLoading: true });
+
+  await page.route('**/api/v1/search?*', route =>
+    route.fulfill({ status: 429 }),
+  );
+  await page.getByLabel('Search music').fill('fern');
+  await expect(page.getByText("Couldn't load results")).toBeVisible();
+  await captureScreen(page, 'search-error');
+});
+
 test('artist and album', async ({ page }) => {
   const session = await openDemoApp(page);
   const results = await fixtures.callApi(
@@ -115,6 +131,9 @@ test('artist and album', async ({ page }) => {
   await scrollToHeading(page, 'Upcoming shows');
   await captureScreen(page, 'artist-scrolled');
 
+  await scrollToHeading(page, 'About');
+  await captureScreen(page, 'artist-about');
+
   await pressButton(page, 'See all: Tracks');
   await captureScreen(page, 'artist-tracks');
 
@@ -122,14 +141,17 @@ test('artist and album', async ({ page }) => {
   await getButton(page, /^Album: /).click();
   await captureScreen(page, 'album');
 
-  await page.getByText(/^Released /).scrollIntoViewIfNeeded();
+  await scrollToHeading(page, 'More by Salt Choir');
   await captureScreen(page, 'album-scrolled');
+
+  await pressButton(page, 'Album options');
+  await captureScreen(page, 'album-menu');
 });
 
 test('artist and album with long names', async ({ page }) => {
   const artist = await fixtures.createArtist({
     name: 'The Extraordinarily Long-Named Harbourmasters of the Northern Sound',
-    portId: REYKJAVIK_PORT_ID,
+    portId: REMOTE_PORT_ID,
     tracks: [
       { title: LONG_TITLE, durationSec: 60 },
       { title: 'أغنية الميناء', durationSec: 60 },

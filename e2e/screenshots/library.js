@@ -1,3 +1,4 @@
+import { waitForClosedOverlays } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { createLibraryListener, openLibrary } from '../support/library';
 import {
@@ -47,7 +48,7 @@ test('library', async ({ page }) => {
 
   await page.getByLabel('Playlist name').fill(LONG_NAME);
   await pressButton(page, 'Save');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForClosedOverlays(page);
   await captureScreen(page, 'playlist-long-name');
 });
 
@@ -70,7 +71,7 @@ test('downloads', async ({ page }) => {
     return index === 3 ? undefined : route.continue();
   });
   await openLibrary(page, 'Playlists');
-  await pressButton(page, /^Before the show/);
+  await pressButton(page, /^Sunday kitchen/);
   await pressButton(page, 'Download');
   await captureScreen(page, 'playlist-downloading');
 
@@ -79,8 +80,17 @@ test('downloads', async ({ page }) => {
   await pressButton(page, 'Play');
   await captureScreen(page, 'downloads');
 
+  await page
+    .getByText('Download failed')
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'downloads-failed');
+
+  await page.getByRole('tab', { name: 'Library' }).click();
   await setAirplaneMode(page, true);
   await captureScreen(page, 'downloads-offline');
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await captureScreen(page, 'search-downloads');
 
   await openLibrary(page, 'Liked');
   await captureScreen(page, 'library-liked-offline');

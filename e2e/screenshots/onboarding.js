@@ -24,9 +24,13 @@ test('sign-in', async ({ page }) => {
   await page.getByLabel('Six-digit code').fill('482');
   await captureScreen(page, 'sign-in-code');
 
-  await page
-    .getByLabel('Six-digit code')
-    .fill(await fixtures.getSignInCode(email));
+  const code = await fixtures.getSignInCode(email);
+  const wrongCode = code === '482913' ? '482914' : '482913';
+  await page.getByLabel('Six-digit code').fill(wrongCode);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-wrong');
+
+  await page.getByLabel('Six-digit code').fill(code);
   await page.getByLabel('Display name').fill('Mara');
   await captureScreen(page, 'display-name');
 });
@@ -34,6 +38,15 @@ test('sign-in', async ({ page }) => {
 test('port setup', async ({ page }) => {
   await openApp(page, await fixtures.createListener({ portId: undefined }));
   await captureScreen(page, 'port-setup-start');
+
+  await page.evaluate(() => window.preview.services.location.denyPermission());
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByText(/^Location is off/)).toBeVisible();
+  await captureScreen(page, 'port-setup-location-denied');
+
+  await page.getByLabel('City').fill('zzzz');
+  await expect(page.getByText('No city found')).toBeVisible();
+  await captureScreen(page, 'port-setup-empty');
 
   await page.getByLabel('City').fill('port');
   await expect(page.getByText('Oregon, United States')).toBeVisible();

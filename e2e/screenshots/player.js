@@ -1,8 +1,11 @@
 import { captureScreen } from '../support/captureScreen';
+import { openLibrary } from '../support/library';
 import {
+  getAudioPosition,
   getButton,
   openPlayer,
   openPlayerWithTracks,
+  openQueue,
   playAlbum,
   startDrag,
 } from '../support/player';
@@ -11,6 +14,8 @@ import {
   expect,
   fixtures,
   openApp,
+  pressButton,
+  REMOTE_PORT_ID,
   setAirplaneMode,
   test,
 } from '../support/test';
@@ -32,19 +37,26 @@ function freezeAudio(page) {
 }
 
 test('player, queue and track menu', async ({ page }) => {
-  await playDemoAlbum(page, 'paid', 'Salt Choir');
+  await openApp(page, await createDemoSession('paid'));
+  await openLibrary(page, 'Liked');
+  await pressButton(page, 'Play');
+  await expect.poll(() => getAudioPosition(page)).toBeGreaterThan(0);
   await freezeAudio(page);
   await openPlayer(page);
   await page.getByRole('slider').click({ position: { x: 130, y: 24 } });
   await captureScreen(page, 'player');
 
-  await page.getByRole('button', { name: /^More for/ }).click();
+  await page
+    .getByRole('button', { name: /^More for/ })
+    .last()
+    .click();
   await captureScreen(page, 'track-menu');
   await getButton(page, 'Add to queue').click();
 
-  await getButton(page, 'Queue').click();
+  await openQueue(page);
   await captureScreen(page, 'queue');
 
+  await pressButton(page, /^Remove .* from queue/);
   const handle = page.getByRole('button', { name: /^Reorder/ }).first();
   await startDrag(page, handle, { offsetY: 80 });
   await captureScreen(page, 'queue-dragging');
@@ -66,6 +78,9 @@ test('free tier and sleep timer', async ({ page }) => {
   await getButton(page, '30 minutes').click();
   await page.getByRole('switch', { name: 'Shuffle' }).click();
   await captureScreen(page, 'player-free');
+
+  await getButton(page, 'Report AI').click();
+  await captureScreen(page, 'player-report-ai');
 });
 
 test('long content and no connection', async ({ page }) => {
@@ -76,6 +91,7 @@ test('long content and no connection', async ({ page }) => {
     Array(3).fill({ title, durationSec: 4000 }),
     {
       name: 'فرقة الميناء القديم للموسيقى الشعبية والإلكترونية',
+      portId: REMOTE_PORT_ID,
     },
   );
   await freezeAudio(page);
