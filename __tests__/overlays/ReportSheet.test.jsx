@@ -97,7 +97,7 @@ test('a post is reported from its menu', async () => {
     params: { postId: post.id },
   });
   await pressButton(/^More for/);
-  await pressButton('Report');
+  await pressButton('Report post');
   await chooseReason('Spam or a scam');
 
   await pressButton('Send report');

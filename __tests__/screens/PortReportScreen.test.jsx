@@ -84,7 +84,7 @@ test('a blocked listener leaves the leaderboard', async () => {
 });
 
 test('a name on the leaderboard can be reported', async () => {
-  const scene = await createScene('Tartu');
+  const scene = await createScene('Maribor');
   await fixtures.uploadPlay(
     await scene.createListener('Ines'),
     scene.longTrack,

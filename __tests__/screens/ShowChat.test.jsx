@@ -225,3 +225,18 @@ test("an artist's profile can be reported from their message", async () => {
 
   expect(await screen.findByText(/^Report sent/)).toBeOnTheScreen();
 });
+
+test("a message's menu repeats the message", async () => {
+  const { show } = await renderChat();
+  await scene.postMessage(
+    await fixtures.createListener(),
+    show.chat,
+    'Cheap tickets',
+  );
+
+  await pressButton('Robin: Cheap tickets');
+
+  await screen.findByRole('button', { name: 'Report message' });
+  // The chat behind the sheet is hidden from queries.
+  expect(screen.getByText('Cheap tickets')).toBeOnTheScreen();
+});

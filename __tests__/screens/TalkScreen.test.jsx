@@ -60,7 +60,9 @@ test("another listener's post can be reported but not deleted", async () => {
 
   await pressButton('More for Cheap tickets');
 
-  expect(await screen.findByRole('button', { name: 'Report' })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: 'Report post' }),
+  ).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Delete post' })).toBeNull();
 });
 
@@ -105,7 +107,7 @@ test('earlier replies load on request', async () => {
 });
 
 test("another listener's reply arrives live and is counted", async () => {
-  const { session, neighbor } = await createPortListeners('Aarhus');
+  const { session, neighbor } = await createPortListeners('Odense');
   const post = await scene.createPost(neighbor);
   const discussion = { parentType: 'talk', parentId: post.id };
   await renderLink(`talk/${post.id}`, { session });
@@ -118,7 +120,7 @@ test("another listener's reply arrives live and is counted", async () => {
 });
 
 test("an author's name can be reported from their post", async () => {
-  const { session, neighbor } = await createPortListeners('Ghent');
+  const { session, neighbor } = await createPortListeners('Liege');
   await scene.createPost(neighbor, { title: 'Cheap tickets' });
   await renderTab('Talk', { session });
   await pressButton('More for Cheap tickets');

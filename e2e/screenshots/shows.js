@@ -123,6 +123,7 @@ test('rescheduled show', async ({ page }) => {
 test('refused chat message', async ({ page }) => {
   const artist = await fixtures.createArtist({
     name: 'The Unreliable Narrators of Northeast Alberta Street',
+    portId: BERLIN_PORT_ID,
     tracks: [],
   });
   const show = await scene.createShow({ artist, portId: BERLIN_PORT_ID });

@@ -47,6 +47,10 @@ test('talk loading', async ({ page }) => {
   await page.route('**/api/v1/talk/posts', () => {});
   await openTalk(page, await createDemoSession('paid'));
   await captureScreen(page, 'talk-loading', { isLoading: true });
+
+  await interceptRequests(page, '**/api/v1/talk/posts/*');
+  await openLink(page, 'talk/1');
+  await captureScreen(page, 'talk-post-loading', { isLoading: true });
 });
 
 test('talk after an error', async ({ page }) => {

@@ -48,7 +48,7 @@ export function ComposePostScreen({ navigation }) {
       {/* Outside the scroller, so that it is visible beside the button. */}
       <View style={styles.status}>
         {!isOnline && (
-          <Text variant="caption" color="onSurfaceVariant">
+          <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
             {OFFLINE_DRAFT_TEXT}
           </Text>
         )}
@@ -91,6 +91,7 @@ export function ComposePostScreen({ navigation }) {
 const styles = StyleSheet.create({
   submitButton: { marginRight: 14, paddingHorizontal: 18 },
   status: { paddingHorizontal: spacing.page },
+  hint: { paddingBottom: 10 },
   form: { gap: 20, paddingHorizontal: spacing.page, paddingTop: 6 },
   body: { minHeight: 150, maxHeight: 260 },
 });

@@ -1,5 +1,8 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { CrewBoardHeader } from '../components/crews/CrewBoardHeader';
+import {
+  CrewBoardHeader,
+  CrewBoardSkeleton,
+} from '../components/crews/CrewBoardHeader';
 import { CrewGate } from '../components/crews/CrewGate';
 import { Discussion } from '../components/discussions/Discussion';
 import { DetailScreen } from '../components/nav/DetailScreen';
@@ -12,7 +15,7 @@ export function CrewBoardScreen({ route }) {
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <DetailScreen title="Crew Board">
-      <CrewGate artistId={artistId}>
+      <CrewGate artistId={artistId} skeleton={<CrewBoardSkeleton />}>
         {board => (
           <Discussion
             discussion={{ parentType: 'crew', parentId: artistId }}

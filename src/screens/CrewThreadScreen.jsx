@@ -1,7 +1,7 @@
 import { useMessage } from '../api/messages';
 import { CrewGate } from '../components/crews/CrewGate';
 import { openMessageMenu } from '../components/discussions/contentMenus';
-import { PostCardSkeleton } from '../components/discussions/PostCard';
+import { OriginalPostSkeleton } from '../components/discussions/OriginalPost';
 import { Replies } from '../components/discussions/Replies';
 import { DetailScreen } from '../components/nav/DetailScreen';
 import { QueryView } from '../components/ui/QueryView';
@@ -12,7 +12,7 @@ function Thread({ artistId, threadId }) {
     <QueryView
       query={query}
       subject="this thread"
-      skeleton={<PostCardSkeleton />}
+      skeleton={<OriginalPostSkeleton />}
     >
       {thread => (
         <Replies
@@ -29,7 +29,7 @@ export function CrewThreadScreen({ route }) {
   const { artistId, threadId } = route.params;
   return (
     <DetailScreen title="Crew thread">
-      <CrewGate artistId={artistId}>
+      <CrewGate artistId={artistId} skeleton={<OriginalPostSkeleton />}>
         {() => <Thread artistId={artistId} threadId={threadId} />}
       </CrewGate>
     </DetailScreen>

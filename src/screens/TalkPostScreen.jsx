@@ -1,6 +1,6 @@
 import { useTalkPost } from '../api/talk';
 import { openPostMenu } from '../components/discussions/contentMenus';
-import { PostCardSkeleton } from '../components/discussions/PostCard';
+import { OriginalPostSkeleton } from '../components/discussions/OriginalPost';
 import { Replies } from '../components/discussions/Replies';
 import { DetailScreen } from '../components/nav/DetailScreen';
 import { QueryView } from '../components/ui/QueryView';
@@ -13,7 +13,7 @@ export function TalkPostScreen({ route }) {
       <QueryView
         query={query}
         subject="this post"
-        skeleton={<PostCardSkeleton />}
+        skeleton={<OriginalPostSkeleton />}
       >
         {post => (
           <Replies

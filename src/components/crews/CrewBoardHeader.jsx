@@ -1,12 +1,14 @@
 import { format } from 'date-fns/format';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
 import { usePlayTracks } from '../../hooks/usePlayTracks';
+import { radii, spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
 import { ArtistBanner } from '../artists/ArtistBanner';
 import { TrackListItem } from '../tracks/TrackListItem';
 import { SectionHeader } from '../ui/SectionHeader';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
 function formatPublicDate(track) {
   return preventWrapping(format(track.earlyCrewUntil, 'MMM d'));
@@ -48,3 +50,19 @@ export function CrewBoardHeader({ board }) {
     </View>
   );
 }
+
+export function CrewBoardSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock height={118} radius={radii.card} />
+      <SkeletonBlock width={110} height={24} style={styles.skeletonHeading} />
+      <SkeletonBlock height={132} radius={radii.card} />
+      <SkeletonBlock height={132} radius={radii.card} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 12, paddingHorizontal: spacing.page },
+  skeletonHeading: { marginTop: 14 },
+});

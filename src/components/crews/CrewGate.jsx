@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useArtist } from '../../api/artists';
 import { useCrewBoard } from '../../api/crews';
-import { PostCardSkeleton } from '../discussions/PostCard';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
@@ -30,17 +29,13 @@ function LockedCrew({ artistId, onRefresh }) {
 }
 
 /** Renders children(board) for a member, and the locked state for anyone else. */
-export function CrewGate({ artistId, children }) {
+export function CrewGate({ artistId, skeleton, children }) {
   const query = useCrewBoard(artistId);
   if (query.error?.code === 'crew_only') {
     return <LockedCrew artistId={artistId} onRefresh={query.refetch} />;
   }
   return (
-    <QueryView
-      query={query}
-      subject="this Crew"
-      skeleton={<PostCardSkeleton />}
-    >
+    <QueryView query={query} subject="this Crew" skeleton={skeleton}>
       {children}
     </QueryView>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatCount } from '../../utils/format';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { ContentHeader } from './ContentHeader';
 import { DELETED_POST_TEXT, TagList } from './PostCard';
@@ -44,8 +45,22 @@ export function OriginalPost({ post, onOpenMenu }) {
   );
 }
 
+export function OriginalPostSkeleton() {
+  return (
+    <Skeleton>
+      <View style={styles.placeholder}>
+        <SkeletonBlock width={130} height={32} />
+        <SkeletonBlock width="80%" height={24} />
+        <SkeletonBlock height={72} />
+      </View>
+      <SkeletonRows rowCount={3} isRound />
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   post: { gap: 8, paddingHorizontal: spacing.page, paddingBottom: 4 },
+  placeholder: { gap: 14, padding: spacing.page, paddingTop: 8 },
   body: { lineHeight: 25 },
   tags: { flexDirection: 'row', marginTop: 4 },
   replyCount: { marginTop: 12, paddingTop: 16, borderTopWidth: 1 },

@@ -65,7 +65,7 @@ export function createContentOptions({ targetType, targetId, title, author }) {
   }
   const reportOption = {
     icon: Flag,
-    title: 'Report',
+    title: REPORT_FORMS[targetType].heading,
     onPress: () => openOverlay('Report', { targetType, targetId, title }),
   };
   return author

@@ -4,7 +4,7 @@ import { useAttendance } from '../../api/attendance';
 import { formatCount, formatNumber } from '../../utils/format';
 import { Button } from '../ui/Button';
 
-export function HotVoteButton({ show: savedShow, variant, ...props }) {
+export function HotVoteButton({ show: savedShow, variant, style, ...props }) {
   const { show, acceptsChanges, toggleHotVote } = useAttendance(savedShow);
   const voteCountText = formatCount(show.hotVotes, 'vote');
   return (
@@ -19,7 +19,7 @@ export function HotVoteButton({ show: savedShow, variant, ...props }) {
       isCompact
       disabled={!acceptsChanges}
       onPress={toggleHotVote}
-      style={styles.button}
+      style={[styles.button, style]}
       {...props}
     >
       {formatNumber(show.hotVotes)}

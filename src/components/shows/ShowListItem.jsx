@@ -59,8 +59,10 @@ export function ShowListItem({ show, hasCity, isArtistHidden }) {
           <Text variant="rowTitle" weight="semibold" numberOfLines={2}>
             {isArtistHidden ? venueName : show.artist.name}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={4}>
-            {time} · {isArtistHidden ? port.city : venue}
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={5}>
+            {[time, isArtistHidden ? port.city : venue].join(
+              hasDateTile ? ' · ' : '\n',
+            )}
           </Text>
           {status !== '' && (
             <Text

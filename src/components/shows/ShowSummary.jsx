@@ -56,6 +56,7 @@ function StatusNotice({ show }) {
 
 function AttendanceButtons({ show: savedShow }) {
   const { show, acceptsChanges, toggleRsvp } = useAttendance(savedShow);
+  const hasLargeText = useHasLargeText();
   if (!acceptsChanges) {
     return null;
   }
@@ -71,13 +72,17 @@ function AttendanceButtons({ show: savedShow }) {
             variant={isChosen ? 'filled' : 'outlined'}
             icon={isChosen ? Check : undefined}
             onPress={() => toggleRsvp(kind)}
-            style={styles.rsvpButton}
+            style={styles.wideButton}
           >
             {label}
           </Button>
         );
       })}
-      <HotVoteButton show={savedShow} isCompact={false} />
+      <HotVoteButton
+        show={savedShow}
+        isCompact={false}
+        style={hasLargeText && styles.wideButton}
+      />
     </View>
   );
 }
@@ -131,5 +136,5 @@ const styles = StyleSheet.create({
   venueName: { flex: 1 },
   venue: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  rsvpButton: { flexGrow: 1, gap: 6, paddingHorizontal: 12 },
+  wideButton: { flexGrow: 1, gap: 6, paddingHorizontal: 12 },
 });

@@ -61,7 +61,8 @@ export function formatVenueTime(show, formatName, instant = show.startsAt) {
 /** Returns text such as "Sat, Jan 16 at 8:00 PM". */
 export function formatVenueDateTime(show, instant) {
   const date = formatVenueTime(show, 'date', instant);
-  return `${date} at ${formatVenueTime(show, 'time', instant)}`;
+  const time = formatVenueTime(show, 'time', instant);
+  return `${preventWrapping(date)} at ${preventWrapping(time)}`;
 }
 
 export function formatAttendance({ goingCount, interestedCount }) {

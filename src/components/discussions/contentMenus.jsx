@@ -4,6 +4,7 @@ import { deleteTalkPost } from '../../api/talk';
 import { openOverlay } from '../../navigation/overlayStore';
 import { useSessionStore } from '../../session/sessionStore';
 import { createContentOptions } from '../moderation/createContentOptions';
+import { ContentPreview } from './ContentPreview';
 
 export function isOwnContent({ author }) {
   return author?.id === useSessionStore.getState().userId;
@@ -34,15 +35,19 @@ function createDeleteOption({ content, noun, onDelete }) {
 }
 
 function openContentMenu({ content, targetType, noun, onDelete }) {
+  const { author, title = content.body } = content;
   const options = isOwnContent(content)
     ? [createDeleteOption({ content, noun, onDelete })]
     : createContentOptions({
         targetType,
         targetId: content.id,
-        title: content.title ?? content.body,
-        author: content.author,
+        title,
+        author,
       });
-  openOverlay('OptionSheet', { options });
+  openOverlay('OptionSheet', {
+    header: <ContentPreview author={author} text={title} />,
+    options,
+  });
 }
 
 export function openMessageMenu(message, onDeleted) {
