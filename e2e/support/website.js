@@ -3,6 +3,8 @@ import { captureScreen } from './captureScreen';
 import { expect, fixtures, test } from './test';
 
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+// Preloading CSS copies the admin's @import rules into <style> elements, which the CSP refuses.
+const AXE_OPTIONS = { preload: { assets: ['media'] } };
 const DEFAULT_FONT_SIZE_PX = 16;
 
 /** Opens pagePath on the website, signed in as the user of session. */
@@ -25,7 +27,9 @@ export async function logInToAdmin(page) {
 export async function expectAccessiblePage(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    const { violations } = await new AxeBuilder({ page })
+      .options(AXE_OPTIONS)
+      .analyze();
     const findings = violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
       .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
@@ -54,6 +58,8 @@ export async function capturePage(page, name, options) {
       : [project.use.viewport, DESKTOP_VIEWPORT];
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
+    // A full-page capture would show the sticky header at the scroll position.
+    await page.evaluate(() => window.scrollTo(0, 0));
     await captureScreen(page, `web-${name}-${viewport.width}`, {
       fullPage: true,
       ...options,

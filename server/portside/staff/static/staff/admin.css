@@ -72,7 +72,7 @@
 
 :focus-visible {
   outline: 2px solid var(--primary);
-  outline-offset: 1px;
+  outline-offset: -1px;
 }
 
 /* Colour alone would not set a link apart from the sentence around it. */
@@ -105,6 +105,19 @@
   cursor: pointer;
 }
 
+#changelist,
+#content-main > form {
+  clear: both;
+}
+
+.login #container {
+  min-width: 0;
+}
+
+#changelist #toolbar #searchbar {
+  min-width: 6rem;
+}
+
 #changelist #toolbar form > div:first-child {
   flex-wrap: wrap;
   align-items: center;
@@ -124,6 +137,10 @@
 
 .selector :is(.selector-chooseall, .selector-clearall) {
   height: auto;
+  padding: 0;
+  background: none;
+  font-family: inherit;
+  line-height: 1.3;
 }
 
 .select2-container--admin-autocomplete .select2-selection--single {
@@ -200,6 +217,7 @@
   display: block;
   color: var(--primary);
   font-size: 1.875rem;
+  line-height: 1.2;
   font-weight: 400;
 }
 

@@ -11,7 +11,7 @@
       <p><span class="chip {{ label.chip_class }}">{{ label.text }}</span></p>
       <h1><bdi>{{ album.title|default:"New release" }}</bdi></h1>
       <p class="muted">
-        {{ items|length }} track{{ items|pluralize }}{% if album.release_date %} · {{ album.release_date|date:"F j, Y" }}{% endif %}
+        {{ items|length }} track{{ items|pluralize }}{% if album.release_date %} · <span class="number">{{ album.release_date|date:"F j, Y" }}</span>{% endif %}
       </p>
       {% if is_public and not hides_purchase_links %}<p><a href="{% url 'website:album' album.id %}">View public page</a></p>{% endif %}
     </div>

@@ -18,7 +18,7 @@
           <a class="tile" href="{% url 'studio:album' album.id %}">
             {% artwork album.artwork_key "medium" %}
             <bdi class="tile-title">{{ album.title|default:"Untitled release" }}</bdi>
-            <span class="caption">{{ album.tracks.all|length }} track{{ album.tracks.all|pluralize }}{% if album.release_date %} · {{ album.release_date|date:"M j, Y" }}{% endif %}</span>
+            <span class="caption">{{ album.tracks.all|length }} track{{ album.tracks.all|pluralize }}{% if album.release_date %} · <span class="number">{{ album.release_date|date:"M j, Y" }}</span>{% endif %}</span>
             <span class="chip {{ label.chip_class }}">{{ label.text }}</span>
           </a>
         </li>

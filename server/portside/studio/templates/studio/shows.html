@@ -24,8 +24,8 @@
                 {% elif show.cancelled_at %}<span class="chip chip-error">Cancelled</span>
                 {% elif show.port_id != artist.home_port_id %}<span class="chip">On tour</span>{% endif %}
               </p>
-              <span class="caption">{{ show.port }} · {{ show.starts_at|date:"D, g:i A" }}</span>
-              <span class="caption">{{ show.going_count|intcomma }} going · {{ show.interested_count|intcomma }} interested · {{ show.hot_votes|intcomma }} hot vote{{ show.hot_votes|pluralize }}</span>
+              <span class="caption">{{ show.port }} · <span class="number">{{ show.starts_at|date:"D, g:i A" }}</span></span>
+              <span class="caption">{{ show.going_count|intcomma }} going · {{ show.interested_count|intcomma }} interested · {{ show.hot_votes|intcomma }}&nbsp;hot&nbsp;vote{{ show.hot_votes|pluralize }}</span>
             </div>
           </li>
         {% endtimezone %}

@@ -23,6 +23,7 @@
   font-size: clamp(2.75rem, 7vw, 5.25rem);
   line-height: 1;
   letter-spacing: -0.04em;
+  text-wrap-style: auto;
 }
 
 .landing h1 em {

@@ -26,7 +26,7 @@
     zoom: 1.4;
   }
 
-  body input[type='datetime-local'],
+  body input:is([type='datetime-local'], [type='file']),
   body ::placeholder {
     font-size: 0.75rem;
   }
@@ -121,6 +121,10 @@
   body .ad-gate .ad-gate-balance {
     height: auto;
     border: 0;
+  }
+
+  body .ad-gate:has(figure:not([hidden])) .notice-success {
+    display: none;
   }
 
   body .dialog:not(.menu) {

@@ -186,7 +186,7 @@
 @media (max-width: 37.5em) {
   .site-header {
     width: calc(100% - 20px);
-    padding-left: 18px;
+    padding-left: 16px;
   }
 
   .site-header nav {
@@ -194,7 +194,7 @@
   }
 
   .site-header nav a {
-    padding-inline: clamp(9px, 3.2vw, 14px);
+    padding-inline: clamp(8px, 7vw - 14px, 14px);
     font-size: 0.875rem;
   }
 

@@ -192,7 +192,7 @@ a.list-item-title:hover {
 .prose ul {
   display: grid;
   gap: 6px;
-  padding-left: 22px;
+  padding-left: 1.3em;
 }
 
 .prose .card {

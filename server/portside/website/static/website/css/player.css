@@ -186,9 +186,13 @@ body:has(.player:not([hidden])) {
 
   .player-timeline {
     flex-basis: 100%;
+    order: 1;
     padding: 2px 8px 4px 6px;
   }
+}
 
+/* In px, so that a desktop with large text keeps it. A phone has its own volume keys. */
+@media (max-width: 860px) {
   .player-volume {
     display: none;
   }

@@ -10,7 +10,7 @@
     <div class="hero-text">
       <p class="chip chip-success">{% icon "badge-check" 16 %}Certified human-made</p>
       <h1><bdi>{{ album.title }}</bdi></h1>
-      <p><a href="{% url 'website:artist' album.artist_id %}"><bdi>{{ album.artist.name }}</bdi></a>{% if album.release_date %} · {{ album.release_date|date:"M j, Y" }}{% endif %}</p>
+      <p><a href="{% url 'website:artist' album.artist_id %}"><bdi>{{ album.artist.name }}</bdi></a>{% if album.release_date %} · <span class="number">{{ album.release_date|date:"M j, Y" }}</span>{% endif %}</p>
       <div class="cluster">
         {% include "website/player/play_buttons.html" %}
         <a class="button button-outline" href="portside://albums/{{ album.id }}">Open in app</a>

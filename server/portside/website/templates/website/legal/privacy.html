@@ -17,6 +17,6 @@
   <h2>Cookies</h2>
   <p>This website sets cookies only to keep you signed in, protect forms and show confirmations. It keeps plays in your browser until they have reached us, and your queue until you close the tab. It has no trackers.</p>
   <h2>Your choices</h2>
-  <p>From {% include "website/includes/account_link.html" %} you can download your data, sign devices out and delete your account. Deletion removes your profile and what you wrote. Plays and payments stay without your name, so that artists are still paid.</p>
+  <p>From {% include "website/includes/account_link.html" %} you can download your data, sign devices out and delete your account. Deletion removes your profile and what you wrote. Plays and payments stay without your name, so that artists are still paid. An artist’s payout details stay until no more money is due to them.</p>
   <p>For anything else, write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.</p>
 {% endblock %}
