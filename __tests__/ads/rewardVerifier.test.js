@@ -11,7 +11,7 @@ import {
   pressWatchVideo,
   renderFreeListener,
 } from '../support/ads';
-import { interceptRequests } from '../support/network';
+import { createPendingReply, interceptRequests } from '../support/network';
 import { restartApp, waitUntil } from '../support/playbackScenario';
 import { fixtures, startApp } from '../support/runtime';
 
@@ -71,7 +71,7 @@ test('a lost verify reply is retried, and the reward is granted once', async () 
 
 test('the gate offers no second video while a reward is unverified', async () => {
   const { services } = await renderFreeListener({ portId });
-  interceptRequests(services, '/ads/verify', () => new Promise(() => {}));
+  interceptRequests(services, '/ads/verify', createPendingReply);
   openAdGate();
 
   await pressWatchVideo();

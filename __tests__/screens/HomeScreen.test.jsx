@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { selectCurrentTrack, useQueueStore } from '../../src/playback/stores';
 import { STORAGE_KEYS } from '../../src/storage/keys';
 import { findPortId, listHeadingTexts } from '../support/browse';
+import { createPendingReply } from '../support/network';
 import { waitUntilAudible } from '../support/playback';
 import { renderApp, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
@@ -107,9 +108,7 @@ test('the cached Home is drawn at launch while no request has been answered', as
     ),
   );
   screen.unmount();
-  jest
-    .spyOn(services.network, 'fetch')
-    .mockImplementation(() => new Promise(() => {}));
+  jest.spyOn(services.network, 'fetch').mockImplementation(createPendingReply);
 
   await renderApp({ services });
 

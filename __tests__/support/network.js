@@ -1,6 +1,20 @@
 import { act } from '@testing-library/react-native';
 import { services } from '../../src/services/registry';
 
+const pendingRejections = [];
+
+// An unsettled request would keep the API client's timeout, and Jest's worker, alive.
+afterEach(() =>
+  pendingRejections
+    .splice(0)
+    .forEach(reject => reject(new TypeError('Network request failed'))),
+);
+
+/** Returns a reply that stays pending until the test ends. */
+export function createPendingReply() {
+  return new Promise((resolve, reject) => pendingRejections.push(reject));
+}
+
 /** The API client passes a Request, and a file transfer passes a URL. */
 function getRequestPath(request) {
   return new URL(request.url ?? request).pathname.replace('/api/v1', '');
