@@ -18,7 +18,7 @@ function getMessage({ isError, isSuccess }) {
     return "We couldn't find where you are. Type your city above instead.";
   }
   return isSuccess
-    ? 'Location is off for Portside. Type your city above instead.'
+    ? "Location is off for Portside. Type your city above, or allow it in your phone's settings."
     : 'We use your location once, only to suggest a city.';
 }
 

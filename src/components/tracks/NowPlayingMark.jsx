@@ -11,4 +11,4 @@ export function NowPlayingMark() {
   );
 }
 
-const styles = StyleSheet.create({ mark: { marginHorizontal: 4 } });
+const styles = StyleSheet.create({ mark: { marginLeft: 4, marginRight: 8 } });
