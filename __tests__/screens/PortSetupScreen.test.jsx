@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { renderApp, user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
 
@@ -41,4 +42,17 @@ test('a region that has the name of its country is named once', async () => {
   await user.paste(screen.getByLabelText('City'), 'Le Port');
 
   expect(await screen.findByText('Reunion')).toBeVisible();
+});
+
+test('on a small phone, the title makes room for results above the keyboard', async () => {
+  Dimensions.set({
+    window: { width: 320, height: 640, scale: 2, fontScale: 1 },
+  });
+  await renderPortSetup();
+  const title = screen.getByText('Choose your port');
+  const keyboardEvent = { endCoordinates: { screenY: 350, height: 290 } };
+
+  act(() => DeviceEventEmitter.emit('keyboardWillShow', keyboardEvent));
+
+  expect(title).not.toBeOnTheScreen();
 });

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useChangePort, usePortSearch } from '../../api/ports';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { spacing } from '../../theme/tokens';
 import { SearchField } from '../form/SearchField';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,6 +21,9 @@ export function PortPicker({ title, subtitle, onSaved }) {
   const searchText = useDebouncedValue(text.trim());
   const search = usePortSearch(searchText);
   const change = useChangePort();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // In a short window, the title would push every result under the keyboard.
+  const isTitleHidden = useTextSpace().isShort && isKeyboardVisible;
 
   function renderPort(port) {
     return (
@@ -48,7 +53,7 @@ export function PortPicker({ title, subtitle, onSaved }) {
 
   return (
     <ScreenScrollView>
-      <PageTitle title={title} subtitle={subtitle} />
+      {!isTitleHidden && <PageTitle title={title} subtitle={subtitle} />}
       <SearchField
         label="City"
         placeholder="Search for your city"
