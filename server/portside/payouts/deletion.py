@@ -1,7 +1,7 @@
 """The money side of account deletion."""
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef, Q
+from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from portside.accounts.models import User
@@ -10,13 +10,7 @@ from portside.billing.references import ERASED_PREFIX
 from portside.billing.services import erase_references
 from portside.billing.subscriptions import cancel_all_subscriptions
 from portside.common.batching import iterate_chunks
-from portside.payouts.models import (
-    DueRefund,
-    MonthlyLedger,
-    PayoutDetails,
-    Statement,
-    TransferStatus,
-)
+from portside.payouts.models import DueRefund, PayoutDetails, Statement, TransferStatus
 from portside.payouts.schedule import get_last_finished_month, get_month_end
 from portside.plays.models import MonthlyArtistTotal, PlayEvent
 from portside.plays.services import MAX_UPLOAD_DELAY
@@ -60,7 +54,7 @@ def erase_payment_references(*, last_month: str) -> None:
 
 
 def erase_payout_details(*, last_month: str) -> None:
-    """Keep the details while a statement, a late play or a carried pool can still need them."""
+    """Keep the details while a statement or a late play can still need them."""
     # Every play from before the deletion has been uploaded, and booked in a finished month.
     latest_deleted_at = get_month_end(last_month) - MAX_UPLOAD_DELAY
     unpaid_statements = (
@@ -71,24 +65,8 @@ def erase_payout_details(*, last_month: str) -> None:
     settled_details = PayoutDetails.objects.filter(
         ~Exists(unpaid_statements), artist__user__deleted_at__lt=latest_deleted_at
     )
+    open_totals = MonthlyArtistTotal.objects.filter(month__gt=last_month, seconds__gt=0)
     artist_ids = list(settled_details.values_list("artist_id", flat=True))
     for chunk in iterate_chunks(artist_ids):
-        retained_ids = get_earning_artist_ids(artist_ids=chunk, last_month=last_month)
-        settled_details.filter(artist__in=set(chunk) - retained_ids).delete()
-
-
-def get_earning_artist_ids(*, artist_ids: list[int], last_month: str) -> set[int]:
-    """Return those of artist_ids whom a close after last_month can pay.
-
-    They have plays in an open month, or in the last played month of a listener with a carry,
-    by which that carry is split if the listener deletes their account.
-    """
-    counted_totals = MonthlyArtistTotal.objects.filter(seconds__gt=0)
-    later_totals = counted_totals.filter(user=OuterRef("user"), month__gt=OuterRef("month"))
-    carrying_ledgers = MonthlyLedger.objects.filter(
-        user=OuterRef("user"), month=last_month, carry_out_cents__gt=0
-    )
-    totals = counted_totals.filter(artist__in=artist_ids).filter(
-        Q(month__gt=last_month) | (Exists(carrying_ledgers) & ~Exists(later_totals))
-    )
-    return set(totals.values_list("artist_id", flat=True))
+        earning_ids = set(open_totals.filter(artist__in=chunk).values_list("artist_id", flat=True))
+        settled_details.filter(artist__in=set(chunk) - earning_ids).delete()

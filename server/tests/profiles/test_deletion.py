@@ -51,7 +51,7 @@ def create_reply(user, post, body):
 
 
 def settle_money(set_time):
-    set_time("2027-02-04")
+    set_time("2027-04-04")
     close_ledgers()
     for transfer in Transfer.objects.all():
         mark_transfer_paid(transfer=transfer)
