@@ -19,7 +19,7 @@ from portside.payouts.models import (
     TransferStatus,
 )
 from portside.payouts.schedule import get_close_time, list_unfinished_months
-from portside.payouts.split import Activity, Carry, Ledger, compute_ledger
+from portside.payouts.split import Activity, Carry, Ledger, Line, compute_ledger
 
 
 @dataclass(frozen=True)
@@ -120,6 +120,10 @@ def filter_paid_ledgers(ledgers: QuerySet[MonthlyLedger]) -> QuerySet[MonthlyLed
     )
 
 
+def rank_lines(ledger: Ledger) -> list[Line]:
+    return sorted(ledger.lines, key=lambda line: (-line.seconds, -line.amount_cents))
+
+
 def create_ledger_detail(*, month: str, status: LedgerStatus, ledger: Ledger) -> LedgerDetail:
     artist_ids = {line.artist_id for line in ledger.lines}
     artist_ids.update(fee.artist_id for fee in ledger.crew_fees)
@@ -136,7 +140,7 @@ def create_ledger_detail(*, month: str, status: LedgerStatus, ledger: Ledger) ->
                 share_ratio=line.seconds / total_seconds if total_seconds else 0,
                 amount_cents=line.amount_cents,
             )
-            for line in sorted(ledger.lines, key=lambda line: (-line.seconds, -line.amount_cents))
+            for line in rank_lines(ledger)
         ],
         crew_fees=[
             ArtistCrewFee(artists[fee.artist_id], fee.fee_cents, fee.amount_cents)

@@ -9,12 +9,10 @@ from portside.accounts.models import User
 from portside.ads.free_time import REWARD_SECONDS, round_up_to_minutes
 from portside.billing.selectors import find_subscription
 from portside.catalog.models import Artist
-from portside.common.months import format_month
 from portside.crews.selectors import get_crew_artist_ids
 from portside.library.selectors import list_playlists
-from portside.payouts.selectors import get_ledger_detail
 from portside.payouts.split import ARTIST_SHARE_PERCENT
-from portside.website.split_chart import list_ring_segments
+from portside.website.money_card import get_money_card
 
 
 def get_player_context(*, user: User | None) -> dict[str, Any]:
@@ -25,17 +23,15 @@ def get_player_context(*, user: User | None) -> dict[str, Any]:
     return {
         "now": now,
         "crew_artist_ids": get_crew_artist_ids(user=user),
-        "playlist_options": list_playlists(user=user),
+        "playlist_options": list_playlists(user=user).values("id", "name"),
         "reward_minutes": REWARD_SECONDS // 60,
         "share_percent": ARTIST_SHARE_PERCENT,
     }
 
 
 def get_money_context(*, user: User) -> dict[str, Any]:
-    ledger = get_ledger_detail(user=user, month=format_month(timezone.now()))
     return {
-        "ledger": ledger,
-        "ledger_segments": list_ring_segments([line.amount_cents for line in ledger.lines]),
+        "money_card": get_money_card(user=user),
         "free_minutes_left": round_up_to_minutes(user.free_seconds_left),
     }
 

@@ -15,6 +15,7 @@ from portside.accounts.tokens import find_browser_session
 from portside.billing.selectors import list_crew_subscriptions, list_payments
 from portside.billing.subscriptions import get_price_cents
 from portside.catalog.models import Artist
+from portside.catalog.selectors import ARTIST_SUMMARY_FIELDS, prefix_fields
 from portside.crews.models import MembershipSource
 from portside.crews.selectors import list_active_memberships
 from portside.profiles.deletion import delete_account
@@ -40,7 +41,9 @@ def show_account(request: HttpRequest) -> HttpResponse:
         "crew_subscriptions": list_crew_subscriptions(user=user).filter(
             access_ends_at__gt=timezone.now()
         ),
-        "badge_memberships": badge_memberships.select_related("artist"),
+        "badge_memberships": badge_memberships.select_related("artist").only(
+            *prefix_fields("artist", ARTIST_SUMMARY_FIELDS)
+        ),
         "page": payments.get_page(request.GET.get("page")),
         "devices": list_devices(user=user),
         "current_device_id": session and (session.parent_id or session.id),

@@ -1,4 +1,4 @@
-{% load static website %}<!doctype html>
+{% load l10n static website %}<!doctype html>
 <html lang="en">
 <head>
   <meta charset="utf-8">
@@ -22,6 +22,8 @@
   {% block head %}{% endblock %}
 </head>
 <body>
+{# The site has one locale. Localizing each ID and count is slow and changes nothing. #}
+{% localize off %}
   <a class="skip-link button" href="#content">Skip to content</a>
   <header class="site-header">
     <a class="wordmark"{% if not hides_purchase_links %} href="/"{% endif %}>portside</a>
@@ -62,5 +64,6 @@
   </footer>
   {% include "website/includes/confirm_dialog.html" %}
   {% block overlays %}{% endblock %}
+{% endlocalize %}
 </body>
 </html>

@@ -1,10 +1,8 @@
 {# Takes tracks. is_numbered replaces covers with numbers, and playlist makes rows movable. #}
-{% load l10n track_rows website %}
+{% load track_rows website %}
 {% list_track_rows tracks signed_in_user crew_artist_ids as rows %}
 {% icon "heart" as like_icon %}
 {% icon "ellipsis-vertical" as menu_icon %}
-{# Localizing the IDs of each row is slow and changes nothing. #}
-{% localize off %}
 <ol class="list"{% if playlist %} data-playlist-id="{{ playlist.id }}"{% endif %}>
   {% for row in rows %}
     <li class="list-item track" data-track-id="{{ row.id }}" data-title="{{ row.title }}" data-artist-id="{{ row.artist_id }}" data-artist-name="{{ row.artist_name }}" data-album-id="{{ row.album_id }}" data-duration-sec="{{ row.duration_sec }}" data-artwork-url="{{ row.artwork_url }}"{% if row.is_locked %} data-locked{% endif %}{% if playlist %} draggable="true"{% endif %}>
@@ -32,4 +30,3 @@
     </li>
   {% endfor %}
 </ol>
-{% endlocalize %}
