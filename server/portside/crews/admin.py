@@ -5,10 +5,11 @@ from django.contrib import admin
 from portside.common.admin_columns import create_cents_column
 from portside.common.admin_mixins import ReadOnlyMixin
 from portside.crews.models import Crew, CrewMember
+from portside.staff.money import ReadOnlyMoneyMixin
 
 
 @admin.register(Crew)
-class CrewAdmin(ReadOnlyMixin, admin.ModelAdmin[Crew]):
+class CrewAdmin(ReadOnlyMoneyMixin, admin.ModelAdmin[Crew]):
     list_display = (
         "artist",
         "is_enabled",

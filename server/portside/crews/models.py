@@ -31,3 +31,6 @@ class CrewMember(models.Model):
             models.UniqueConstraint(fields=["user", "artist", "source"], name="unique_crew_member")
         ]
         indexes = [models.Index(fields=["artist", "valid_until", "user"])]
+
+    def __str__(self) -> str:
+        return f"{self.user} in {self.artist}'s Crew"

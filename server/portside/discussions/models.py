@@ -105,6 +105,9 @@ class Message(models.Model):
             models.Index(fields=["author", "created_at"]),
         ]
 
+    def __str__(self) -> str:
+        return f"Message {self.pk} in {self.parent_type} {self.parent_id}"
+
     @property
     def attribution(self) -> Attribution | None:
         if self.author is None or self.deleted_at:

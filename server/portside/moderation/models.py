@@ -48,6 +48,9 @@ class Report(models.Model):
             models.Index(fields=["target_type", "target_id", "state"]),
         ]
 
+    def __str__(self) -> str:
+        return f"Report of {self.target_type} {self.target_id}"
+
 
 class Action(models.TextChoices):
     DISMISS = "dismiss"
@@ -78,3 +81,6 @@ class Decision(models.Model):
     # The number of reports that were open at the time.
     report_count = models.PositiveIntegerField()
     created_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"{self.get_action_display()} {self.target_type} {self.target_id}"

@@ -24,6 +24,9 @@ class PlayEvent(models.Model):
         # Covers the weekly listener ranking, which then reads no table rows.
         indexes = [models.Index(fields=["artist", "started_at", "user", "seconds_played"])]
 
+    def __str__(self) -> str:
+        return f"Play {self.pk} of track {self.track_id}"
+
 
 class PlayExtension(models.Model):
     """Growth of a play that was reported after the play's booking month had closed."""

@@ -16,4 +16,5 @@ class Port(models.Model):
         indexes = [models.Index(fields=["lat", "lng"])]
 
     def __str__(self) -> str:
-        return f"{self.city}, {self.region or self.country}"
+        is_region_distinct = self.region not in ("", self.city)
+        return f"{self.city}, {self.region if is_region_distinct else self.country}"

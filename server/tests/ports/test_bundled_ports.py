@@ -110,3 +110,11 @@ def test_admin_autocomplete_accepts_common_spellings(staff_client):
     response = staff_client.get(reverse("admin:autocomplete"), {**field, "term": "munchen"})
 
     assert response.json()["results"][0]["text"] == "Munich, Bavaria"
+
+
+def test_a_city_that_shares_its_regions_name_is_labelled_with_its_country():
+    assert str(Port.objects.get(city="Lisbon", region="Lisbon")) == "Lisbon, Portugal"
+
+
+def test_a_label_with_a_country_finds_its_city(api_client):
+    assert search_ports(api_client, "Lisbon, Portugal")[0]["city"] == "Lisbon"

@@ -5,6 +5,7 @@ from django.apps import apps
 from django.contrib import admin
 from django.contrib.admin.widgets import AutocompleteSelect
 from django.contrib.auth.models import Group, Permission
+from django.db.models import Model
 from django.forms import ModelChoiceField
 from django.urls import reverse
 
@@ -93,3 +94,7 @@ def test_the_add_page_has_no_unbounded_drop_down(staff_client, label):
 
 def test_the_login_page_has_the_products_name(client):
     assert "Portside admin" in client.get("/admin/login/").text
+
+
+def test_rows_have_a_descriptive_name(model):
+    assert model.__str__ is not Model.__str__
