@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openOverlay } from '../../navigation/overlayStore';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -26,7 +26,7 @@ function AwardCount({ count }) {
 }
 
 function BadgeTile({ badge }) {
-  const width = useHasLargeText() ? '50%' : '33.3%';
+  const width = useTextSpace().isTextLarge ? '50%' : '33.3%';
   const awardCount = badge.awards.length;
   const repeats = awardCount > 1 ? ` ${awardCount} times` : '';
   return (

@@ -1,6 +1,6 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { Icon } from '../ui/Icon';
@@ -17,7 +17,7 @@ function describeToday({ currentDays, todaySeconds, goalSeconds }) {
 }
 
 export function StreakSummary({ streak }) {
-  const hasLargeText = useHasLargeText();
+  const { isTextLarge } = useTextSpace();
   const isActive = streak.currentDays > 0;
   return (
     <View style={styles.row}>
@@ -28,7 +28,7 @@ export function StreakSummary({ streak }) {
         isFilled={isActive}
       />
       <View style={styles.texts}>
-        <Text role="heading" variant={hasLargeText ? 'pageTitle' : 'display'}>
+        <Text role="heading" variant={isTextLarge ? 'pageTitle' : 'display'}>
           {formatCount(streak.currentDays, 'day')}
         </Text>
         <Text variant="caption" color="onSurfaceVariant">

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { Artwork } from '../ui/Artwork';
 
 /** Artwork beside children, or above them if large text would break their words. */
 export function ArtworkHeading({ children, ...artworkProps }) {
-  const isStacked = useHasLargeText();
+  const isStacked = useTextSpace().isTextLarge;
   return (
     <View style={isStacked ? styles.column : styles.row}>
       <Artwork {...artworkProps} />

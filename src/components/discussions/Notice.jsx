@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 
 /** States a condition that the user cannot change here. color tints the icon. */
@@ -13,7 +13,7 @@ export function Notice({ icon, title, message, color = 'primary' }) {
   };
   return (
     <View accessible role="status" style={[styles.notice, frameStyle]}>
-      <Icon source={icon} size={20} color={color} />
+      <InlineIcon source={icon} size={20} color={color} />
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="onSurfaceVariant">

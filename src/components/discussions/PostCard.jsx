@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { formatCount, formatNumber } from '../../utils/format';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { ContentHeader } from './ContentHeader';
@@ -51,7 +51,11 @@ export function PostCard({ post, onOpen, onOpenMenu }) {
         {post.id && (
           <View style={styles.footer}>
             <TagList tags={post.tags} />
-            <Icon source={MessageCircle} size={17} color="onSurfaceVariant" />
+            <InlineIcon
+              source={MessageCircle}
+              size={17}
+              color="onSurfaceVariant"
+            />
             <Text variant="caption" color="onSurfaceVariant" isTabular>
               {formatNumber(replyCount)}
             </Text>

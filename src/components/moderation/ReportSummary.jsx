@@ -4,7 +4,7 @@ import { radii } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatCount } from '../../utils/format';
 import { formatAge } from '../../utils/formatAge';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 
 /** Returns [reason, count] pairs, most frequent first. */
@@ -19,7 +19,7 @@ export function ReportSummary({ reportCount, firstReportedAt, reasons }) {
   return (
     <View style={[styles.panel, { backgroundColor }]}>
       <View style={styles.heading}>
-        <Icon source={Flag} size={15} color="primary" />
+        <InlineIcon source={Flag} size={15} color="primary" />
         <Text variant="label" color="primary" style={styles.fill}>
           {formatCount(reportCount, 'report')}
         </Text>

@@ -1,12 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { formatCount } from '../../utils/format';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 import { createChartSegments } from './chartSegments';
 import { DonutChart } from './DonutChart';
@@ -44,7 +44,7 @@ function PoolChart({ ledger }) {
   const colors = useColors();
   const amount = formatPool(ledger);
   // The ring does not grow with the text, so large captions lie outside it.
-  const hasInnerCaptions = !useHasLargeText();
+  const hasInnerCaptions = !useTextSpace().isTextLarge;
   const captionProps = { align: 'center', isFixedSize: hasInnerCaptions };
   const title = (
     <Text variant="overline" color="onSurfaceVariant" {...captionProps}>
@@ -91,7 +91,7 @@ export function LedgerHeader({ ledger }) {
       <RevenueSummary ledger={ledger} tier={tier} style={styles.summary} />
       {listLedgerNotes(ledger, tier).map(note => (
         <Card key={note} color="secondaryContainer" style={styles.note}>
-          <Icon source={Info} size={17} color="secondary" />
+          <InlineIcon source={Info} size={17} color="secondary" />
           <Text variant="caption" style={styles.noteText}>
             {note}
           </Text>

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openScreen } from '../../navigation/actions';
 import { sizes, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -13,7 +13,7 @@ import { formatShare } from './formatLedger';
 export function PayoutLineItem({ line, index, largestShareRatio }) {
   const colors = useColors();
   // A bar beside large text would have another scale in every row.
-  const isStacked = useHasLargeText();
+  const isStacked = useTextSpace().isTextLarge;
   const { artist, shareRatio } = line;
   const amount = formatCents(line.amountCents);
   const duration = formatDuration(line.seconds);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { formatCents } from '../../utils/format';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -19,7 +19,7 @@ function formatRevenue({ revenueCents, adRevenueMicros }) {
 }
 
 function Figure({ title, amount, color }) {
-  const isRow = useHasLargeText();
+  const isRow = useTextSpace().isTextLarge;
   return (
     <View
       accessible

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openLinkPath } from '../../navigation/links';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -9,7 +9,7 @@ import { NotificationIcon } from './NotificationIcon';
 
 export function NotificationListItem({ notification }) {
   const colors = useColors();
-  const hasLargeText = useHasLargeText();
+  const { isTextLarge } = useTextSpace();
   const { title, body, linkPath, createdAt, readAt } = notification;
   // A notification that links to the inbox has no other screen for its text.
   const isLink = linkPath !== 'inbox';
@@ -26,11 +26,11 @@ export function NotificationListItem({ notification }) {
     >
       <NotificationIcon notification={notification} />
       <View style={styles.texts}>
-        <View style={!hasLargeText && styles.heading}>
+        <View style={!isTextLarge && styles.heading}>
           <Text
             variant="rowTitle"
             weight={readAt ? 'medium' : 'semibold'}
-            style={!hasLargeText && styles.title}
+            style={!isTextLarge && styles.title}
           >
             {title}
           </Text>

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openOverlay } from '../../navigation/overlayStore';
 import { sizes, spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
@@ -19,7 +19,7 @@ export function formatMinutes(seconds) {
 
 /** Another listener's row opens the menu that reports their name or blocks them. */
 export function LeaderboardRow({ entry, maxSeconds, isViewer }) {
-  const isStacked = useHasLargeText();
+  const isStacked = useTextSpace().isTextLarge;
   const { userId, displayName, rank, seconds } = entry;
   const name = displayName || 'Listener';
   const title = isViewer ? `${name} (you)` : name;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/format';
 import { Card } from '../ui/Card';
@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 const SECONDS_PER_HOUR = 3600;
 
 function Total({ value, singular, plural }) {
-  const isRow = useHasLargeText();
+  const isRow = useTextSpace().isTextLarge;
   return (
     <View accessible style={isRow ? styles.row : styles.total}>
       <Text variant="headline" weight="regular" isTabular>

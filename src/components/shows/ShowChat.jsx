@@ -8,7 +8,7 @@ import { useColors } from '../../theme/useColors';
 import { Discussion } from '../discussions/Discussion';
 import { Notice } from '../discussions/Notice';
 import { EmptyState } from '../ui/EmptyState';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 import { formatVenueDateTime } from './formatShow';
 
@@ -56,7 +56,7 @@ function ClosingTime({ show }) {
   const borderColor = useColors().divider;
   return (
     <View style={[styles.closingTime, { borderColor }]}>
-      <Icon source={Clock} size={14} color="onSurfaceVariant" />
+      <InlineIcon source={Clock} size={14} color="onSurfaceVariant" />
       <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
         Open until {formatVenueDateTime(show, show.chatClosesAt)}
       </Text>

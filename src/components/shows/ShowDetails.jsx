@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAttendance } from '../../api/attendance';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 import { formatAttendance, formatVenueTime } from './formatShow';
 import { openTickets } from './showLinks';
@@ -14,7 +14,7 @@ import { VenueCard } from './VenueCard';
 function Fact({ icon, title, subtitle }) {
   return (
     <View accessible style={styles.fact}>
-      <Icon source={icon} size={20} color="primary" />
+      <InlineIcon source={icon} size={20} color="primary" />
       <View style={styles.texts}>
         <Text variant="rowTitle">{title}</Text>
         {subtitle && (

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
@@ -34,8 +34,9 @@ export function ShowListItem({ show, hasCity, isArtistHidden }) {
   const Container = isArtistHidden ? Card : View;
   const { venueName, port } = show;
   const venue = hasCity ? `${venueName}, ${port.city}` : venueName;
+  const { isNarrow, isTextLarge } = useTextSpace();
   // DateTile has a fixed size, so large text states the date instead.
-  const hasDateTile = !useHasLargeText();
+  const hasDateTile = !isTextLarge;
   const time = hasDateTile
     ? `${formatVenueTime(show, 'weekday')} ${formatVenueTime(show, 'time')}`
     : formatVenueDateTime(show);
@@ -61,7 +62,7 @@ export function ShowListItem({ show, hasCity, isArtistHidden }) {
           </Text>
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={5}>
             {[time, isArtistHidden ? port.city : venue].join(
-              hasDateTile ? ' · ' : '\n',
+              isNarrow || isTextLarge ? '\n' : ' · ',
             )}
           </Text>
           {status !== '' && (

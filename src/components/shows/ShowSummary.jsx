@@ -5,13 +5,13 @@ import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAttendance } from '../../api/attendance';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTextSpace } from '../../hooks/useTextSpace';
 import { openScreen } from '../../navigation/actions';
 import { spacing } from '../../theme/tokens';
 import { ArtworkHeading } from '../artists/ArtworkHeading';
 import { Notice } from '../discussions/Notice';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Text } from '../ui/Text';
 import {
   describeShow,
@@ -56,7 +56,7 @@ function StatusNotice({ show }) {
 
 function AttendanceButtons({ show: savedShow }) {
   const { show, acceptsChanges, toggleRsvp } = useAttendance(savedShow);
-  const hasLargeText = useHasLargeText();
+  const { isTextLarge } = useTextSpace();
   if (!acceptsChanges) {
     return null;
   }
@@ -81,7 +81,7 @@ function AttendanceButtons({ show: savedShow }) {
       <HotVoteButton
         show={savedShow}
         isCompact={false}
-        style={hasLargeText && styles.wideButton}
+        style={isTextLarge && styles.wideButton}
       />
     </View>
   );
@@ -90,7 +90,8 @@ function AttendanceButtons({ show: savedShow }) {
 /** The top of Show Detail: who, when and where, any change, and the RSVP. */
 export function ShowSummary({ show, onLayout }) {
   const { artist } = show;
-  const isNameWide = useHasLargeText() || artist.name.length > LONG_NAME_LENGTH;
+  const isNameWide =
+    useTextSpace().isTextLarge || artist.name.length > LONG_NAME_LENGTH;
   return (
     <View onLayout={onLayout} style={styles.summary}>
       <Pressable
@@ -112,7 +113,7 @@ export function ShowSummary({ show, onLayout }) {
             {artist.name}
           </Text>
           <View style={styles.venue}>
-            <Icon source={MapPin} size={14} color="onSurfaceVariant" />
+            <InlineIcon source={MapPin} size={14} color="onSurfaceVariant" />
             <Text
               variant="caption"
               color="onSurfaceVariant"
