@@ -10,12 +10,9 @@ from portside.ports.geography import (
 )
 from portside.ports.models import Port
 from portside.search.models import DocumentKind
-from portside.search.normalization import join_words
 from portside.search.query import search_documents
 
 SEARCH_RESULT_COUNT = 20
-# Multiplies the population of an exact match, so York precedes New York City for "york".
-EXACT_NAME_WEIGHT = 100
 INITIAL_SEARCH_RADIUS_KM = 40
 URBAN_POPULATION_PER_SQUARE_KM = 10_000
 
@@ -25,20 +22,6 @@ def search_ports(*, query: str, limit: int = SEARCH_RESULT_COUNT) -> list[Port]:
     return search_documents(
         kind=DocumentKind.PORT, query=query, queryset=Port.objects.all(), limit=limit
     )
-
-
-def suggest_ports(*, query: str) -> list[Port]:
-    """Return the best matches of a query that may be unfinished, by weighted population.
-
-    An alias has no extra weight, so Le Port, also known as "Port", follows Portland and Porto.
-    """
-    whole_query = join_words(query)
-
-    def get_weighted_population(port: Port) -> int:
-        is_exact_name = join_words(port.city) == whole_query
-        return port.population * (EXACT_NAME_WEIGHT if is_exact_name else 1)
-
-    return sorted(search_ports(query=query), key=get_weighted_population, reverse=True)
 
 
 def find_nearest_port(*, coordinate: Coordinate) -> Port | None:

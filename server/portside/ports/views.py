@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from portside.ports.geography import Coordinate
-from portside.ports.selectors import find_nearest_port, suggest_ports
+from portside.ports.selectors import find_nearest_port, search_ports
 from portside.ports.serializers import CoordinateSerializer, PortPageSerializer, PortSerializer
 from portside.search.serializers import SearchQuerySerializer
 
@@ -23,7 +23,7 @@ class PortSearchView(APIView):
     def get(self, request: Request) -> Response:
         parameters = SearchQuerySerializer(data=request.query_params)
         parameters.is_valid(raise_exception=True)
-        ports = suggest_ports(query=parameters.validated_data["q"])
+        ports = search_ports(query=parameters.validated_data["q"])
         return Response(PortPageSerializer({"results": ports, "next": None}).data)
 
 
