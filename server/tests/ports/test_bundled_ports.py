@@ -28,6 +28,8 @@ def search_ports(client, query):
         ("München, Germany", "Munich", "Bavaria"),
         ("muenchen", "Munich", "Bavaria"),
         ("NYC", "New York City", "New York"),
+        ("sf", "San Francisco", "California"),
+        ("LA", "Los Angeles", "California"),
         ("new york", "New York City", "New York"),
         ("portland me", "Portland", "Maine"),
         ("portland maine", "Portland", "Maine"),
