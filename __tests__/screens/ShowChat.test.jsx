@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getInstantAfterHours } from '../../dev/createSceneFixtures';
-import { setConnected } from '../support/network';
+import { queryClient } from '../../src/api/queryClient';
+import { interceptRequests, setConnected } from '../support/network';
 import { pressButton, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
 import { renderLink, scene, sendMessage } from '../support/scene';
@@ -41,6 +42,17 @@ function waitForFrame(traffic, fields) {
   );
 }
 
+/** Any catalog event refetches the show, which would remove the composer before the send. */
+async function pauseShowRefetches(services, show) {
+  let resumeRefetches;
+  const resumption = new Promise(resolve => (resumeRefetches = resolve));
+  interceptRequests(services, `/shows/${show.id}`, sendRequest =>
+    resumption.then(sendRequest),
+  );
+  await queryClient.cancelQueries({ queryKey: ['shows'] });
+  return resumeRefetches;
+}
+
 async function renderChat(showFields) {
   const session = await fixtures.createListener();
   const show = await scene.createShow(showFields);
@@ -72,10 +84,12 @@ test('acceptance 3: sending works when the show is 7 days away', async () => {
 });
 
 test('acceptance 4: a message sent 25 hours after the start is refused with a closed notice', async () => {
-  const { session, show } = await renderChat();
+  const { session, show, services } = await renderChat();
+  const resumeRefetches = await pauseShowRefetches(services, show);
   await scene.changeShow(show, { startsAt: getInstantAfterHours(-25) });
 
   await sendMessage(INPUT_LABEL, 'Too late');
+  resumeRefetches();
 
   expect(
     await screen.findByText('Not sent. This chat has closed.'),
