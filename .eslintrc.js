@@ -35,6 +35,14 @@ module.exports = {
             { object: 'Intl', property: 'PluralRules' },
           ].map(rule => ({ ...rule, message: MISSING_ON_PHONE })),
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXText:first-child[value=/^\\s+$/] + JSXExpressionContainer > Literal[value=" "]',
+            message: 'A phone cannot draw a string outside <Text>.',
+          },
+        ],
         'no-restricted-imports': [
           'error',
           {

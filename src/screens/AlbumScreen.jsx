@@ -31,7 +31,6 @@ export function AlbumScreen({ route }) {
       actions={
         album && (
           <>
-            {' '}
             <ShareButton
               path={`/albums/${album.id}`}
               title={`${album.title} by ${album.artist.name}`}
