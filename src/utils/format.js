@@ -54,8 +54,8 @@ export function joinDetails(...texts) {
     .join(' · ');
 }
 
-export function formatPortName(port) {
-  return `${port.city}, ${port.region || port.country}`;
+export function formatPortName({ city, region, country }) {
+  return `${city}, ${region && region !== city ? region : country}`;
 }
 
 /** 7100000 becomes "7.1 MB", in the decimal units that phones show for storage. */
