@@ -125,3 +125,15 @@ test('an unavailable artist offers the way to Home', async () => {
 
   expect(await screen.findByText(/^Good /)).toBeVisible();
 });
+
+test('the flag opens the reasons to report a profile', async () => {
+  await renderArtist(await fixtures.createArtist());
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Report profile' }),
+  );
+
+  expect(
+    await screen.findByText('Pretends to be another artist'),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { useArtist } from '../api/artists';
 import { ArtistSkeleton } from '../components/artists/ArtistHeader';
 import { ArtistProfile } from '../components/artists/ArtistProfile';
+import { ReportArtistButton } from '../components/artists/ReportArtistButton';
 import { DetailScreen } from '../components/nav/DetailScreen';
 import { ShareButton } from '../components/nav/ShareButton';
 import { hasReadableData, QueryView } from '../components/ui/QueryView';
@@ -22,7 +23,10 @@ export function ArtistScreen({ route }) {
       {...screenProps}
       actions={
         artist && (
-          <ShareButton path={`/artists/${artist.id}`} title={artist.name} />
+          <>
+            <ReportArtistButton artist={artist} />
+            <ShareButton path={`/artists/${artist.id}`} title={artist.name} />
+          </>
         )
       }
     >
