@@ -8,6 +8,7 @@ import { NoTracks } from '../tracks/NoTracks';
 import { PlayButtons } from '../tracks/PlayButtons';
 import { TrackListItem } from '../tracks/TrackListItem';
 import { QueryList } from '../ui/QueryList';
+import { LikedDownloadButton } from './LikedDownloadButton';
 import { ListSummary } from './ListSummary';
 
 export function LikedTrackList({ header }) {
@@ -37,7 +38,13 @@ export function LikedTrackList({ header }) {
                 query.data || isOnline ? 'Newest first' : 'On this phone'
               }
             >
-              <PlayButtons onPlay={playTrackList} />
+              <PlayButtons onPlay={playTrackList}>
+                <LikedDownloadButton
+                  loadedTracks={tracks}
+                  trackCount={trackCount}
+                  isComplete={!query.hasNextPage}
+                />
+              </PlayButtons>
             </ListSummary>
           )}
         </>

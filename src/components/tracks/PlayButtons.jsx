@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
-/** onPlay is the function that usePlayTracks returns. */
-export function PlayButtons({ onPlay }) {
+/** onPlay is the function that usePlayTracks returns. children follow in the row. */
+export function PlayButtons({ onPlay, children }) {
   return (
     <View style={styles.row}>
       <Button icon={Play} isIconFilled onPress={() => onPlay()}>
@@ -18,6 +18,7 @@ export function PlayButtons({ onPlay }) {
         label="Shuffle play"
         onPress={() => onPlay({ isShuffled: true })}
       />
+      {children}
     </View>
   );
 }
