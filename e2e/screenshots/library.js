@@ -44,6 +44,7 @@ test('library', async ({ page }) => {
   await captureScreen(page, 'playlist-menu');
 
   await pressButton(page, 'Rename');
+  await expect(page.locator('[role="dialog"]')).toHaveCount(1);
   await captureScreen(page, 'playlist-rename');
 
   await page.getByLabel('Playlist name').fill(LONG_NAME);

@@ -2,7 +2,7 @@
 // The accessibility test and the screenshots share them.
 import { createUniqueEmail } from '../../dev/createFixtureClient';
 import { STUDIO_TOURS } from './studioTours';
-import { createDemoSession, expect, fixtures } from './test';
+import { createDemoSession, expect, fixtures, REMOTE_PORT_ID } from './test';
 import {
   chooseTrackMenuItem,
   clickButton,
@@ -59,6 +59,7 @@ async function visitSharedPages(page, inspect) {
   const cancelledArtist = await findArtist('Marigold Motel');
   const newArtist = await fixtures.createArtist({
     name: 'نور الصباح',
+    portId: REMOTE_PORT_ID,
     tracks: [],
   });
   await visitPages(page, inspect, {
