@@ -10,12 +10,13 @@ import { IconButton } from '../ui/IconButton';
 
 function confirmDownload({ loadedTracks, trackCount }) {
   const maxCount = loadedTracks.length + MAX_PAGE_SIZE;
+  const subject =
+    trackCount > maxCount
+      ? `The newest ${formatCount(maxCount, 'track')}`
+      : `All ${formatCount(trackCount, 'track')}`;
   openOverlay('ConfirmDialog', {
     title: 'Download liked tracks?',
-    message:
-      trackCount > maxCount
-        ? `The newest ${formatCount(maxCount, 'track')} will be saved here.`
-        : `All ${formatCount(trackCount, 'track')} will be saved here.`,
+    message: `${subject} will be saved on this phone.`,
     confirmText: 'Download',
     onConfirm: async () =>
       downloadTracks([...loadedTracks, ...(await fetchUnloadedLikes())]),
