@@ -1,3 +1,4 @@
+import { closeSheet } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { getButton } from '../support/player';
 import {
@@ -127,6 +128,9 @@ test('artist and album', async ({ page }) => {
   );
   await openLink(page, `artists/${results.artists[0].id}`);
   await captureScreen(page, 'artist');
+  await pressButton(page, 'Report profile');
+  await captureScreen(page, 'report-profile');
+  await closeSheet(page);
 
   await scrollToHeading(page, 'Upcoming shows');
   await captureScreen(page, 'artist-scrolled');

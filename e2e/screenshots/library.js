@@ -6,6 +6,7 @@ import {
   fixtures,
   openApp,
   pressButton,
+  REMOTE_PORT_ID,
   setAirplaneMode,
   test,
 } from '../support/test';
@@ -145,4 +146,23 @@ test('library without content', async ({ page }) => {
   await pressButton(page, 'Create playlist');
   await expect(page.getByText('No tracks yet')).toBeAttached();
   await captureScreen(page, 'playlist-empty');
+});
+
+test('downloading more than one page of likes', async ({ page }) => {
+  const session = await fixtures.createListener({ tier: 'paid' });
+  const artist = await fixtures.createArtist({
+    portId: REMOTE_PORT_ID,
+    tracks: Array.from({ length: 120 }, (_, index) => ({
+      title: `Étude ${index + 1}`,
+      durationSec: 60,
+    })),
+  });
+  for (const track of artist.tracks) {
+    await fixtures.callApi(session, 'PUT', `/library/likes/${track.id}`);
+  }
+  await openApp(page, session);
+  await openLibrary(page, 'Liked');
+  await expect(page.getByText('120 tracks')).toBeVisible();
+  await pressButton(page, 'Download');
+  await captureScreen(page, 'library-liked-download');
 });
