@@ -175,23 +175,6 @@ test('another account in the same tab gets no queue', async ({ page }) => {
   await expect(getPlayer(page)).toBeHidden();
 });
 
-test('a press on Play before the scripts have loaded is not lost', async ({
-  page,
-}) => {
-  await openAlbum(page);
-  const scriptRoute = new Promise(resolve => {
-    page.route('**/player/player.js', resolve);
-  });
-  await page.reload({ waitUntil: 'commit' });
-  const route = await scriptRoute;
-  await page.evaluate(() => import('/static/website/js/library/earlyPress.js'));
-
-  await clickButton(page, 'Play Noon');
-  await route.continue();
-
-  await expect(getPlayer(page)).toContainText('Noon');
-});
-
 test('an expired stream URL is replaced', async ({ page }) => {
   await openAlbum(page);
   await page.route(

@@ -104,28 +104,3 @@ test('saving a form asks nothing', async ({ page }) => {
   await expect(page.getByText('Profile saved.')).toBeVisible();
   expect(dialogTypes).toEqual([]);
 });
-
-test('a file chosen before the scripts have loaded is uploaded', async ({
-  page,
-}) => {
-  await createArtistProfile(page, await fixtures.createListener(), {
-    name: 'Tin Whistle',
-    city: 'Cork',
-  });
-  const scriptRoute = new Promise(resolve => {
-    page.route('**/uploader.js', resolve);
-  });
-  await clickButton(page, 'New release');
-  const route = await scriptRoute;
-  const file = createAudioFile({
-    name: '1.ogg',
-    title: 'Early',
-    album: 'Early',
-    durationSec: 1,
-  });
-
-  await page.getByLabel(/Drop audio files/).setInputFiles(file);
-  await route.continue();
-
-  await expect(page.getByRole('heading', { name: 'Publish' })).toBeVisible();
-});

@@ -1,7 +1,7 @@
 // Fills the city field's list of suggestions as the artist types.
 const input = document.querySelector('[list="port-suggestions"]');
 
-input.addEventListener('input', async () => {
+async function updateSuggestions() {
   const query = input.value;
   // The server resolves the typed name too, so a failure only leaves no suggestions.
   const { results = [] } = await fetch(
@@ -17,4 +17,10 @@ input.addEventListener('input', async () => {
       ),
     );
   }
-});
+}
+
+input.addEventListener('input', updateSuggestions);
+// The artist can type before this module has loaded.
+if (input.value !== input.defaultValue) {
+  updateSuggestions();
+}

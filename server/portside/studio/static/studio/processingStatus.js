@@ -21,9 +21,4 @@ export async function refreshStatus() {
   }
 }
 
-// Values from the files' tags must not replace what the artist has typed.
-document.addEventListener('input', ({ target }) =>
-  target.closest('[data-live]')?.removeAttribute('data-live'),
-);
-
 schedulePoll();

@@ -1,4 +1,5 @@
-// Asks before leaving a page whose form has edits that were not submitted.
+// Keeps edits that were not submitted from being lost to a navigation or a page update.
+// A blocking script, so that no field can be edited before it has run.
 const editedForms = new Set();
 let submittedForm = null;
 
@@ -7,9 +8,11 @@ document.addEventListener('input', ({ target }) => {
   if (target.form && target.form.id !== 'upload-form') {
     editedForms.add(target.form);
   }
+  // Values from the files' tags must not replace what the artist has typed.
+  target.closest('[data-live]')?.removeAttribute('data-live');
 });
 
-// On window, so that it runs after site.js has decided whether the submission goes ahead.
+// On window, so that it runs after formSubmission.js has decided whether the submission goes ahead.
 window.addEventListener('submit', event => {
   submittedForm = event.defaultPrevented ? null : event.target;
 });

@@ -3,7 +3,7 @@
 
 {% block head %}
   <link rel="stylesheet" href="{% static 'studio/studio.css' %}">
-  <script type="module" src="{% static 'studio/unsavedChanges.js' %}"></script>
+  <script src="{% static 'studio/unsavedChanges.js' %}"></script>
 {% endblock %}
 
 {% block content %}

@@ -18,7 +18,7 @@
   <link rel="stylesheet" href="{% static 'website/css/lists.css' %}">
   <link rel="stylesheet" href="{% static 'website/css/money.css' %}">
   <link rel="stylesheet" href="{% static 'website/css/large-text.css' %}">
-  <script type="module" src="{% static 'website/js/site.js' %}"></script>
+  <script src="{% static 'website/js/formSubmission.js' %}"></script>
   {% block head %}{% endblock %}
 </head>
 <body>

@@ -3,6 +3,7 @@ import { fetchPage, updateLiveRegions } from './liveRegions.js';
 import { paintRangeInput } from './rangeInput.js';
 
 const form = document.querySelector('#split-example');
+const sliders = [...form.querySelectorAll('input')];
 const errorText = document.querySelector('#example-error');
 let isUpdating = false;
 
@@ -31,7 +32,11 @@ async function updateExample() {
   }
 }
 
-form.querySelectorAll('input').forEach(paintRangeInput);
+sliders.forEach(paintRangeInput);
+// The visitor can move a slider before this module has loaded.
+if (sliders.some(slider => slider.value !== slider.defaultValue)) {
+  updateExample();
+}
 form.addEventListener('input', event => {
   paintRangeInput(event.target);
   updateExample();

@@ -6,7 +6,7 @@
   <link rel="stylesheet" href="{% static 'website/css/tracks.css' %}">
   {% if signed_in_user %}
     <link rel="stylesheet" href="{% static 'website/css/player.css' %}">
-    <script type="module" src="{% static 'website/js/library/earlyPress.js' %}"></script>
+    <script src="{% static 'website/js/library/earlyPress.js' %}"></script>
     <script type="module" src="{% static 'website/js/library/main.js' %}"></script>
   {% endif %}
   {% block link_preview %}{% endblock %}

@@ -1,4 +1,5 @@
-// Loads before the page's other modules, and remembers a press that comes before they do.
+// Replays the last press that came before main.js had loaded.
+// A blocking script, so that no button can be pressed before it has run.
 let pressedButton = null;
 
 function rememberPress({ target }) {
@@ -6,8 +7,7 @@ function rememberPress({ target }) {
 }
 
 document.addEventListener('click', rememberPress);
-
-export function replayEarlyPress() {
+document.addEventListener('actionsready', () => {
   document.removeEventListener('click', rememberPress);
   pressedButton?.click();
-}
+});

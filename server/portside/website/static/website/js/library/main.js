@@ -2,7 +2,6 @@
 import { openAdGate } from '../player/adGate.js';
 import { refreshFreeTime } from '../player/freeTime.js';
 import { skipUnavailableTrack, startPlayer } from '../player/player.js';
-import { replayEarlyPress } from './earlyPress.js';
 import { refreshPage, startNavigation } from './navigation.js';
 import {
   createPlaylist,
@@ -76,7 +75,8 @@ startNavigation();
 startSearch();
 startDragReordering();
 startPlayer();
-replayEarlyPress();
+// earlyPress.js listens for this event.
+document.dispatchEvent(new Event('actionsready'));
 connectSocket({
   channels: ['library', 'account', 'catalog'],
   onFrame: handleFrame,

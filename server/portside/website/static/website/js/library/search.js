@@ -20,6 +20,11 @@ function showResults(form) {
 }
 
 export function startSearch() {
+  // The user can type before this module has loaded.
+  const input = document.querySelector('#search-input');
+  if (input && input.value !== input.defaultValue) {
+    showResults(input.form);
+  }
   document.addEventListener('input', ({ target }) => {
     if (target.id === 'search-input') {
       clearTimeout(debounceTimer);

@@ -1,9 +1,9 @@
 // Behaviour that every page's forms share: confirmation, and one submission at a time.
-import { requestConfirmation } from './dialogs.js';
-
+// A blocking script, so that no form can be submitted before it has run.
 const confirmedForms = new WeakSet();
 
 async function confirmSubmission(form, submitter) {
+  const { requestConfirmation } = await import('./dialogs.js');
   const isConfirmed = await requestConfirmation({
     title: form.dataset.confirmTitle,
     message: form.dataset.confirmMessage,
