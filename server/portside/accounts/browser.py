@@ -9,6 +9,14 @@ from portside.accounts.models import DeviceSession
 from portside.accounts.services import revoke_session
 from portside.accounts.tokens import DEVICE_SESSION_KEY, find_browser_session
 
+DEVICE_SESSION_META_KEY = "portside.device_session"
+
+
+def get_browser_session(request: HttpRequest) -> DeviceSession:
+    """Return the session that DeviceSessionMiddleware loaded for a signed-in request."""
+    session: DeviceSession = request.META[DEVICE_SESSION_META_KEY]
+    return session
+
 
 def log_in_browser(request: HttpRequest, session: DeviceSession) -> None:
     log_out_browser(request)
@@ -33,6 +41,7 @@ class DeviceSessionMiddleware:
         # Reading the session adds "Vary: Cookie", so requests without the cookie skip it.
         if request.session.session_key and DEVICE_SESSION_KEY in request.session:
             session = find_browser_session(django_session=request.session)
+            request.META[DEVICE_SESSION_META_KEY] = session
             if session is None:
                 auth.logout(request)
             elif not session.user.has_usable_password():

@@ -7,6 +7,10 @@ from portside.billing.periods import Period, merge_periods
 from portside.billing.references import list_reference_forms
 from portside.catalog.models import Artist
 
+PAYMENT_ROWS = Payment.objects.annotate(
+    refunded_cents=Sum("refunds__amount_cents", filter=Q(refunds__is_late=False), default=0)
+).values_list("user_id", "crew_artist_id", "amount_cents", "refunded_cents")
+
 
 def list_paid_tier_periods(*, user: User) -> list[Period]:
     """Return the disjoint, ascending periods in which user had the paid tier, grace included."""
@@ -54,13 +58,7 @@ def get_refundable_cents(*, payment: Payment) -> int:
 
 def list_net_payments(*, month: str, user_ids: list[int]) -> list[tuple[int, int | None, int]]:
     """Return (user ID, Crew artist ID, cents) per payment, less the refunds before the close."""
-    rows = (
-        Payment.objects.filter(month=month, user__in=user_ids)
-        .annotate(
-            refunded_cents=Sum("refunds__amount_cents", filter=Q(refunds__is_late=False), default=0)
-        )
-        .values_list("user_id", "crew_artist_id", "amount_cents", "refunded_cents")
-    )
+    rows = PAYMENT_ROWS.filter(month=month, user__in=user_ids)
     return [
         (user_id, crew_artist_id, amount_cents - refunded_cents)
         for user_id, crew_artist_id, amount_cents, refunded_cents in rows

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from datetime import datetime
 from typing import NamedTuple
 
 from django.db.models import Exists, OuterRef, QuerySet
@@ -6,10 +6,10 @@ from django.utils import timezone
 
 from portside.catalog.models import Album, Artist, ArtistStatus, Track, TrackStatus
 from portside.common.errors import NotFoundError
+from portside.common.expressions import CurrentTime
 
 # The columns that lists display. Converting the others costs more than the query itself.
 ARTIST_SUMMARY_FIELDS = ["name", "artwork_key"]
-ALBUM_SUMMARY_FIELDS = ["title", "artwork_key", "release_date", "artist__name"]
 TRACK_SUMMARY_FIELDS = [
     "title",
     "duration_sec",
@@ -18,6 +18,15 @@ TRACK_SUMMARY_FIELDS = [
     "album__title",
     "album__artwork_key",
 ]
+
+# The tracks that listeners may see. This is the only visibility rule.
+VISIBLE_TRACKS = Track.objects.filter(
+    status=TrackStatus.PUBLISHED,
+    release_at__lte=CurrentTime(),
+    hidden=False,
+    artist__status=ArtistStatus.ACTIVE,
+)
+VISIBLE_ALBUMS = Album.objects.filter(Exists(VISIBLE_TRACKS.filter(album=OuterRef("pk"))))
 
 
 def prefix_fields(relation_name: str, field_names: list[str]) -> list[str]:
@@ -30,18 +39,11 @@ class AlbumDetail(NamedTuple):
 
 
 def list_visible_tracks() -> QuerySet[Track]:
-    """Return the tracks that listeners may see. This is the only visibility rule."""
-    return Track.objects.filter(
-        status=TrackStatus.PUBLISHED,
-        release_at__lte=timezone.now(),
-        hidden=False,
-        artist__status=ArtistStatus.ACTIVE,
-    ).select_related("artist", "album")
+    return VISIBLE_TRACKS.select_related("artist", "album")
 
 
 def list_visible_albums() -> QuerySet[Album]:
-    visible_tracks = list_visible_tracks().filter(album=OuterRef("pk"))
-    return Album.objects.filter(Exists(visible_tracks)).select_related("artist")
+    return VISIBLE_ALBUMS.select_related("artist")
 
 
 def list_visible_artists() -> QuerySet[Artist]:
@@ -55,12 +57,6 @@ def get_visible_track(*, track_id: int) -> Track:
     return track
 
 
-def load_visible_tracks(*, track_ids: Sequence[int]) -> list[Track]:
-    """Return the visible tracks among track_ids, in that order, with TRACK_SUMMARY_FIELDS."""
-    tracks = list_visible_tracks().only(*TRACK_SUMMARY_FIELDS).in_bulk(track_ids)
-    return [tracks[track_id] for track_id in track_ids if track_id in tracks]
-
-
 def get_album_detail(*, album_id: int) -> AlbumDetail:
     """Return a visible album with its visible tracks in track order."""
     tracks = list(list_visible_tracks().filter(album_id=album_id).order_by("position", "id"))
@@ -71,5 +67,5 @@ def get_album_detail(*, album_id: int) -> AlbumDetail:
     return AlbumDetail(album, tracks)
 
 
-def is_crew_only(*, track: Track) -> bool:
-    return track.early_crew_until is not None and timezone.now() < track.early_crew_until
+def is_crew_only(*, early_crew_until: datetime | None) -> bool:
+    return early_crew_until is not None and timezone.now() < early_crew_until

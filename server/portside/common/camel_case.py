@@ -22,7 +22,8 @@ def camelize_keys(data: Any) -> Any:
             else value
             for key, value in data.items()
         }
-    if isinstance(data, CONTAINER_TYPES):
+    # The items of a list have one type, so a list of IDs is not walked.
+    if isinstance(data, CONTAINER_TYPES) and data and not isinstance(data[0], str):
         return [camelize_keys(item) if isinstance(item, CONTAINER_TYPES) else item for item in data]
     return data
 

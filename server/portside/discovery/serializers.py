@@ -34,8 +34,8 @@ class TopArtistSerializer(Serializer):
 
 class LeaderboardEntrySerializer(Serializer):
     rank = serializers.IntegerField()
-    user_id = IdField(source="user.id")
-    display_name = serializers.CharField(source="user.display_name", allow_blank=True)
+    user_id = IdField()
+    display_name = serializers.CharField(allow_blank=True)
     seconds = serializers.IntegerField()
 
 

@@ -25,6 +25,12 @@ from portside.discovery.serializers import (
 from portside.ports.models import Port
 
 
+def get_port(request: Request, port_id: int) -> Port:
+    """Authentication has already loaded the user's own port."""
+    own_port = get_user(request).port
+    return own_port if own_port and own_port.id == port_id else get_object_or_404(Port, id=port_id)
+
+
 class HomeView(APIView):
     @extend_schema(operation_id="get_home", responses=HomeSerializer)
     def get(self, request: Request) -> Response:
@@ -62,7 +68,7 @@ class PortArtistListView(ListAPIView[Artist]):
     serializer_class = ArtistSummarySerializer
 
     def get_queryset(self) -> QuerySet[Artist]:
-        return list_local_artists(port=get_object_or_404(Port, id=self.kwargs["port_id"]))
+        return list_local_artists(port=get_port(self.request, self.kwargs["port_id"]))
 
 
 class PortReportView(APIView):
@@ -75,7 +81,7 @@ class PortReportView(APIView):
         parameters = PortReportQuerySerializer(data=request.query_params)
         parameters.is_valid(raise_exception=True)
         report = get_port_report(
-            port=get_object_or_404(Port, id=port_id),
+            port=get_port(request, port_id),
             viewer=get_user(request),
             day=parameters.validated_data.get("week_start"),
         )

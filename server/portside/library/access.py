@@ -9,7 +9,9 @@ from portside.crews.selectors import has_crew_access
 
 def get_playable_track(*, user: User, track_id: int) -> Track:
     track = get_visible_track(track_id=track_id)
-    if is_crew_only(track=track) and not has_crew_access(user=user, artist_id=track.artist_id):
+    if is_crew_only(early_crew_until=track.early_crew_until) and not has_crew_access(
+        user=user, artist_id=track.artist_id
+    ):
         raise ServiceError(
             code="crew_only",
             message=f"This is an early track for {track.artist.name}’s Crew.",

@@ -17,8 +17,9 @@ from django.db.models import (
 from django.utils import timezone
 
 from portside.accounts.models import DeviceSession, User
-from portside.catalog.models import ArtistStatus, Track
+from portside.catalog.models import ArtistStatus
 from portside.catalog.selectors import TRACK_SUMMARY_FIELDS, list_visible_tracks, prefix_fields
+from portside.catalog.summaries import TRACK_ROWS, TrackSummary, summarize_tracks
 from portside.common.errors import NotFoundError
 from portside.crews.selectors import get_crew_artist_ids
 from portside.library.models import Download, DownloadAvailability, Like, Playlist
@@ -47,7 +48,7 @@ class PlaylistSummary:
 
 @dataclass
 class PlaylistDetail(PlaylistSummary):
-    tracks: list[Track] = field(default_factory=list)
+    tracks: list[TrackSummary] = field(default_factory=list)
 
 
 def has_visible_track() -> Exists:
@@ -97,9 +98,10 @@ def summarize_playlists(*, playlists: Sequence[Playlist]) -> list[PlaylistSummar
 
 
 def get_playlist_detail(*, playlist: Playlist) -> PlaylistDetail:
-    tracks = list_visible_tracks().filter(playlist_entries__playlist=playlist)
-    tracks = tracks.only(*TRACK_SUMMARY_FIELDS).order_by("playlist_entries__position")
-    detail = PlaylistDetail(playlist, tracks=list(tracks))
+    rows = TRACK_ROWS.filter(playlist_entries__playlist=playlist).order_by(
+        "playlist_entries__position"
+    )
+    detail = PlaylistDetail(playlist, tracks=summarize_tracks(rows))
     for track in detail.tracks:
         detail.add_track(artwork_key=track.album.artwork_key)
     return detail

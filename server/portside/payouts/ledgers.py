@@ -26,6 +26,11 @@ USER_CHUNK_SIZE = 500
 SecondsByPair = dict[tuple[int, int], int]
 SecondsLoader = Callable[..., SecondsByPair]
 
+SECONDS_ROWS = MonthlyArtistTotal.objects.filter(seconds__gt=0).values_list(
+    "user_id", "artist_id", "seconds"
+)
+AD_REVENUE_SUMS = AdReward.objects.values_list("user_id").annotate(Sum("revenue_micros"))
+
 
 def iterate_user_id_chunks(*, after_user_id: int = 0) -> Iterator[list[int]]:
     user_ids = User.objects.order_by("id").values_list("id", flat=True)
@@ -35,11 +40,8 @@ def iterate_user_id_chunks(*, after_user_id: int = 0) -> Iterator[list[int]]:
 
 
 def load_total_seconds(*, month: str, user_ids: list[int]) -> SecondsByPair:
-    rows = MonthlyArtistTotal.objects.filter(user__in=user_ids, month=month, seconds__gt=0)
-    return {
-        (user_id, artist_id): seconds
-        for user_id, artist_id, seconds in rows.values_list("user_id", "artist_id", "seconds")
-    }
+    rows = SECONDS_ROWS.filter(user__in=user_ids, month=month)
+    return {(user_id, artist_id): seconds for user_id, artist_id, seconds in rows}
 
 
 def load_activities(
@@ -54,8 +56,7 @@ def load_activities(
             fees = activities[user_id].crew_fee_cents_by_artist
             fees[crew_artist_id] = fees.get(crew_artist_id, 0) + cents
 
-    rewards = AdReward.objects.filter(month=month, user__in=user_ids)
-    for user_id, micros in rewards.values_list("user_id").annotate(Sum("revenue_micros")):
+    for user_id, micros in AD_REVENUE_SUMS.filter(month=month, user__in=user_ids):
         activities[user_id].ad_revenue_micros = micros
 
     for (user_id, artist_id), seconds in load_seconds(month=month, user_ids=user_ids).items():

@@ -3,10 +3,10 @@
 from collections.abc import Iterator, Set
 from dataclasses import dataclass
 from itertools import islice
-from typing import NamedTuple, TypeVar
+from typing import Any, NamedTuple, Protocol, TypeVar
 
 from django.db import connection
-from django.db.models import Model, QuerySet
+from django.db.models import QuerySet
 
 from portside.search.normalization import join_words, split_tokens
 from portside.search.terms import Field, format_term
@@ -23,7 +23,13 @@ MATCH_SQL = """
     LIMIT %s
 """
 
-ModelT = TypeVar("ModelT", bound=Model)
+
+class Row(Protocol):
+    @property
+    def id(self) -> int: ...
+
+
+RowT = TypeVar("RowT", bound=Row)
 
 
 class Match(NamedTuple):
@@ -48,21 +54,21 @@ def search_documents(
     *,
     kind: str,
     query: str,
-    queryset: QuerySet[ModelT],
+    queryset: QuerySet[Any, RowT],
     limit: int,
     port_id: int | None = None,
     boost: Boost | None = None,
-) -> list[ModelT]:
+) -> list[RowT]:
     """Return the limit best matches of query that queryset contains, best first.
 
     port_id restricts the matches to one home port.
     """
     expressions = build_expressions(kind=kind, query=query, port_id=port_id)
     document_ids = iterate_document_ids(expressions=expressions, boost=boost or Boost())
-    results: list[ModelT] = []
+    results: list[RowT] = []
     batch_size = limit
     while len(results) < limit and (batch_ids := list(islice(document_ids, batch_size))):
-        rows_by_id = queryset.in_bulk(batch_ids)
+        rows_by_id = {row.id: row for row in queryset.filter(id__in=batch_ids)}
         results.extend(rows_by_id[row_id] for row_id in batch_ids if row_id in rows_by_id)
         # Doubling keeps the query count low when queryset excludes many matches.
         batch_size *= 2

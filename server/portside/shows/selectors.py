@@ -10,6 +10,7 @@ from portside.accounts.models import User
 from portside.catalog.models import Artist, ArtistStatus
 from portside.catalog.selectors import ARTIST_SUMMARY_FIELDS, prefix_fields
 from portside.common.errors import NotFoundError
+from portside.common.expressions import CurrentTime
 from portside.plays.models import PlayedArtist
 from portside.ports.models import Port
 from portside.shows.models import CHAT_DURATION_AFTER_START, Show
@@ -28,6 +29,13 @@ SHOW_SUMMARY_FIELDS = [
     *prefix_fields("artist", ARTIST_SUMMARY_FIELDS),
     *prefix_fields("port", ["city", "region", "country", "time_zone"]),
 ]
+
+VISIBLE_SHOWS = Show.objects.filter(hidden=False, artist__status=ArtistStatus.ACTIVE)
+UPCOMING_SHOWS = VISIBLE_SHOWS.filter(starts_at__gt=CurrentTime(-CHAT_DURATION_AFTER_START))
+# The shows that boost their artist in their port. This is the only touring boost rule.
+TOURING_SHOWS = UPCOMING_SHOWS.filter(
+    cancelled_at=None, starts_at__lte=CurrentTime(BOOST_DURATION_BEFORE_START)
+).exclude(artist__home_port=F("port"))
 
 
 class ChatState(models.TextChoices):
@@ -66,9 +74,7 @@ def format_venue_time(*, show: Show, instant: datetime) -> str:
 
 def list_visible_shows() -> QuerySet[Show]:
     """Return the shows that listeners may see, past and cancelled ones included."""
-    return Show.objects.filter(hidden=False, artist__status=ArtistStatus.ACTIVE).select_related(
-        "artist", "port"
-    )
+    return VISIBLE_SHOWS.select_related("artist", "port")
 
 
 def get_visible_show(*, show_id: int, viewer: User | None = None) -> Show:
@@ -94,18 +100,12 @@ def get_own_show(*, artist: Artist, show_id: int) -> Show:
 
 def list_upcoming_shows() -> QuerySet[Show]:
     """Return visible shows, soonest first. A show stays listed until one day after its start."""
-    earliest_start = timezone.now() - CHAT_DURATION_AFTER_START
-    return list_visible_shows().filter(starts_at__gt=earliest_start).order_by("starts_at", "id")
+    return UPCOMING_SHOWS.select_related("artist", "port").order_by("starts_at", "id")
 
 
 def list_touring_shows(*, port: Port) -> QuerySet[Show]:
-    """Return the shows that boost their artist in port. This is the only touring boost rule."""
-    latest_start = timezone.now() + BOOST_DURATION_BEFORE_START
-    return (
-        list_upcoming_shows()
-        .filter(port=port, cancelled_at=None, starts_at__lte=latest_start)
-        .exclude(artist__home_port=port)
-    )
+    shows = TOURING_SHOWS.filter(port=port)
+    return shows.select_related("artist", "port").order_by("starts_at", "id")
 
 
 def list_shows_in_scope(*, user: User, scope: str) -> QuerySet[Show]:

@@ -32,7 +32,7 @@ def get_track_label(track: Track) -> StatusLabel:
         return TAKEN_DOWN
     if track.release_at and track.release_at > timezone.now():
         return SCHEDULED
-    return EARLY if is_crew_only(track=track) else LIVE
+    return EARLY if is_crew_only(early_crew_until=track.early_crew_until) else LIVE
 
 
 def get_album_label(tracks: Sequence[Track]) -> StatusLabel:

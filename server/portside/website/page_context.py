@@ -4,6 +4,7 @@ from typing import Any
 
 from django.conf import settings
 from django.utils import timezone
+from django.utils.functional import SimpleLazyObject
 
 from portside.accounts.models import User
 from portside.ads.free_time import REWARD_SECONDS, round_up_to_minutes
@@ -22,7 +23,8 @@ def get_player_context(*, user: User | None) -> dict[str, Any]:
         return {"now": now, "crew_artist_ids": set()}
     return {
         "now": now,
-        "crew_artist_ids": get_crew_artist_ids(user=user),
+        # Most pages have no early track, and never read it.
+        "crew_artist_ids": SimpleLazyObject(lambda: get_crew_artist_ids(user=user)),
         "playlist_options": list_playlists(user=user).values("id", "name"),
         "reward_minutes": REWARD_SECONDS // 60,
         "share_percent": ARTIST_SHARE_PERCENT,

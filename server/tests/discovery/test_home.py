@@ -55,7 +55,9 @@ def test_rotation_reaches_every_artist():
     windows = [list_rotated_artists(port=port, day=date(2027, 1, day)) for day in (1, 2, 3)]
 
     assert [len(set(window)) for window in windows] == [ROTATION_SIZE] * 3
-    assert set().union(*windows) == set(artists)
+    assert {artist.id for window in windows for artist in window} == {
+        artist.id for artist in artists
+    }
 
 
 def test_small_port_changes_its_first_artist_each_day(api_client, user, time_machine):

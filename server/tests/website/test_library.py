@@ -1,4 +1,5 @@
 import pytest
+from django.urls import reverse
 
 from portside.library.models import Download
 from tests.factories import DeviceSessionFactory, TrackFactory, UserFactory
@@ -19,7 +20,9 @@ def test_likes_continue_on_a_second_page(browser_client, user, monkeypatch):
     for track in tracks:
         user.likes.create(track=track)
 
-    assert browser_client.get("/library?page=2").context["tracks"] == [tracks[0]]
+    listed_tracks = browser_client.get("/library?page=2").context["tracks"]
+
+    assert [track.id for track in listed_tracks] == [tracks[0].id]
 
 
 def test_a_hidden_like_is_counted_but_not_named(browser_client, user):
@@ -40,7 +43,18 @@ def test_a_track_title_is_escaped_once(browser_client, user):
 def test_search_finds_a_track_without_its_diacritics(browser_client):
     track = TrackFactory(title="Søvn")
 
-    assert browser_client.get("/library/search?q=sovn").context["results"].tracks == [track]
+    results = browser_client.get("/library/search?q=sovn").context["results"]
+
+    assert [result.id for result in results.tracks] == [track.id]
+
+
+def test_search_results_link_to_their_pages(browser_client):
+    track = TrackFactory(artist__name="Salt Flats", album__title="Salt Air")
+
+    page_text = browser_client.get("/library/search?q=salt").text
+
+    assert f'href="{reverse("website:artist", args=[track.artist_id])}"' in page_text
+    assert f'href="{reverse("website:album", args=[track.album_id])}"' in page_text
 
 
 @pytest.mark.parametrize("query", ["a\x00b", "x" * 5000, '"><script>', "*"], ids=range(4))
@@ -62,6 +76,15 @@ def test_downloads_of_every_device_are_listed(browser_client, user):
 
     assert "Pixel 9" in page_text
     assert "Tablet" in page_text
+
+
+def test_a_download_links_to_its_album(browser_client, user):
+    track = TrackFactory()
+    create_download(user=user, track=track)
+
+    page_text = browser_client.get("/library/downloads").text
+
+    assert f'href="{reverse("website:album", args=[track.album_id])}"' in page_text
 
 
 def test_a_hidden_tracks_download_has_no_title(browser_client, user):

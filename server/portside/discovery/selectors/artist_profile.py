@@ -6,13 +6,15 @@ from django.db.models import F
 
 from portside.accounts.models import User
 from portside.achievements.selectors import get_listener_percentile
-from portside.catalog.models import Album, Artist, Track
-from portside.catalog.selectors import (
-    ALBUM_SUMMARY_FIELDS,
-    TRACK_SUMMARY_FIELDS,
-    list_visible_albums,
-    list_visible_artists,
-    list_visible_tracks,
+from portside.catalog.models import Artist
+from portside.catalog.selectors import list_visible_artists, list_visible_tracks
+from portside.catalog.summaries import (
+    ALBUM_ROWS,
+    TRACK_ROWS,
+    AlbumSummary,
+    TrackSummary,
+    summarize_albums,
+    summarize_tracks,
 )
 from portside.common.errors import NotFoundError
 from portside.common.money import format_cents
@@ -34,9 +36,9 @@ class CrewCard(NamedTuple):
 @dataclass(frozen=True, kw_only=True)
 class ArtistProfile:
     artist: Artist
-    tracks: list[Track]
+    tracks: list[TrackSummary]
     track_count: int
-    albums: list[Album]
+    albums: list[AlbumSummary]
     shows: list[Show]
     has_crew: bool
     crew_enabled: bool
@@ -50,17 +52,19 @@ def get_artist_profile(*, artist_id: int, viewer: User | None) -> ArtistProfile:
     artist = artists.filter(id=artist_id).first()
     if artist is None:
         raise NotFoundError("This artist isn’t available.")
-    tracks = list_visible_tracks().filter(artist=artist).only(*TRACK_SUMMARY_FIELDS)
-    albums = list_visible_albums().filter(artist=artist).only(*ALBUM_SUMMARY_FIELDS)
+    tracks = TRACK_ROWS.filter(artist=artist).order_by("-album_id", "position", "id")
+    albums = ALBUM_ROWS.filter(artist=artist).order_by(
+        F("release_date").desc(nulls_last=True), "-id"
+    )
     shows = list_upcoming_shows().filter(artist=artist).only(*SHOW_SUMMARY_FIELDS)
     if viewer:
         shows = annotate_viewer_state(shows=shows, user=viewer)
     crew: Crew | None = getattr(artist, "crew", None)
     return ArtistProfile(
         artist=artist,
-        tracks=list(tracks.order_by("-album_id", "position", "id")[:TRACK_COUNT]),
-        track_count=tracks.count(),
-        albums=list(albums.order_by(F("release_date").desc(nulls_last=True), "-id")[:ALBUM_COUNT]),
+        tracks=summarize_tracks(tracks[:TRACK_COUNT]),
+        track_count=list_visible_tracks().filter(artist=artist).count(),
+        albums=summarize_albums(albums[:ALBUM_COUNT]),
         shows=list(shows[:SHOW_COUNT]),
         has_crew=crew is not None,
         crew_enabled=crew is not None and crew.is_enabled,

@@ -1,14 +1,16 @@
 from dataclasses import dataclass
 from functools import partial
 
-from portside.catalog.models import Album, Artist, Track
-from portside.catalog.selectors import (
-    ALBUM_SUMMARY_FIELDS,
-    ARTIST_SUMMARY_FIELDS,
-    TRACK_SUMMARY_FIELDS,
-    list_visible_albums,
-    list_visible_artists,
-    list_visible_tracks,
+from portside.catalog.summaries import (
+    ALBUM_ROWS,
+    ARTIST_ROWS,
+    TRACK_ROWS,
+    AlbumSummary,
+    ArtistSummary,
+    TrackSummary,
+    summarize_albums,
+    summarize_artists,
+    summarize_tracks,
 )
 from portside.ports.models import Port
 from portside.search.models import DocumentKind
@@ -22,9 +24,9 @@ TRACK_RESULT_COUNT = 20
 
 @dataclass(frozen=True, kw_only=True)
 class SearchResults:
-    artists: list[Artist]
-    albums: list[Album]
-    tracks: list[Track]
+    artists: list[ArtistSummary]
+    albums: list[AlbumSummary]
+    tracks: list[TrackSummary]
 
 
 def search_catalog(*, query: str, port: Port | None, port_only: bool = False) -> SearchResults:
@@ -43,20 +45,11 @@ def search_catalog(*, query: str, port: Port | None, port_only: bool = False) ->
         touring_ids = set(touring_shows.values_list("artist_id", flat=True))
         boost = Boost(artist_ids=touring_ids, port_id=port.id)
         search = partial(search_documents, query=query, boost=boost)
+    artists = search(kind=DocumentKind.ARTIST, queryset=ARTIST_ROWS, limit=ARTIST_RESULT_COUNT)
+    albums = search(kind=DocumentKind.ALBUM, queryset=ALBUM_ROWS, limit=ALBUM_RESULT_COUNT)
+    tracks = search(kind=DocumentKind.TRACK, queryset=TRACK_ROWS, limit=TRACK_RESULT_COUNT)
     return SearchResults(
-        artists=search(
-            kind=DocumentKind.ARTIST,
-            queryset=list_visible_artists().only(*ARTIST_SUMMARY_FIELDS),
-            limit=ARTIST_RESULT_COUNT,
-        ),
-        albums=search(
-            kind=DocumentKind.ALBUM,
-            queryset=list_visible_albums().only(*ALBUM_SUMMARY_FIELDS),
-            limit=ALBUM_RESULT_COUNT,
-        ),
-        tracks=search(
-            kind=DocumentKind.TRACK,
-            queryset=list_visible_tracks().only(*TRACK_SUMMARY_FIELDS),
-            limit=TRACK_RESULT_COUNT,
-        ),
+        artists=summarize_artists(artists),
+        albums=summarize_albums(albums),
+        tracks=summarize_tracks(tracks),
     )

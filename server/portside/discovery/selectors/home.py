@@ -8,8 +8,9 @@ from portside.accounts.models import User
 from portside.achievements.challenges import ChallengeProgress
 from portside.achievements.selectors import get_streak, list_challenge_progress
 from portside.achievements.streaks import Streak
-from portside.catalog.models import Album, Artist, Track
-from portside.catalog.selectors import TRACK_SUMMARY_FIELDS, list_visible_tracks
+from portside.catalog.selectors import list_visible_tracks
+from portside.catalog.summaries import AlbumSummary, ArtistReference, ArtistSummary, TrackSummary
+from portside.common.expressions import CurrentTime
 from portside.discovery.selectors.local_artists import (
     NearbyPort,
     list_featured_artists,
@@ -27,19 +28,36 @@ TOURING_ARTIST_COUNT = 10
 TOURING_SHOW_SCAN_COUNT = 20
 NEW_RELEASE_DURATION = timedelta(days=7)
 
+# One row per track that listeners outside the Crew can play, latest first.
+PUBLIC_RELEASE_ROWS = (
+    list_visible_tracks()
+    .exclude(early_crew_until__gt=CurrentTime())
+    .order_by("-release_at", "-id")
+    .values_list(
+        "release_at",
+        "album_id",
+        "album__title",
+        "album__artwork_key",
+        "album__release_date",
+        "artist_id",
+        "artist__name",
+        named=True,
+    )
+)
+
 
 class FeaturedAlbum(NamedTuple):
-    album: Album
+    album: AlbumSummary
     is_new: bool
 
 
 @dataclass(frozen=True, kw_only=True)
 class Home:
     port: Port | None
-    local_artists: list[Artist]
+    local_artists: list[ArtistSummary]
     featured_album: FeaturedAlbum | None
     touring_shows: list[Show]
-    recent_tracks: list[Track]
+    recent_tracks: list[TrackSummary]
     streak: Streak
     challenges: list[ChallengeProgress]
     port_report: ReportTeaser | None
@@ -62,18 +80,18 @@ def get_home(*, user: User) -> Home:
     )
 
 
-def find_featured_album(*, artists: list[Artist]) -> FeaturedAlbum | None:
-    """Return the latest release of artists that listeners outside the Crew can play."""
-    now = timezone.now()
-    tracks = list_visible_tracks().filter(artist__in=artists).exclude(early_crew_until__gt=now)
-    tracks = tracks.only(
-        "release_at", "album__release_date", "album__artist", *TRACK_SUMMARY_FIELDS
-    )
-    track = tracks.order_by("-release_at", "-id").first()
-    if track is None or track.release_at is None:
+def find_featured_album(*, artists: list[ArtistSummary]) -> FeaturedAlbum | None:
+    row = PUBLIC_RELEASE_ROWS.filter(artist__in=[artist.id for artist in artists]).first()
+    if row is None or row.release_at is None:
         return None
-    track.album.artist = track.artist
-    return FeaturedAlbum(track.album, is_new=now - track.release_at < NEW_RELEASE_DURATION)
+    album = AlbumSummary(
+        id=row.album_id,
+        title=row.album__title,
+        artwork_key=row.album__artwork_key,
+        release_date=row.album__release_date,
+        artist=ArtistReference(row.artist_id, row.artist__name),
+    )
+    return FeaturedAlbum(album, is_new=timezone.now() - row.release_at < NEW_RELEASE_DURATION)
 
 
 def list_next_touring_shows(*, port: Port) -> list[Show]:

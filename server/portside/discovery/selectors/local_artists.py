@@ -13,6 +13,8 @@ from portside.catalog.selectors import (
     list_visible_artists,
     list_visible_tracks,
 )
+from portside.catalog.summaries import ARTIST_ROWS, ArtistSummary, summarize_artists
+from portside.common.expressions import CurrentTime
 from portside.ports.models import Port
 from portside.ports.selectors import list_nearest_ports
 
@@ -22,43 +24,41 @@ NEW_ARTIST_DURATION = timedelta(days=14)
 NEARBY_PORT_COUNT = 3
 NEARBY_PORT_ARTIST_COUNT = 6
 
+NEW_ARTIST_ROWS = ARTIST_ROWS.filter(
+    Exists(list_visible_tracks().filter(artist=OuterRef("pk"))),
+    created_at__gt=CurrentTime(-NEW_ARTIST_DURATION),
+).order_by("-created_at", "-id")
+
 
 class NearbyPort(NamedTuple):
     port: Port
     distance_km: int
-    artists: list[Artist]
+    artists: list[ArtistSummary]
 
 
 def list_local_artists(*, port: Port) -> QuerySet[Artist]:
     return list_visible_artists().filter(home_port=port).only(*ARTIST_SUMMARY_FIELDS)
 
 
-def list_featured_artists(*, port: Port) -> list[Artist]:
+def list_featured_artists(*, port: Port) -> list[ArtistSummary]:
     """Return the newest artists of port who have music, then today's part of the rotation."""
-    new_artists = list_local_artists(port=port).filter(
-        Exists(list_visible_tracks().filter(artist=OuterRef("pk"))),
-        created_at__gt=timezone.now() - NEW_ARTIST_DURATION,
-    )
+    new_artists = summarize_artists(NEW_ARTIST_ROWS.filter(home_port=port)[:NEW_ARTIST_COUNT])
     today = timezone.localdate(timezone=ZoneInfo(port.time_zone))
-    artists = [
-        *new_artists.order_by("-created_at", "-id")[:NEW_ARTIST_COUNT],
-        *list_rotated_artists(port=port, day=today),
-    ]
-    return list(dict.fromkeys(artists))
+    return list(dict.fromkeys(new_artists + list_rotated_artists(port=port, day=today)))
 
 
-def list_rotated_artists(*, port: Port, day: date) -> list[Artist]:
+def list_rotated_artists(*, port: Port, day: date) -> list[ArtistSummary]:
     """Return a window of port's artists that advances each day and wraps around."""
-    artists = list_local_artists(port=port).order_by("id")
+    artists = ARTIST_ROWS.filter(home_port=port).order_by("id")
     artist_count = artists.count()
     if artist_count == 0:
         return []
     # When all artists fit in the window, the rotation only changes which one is first.
     daily_step = ROTATION_SIZE if artist_count > ROTATION_SIZE else 1
     start = day.toordinal() * daily_step % artist_count
-    window = list(artists[start : start + ROTATION_SIZE])
+    window = summarize_artists(artists[start : start + ROTATION_SIZE])
     wrapped_count = min(ROTATION_SIZE, artist_count) - len(window)
-    return window + list(artists[:wrapped_count])
+    return window + summarize_artists(artists[:wrapped_count])
 
 
 def list_nearby_ports(*, port: Port) -> list[NearbyPort]:
@@ -69,8 +69,8 @@ def list_nearby_ports(*, port: Port) -> list[NearbyPort]:
         NearbyPort(
             port=nearby_port,
             distance_km=round(distance_km),
-            artists=list(
-                list_local_artists(port=nearby_port).order_by("-id")[:NEARBY_PORT_ARTIST_COUNT]
+            artists=summarize_artists(
+                ARTIST_ROWS.filter(home_port=nearby_port).order_by("-id")[:NEARBY_PORT_ARTIST_COUNT]
             ),
         )
         for nearby_port, distance_km in list_nearest_ports(

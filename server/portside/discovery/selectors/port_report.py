@@ -6,8 +6,8 @@ from django.db.models import Sum
 from django.utils import timezone
 
 from portside.accounts.models import User
-from portside.catalog.models import Artist, ArtistStatus
-from portside.catalog.selectors import ARTIST_SUMMARY_FIELDS, prefix_fields
+from portside.catalog.models import ArtistStatus
+from portside.catalog.summaries import ArtistSummary
 from portside.common.errors import ServiceError
 from portside.common.weeks import get_monday, get_week_range, get_week_start
 from portside.discovery.selectors.leaderboard import Leaderboard, get_leaderboard
@@ -28,10 +28,16 @@ ONE_WEEK = timedelta(weeks=1)
 # Rejects dates whose conversion between time zones would overflow.
 EARLIEST_DATE = date(2000, 1, 3)
 
+TOP_ARTIST_ROWS = (
+    WeeklyArtistTotal.objects.filter(artist__status=ArtistStatus.ACTIVE)
+    .order_by("-seconds", "id")
+    .values_list("seconds", "artist__home_port", "artist_id", "artist__name", "artist__artwork_key")
+)
+
 
 class TopArtist(NamedTuple):
     rank: int
-    artist: Artist
+    artist: ArtistSummary
     seconds: int
     is_local: bool
 
@@ -96,16 +102,15 @@ def get_port_report(*, port: Port, viewer: User, day: date | None = None) -> Por
 
 def list_top_artists(*, port: Port, week_start: date, limit: int) -> list[TopArtist]:
     """Return the artists, from any port, whom the listeners of port played most."""
-    totals = (
-        WeeklyArtistTotal.objects.filter(
-            port=port, week_start=week_start, artist__status=ArtistStatus.ACTIVE
-        )
-        .select_related("artist")
-        .only("seconds", "artist__home_port", *prefix_fields("artist", ARTIST_SUMMARY_FIELDS))
-    )
+    rows = TOP_ARTIST_ROWS.filter(port=port, week_start=week_start)[:limit]
     return [
-        TopArtist(rank, total.artist, total.seconds, total.artist.home_port_id == port.id)
-        for rank, total in enumerate(totals.order_by("-seconds", "id")[:limit], start=1)
+        TopArtist(
+            rank,
+            ArtistSummary(artist_id, name, artwork_key),
+            seconds,
+            is_local=home_port_id == port.id,
+        )
+        for rank, (seconds, home_port_id, artist_id, name, artwork_key) in enumerate(rows, start=1)
     ]
 
 

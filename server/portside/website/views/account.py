@@ -8,10 +8,9 @@ from django.utils import timezone
 from django.utils.http import content_disposition_header
 from django.views.decorators.http import require_POST, require_safe
 
-from portside.accounts.browser import log_out_browser
+from portside.accounts.browser import get_browser_session, log_out_browser
 from portside.accounts.selectors import list_devices
 from portside.accounts.services import revoke_session
-from portside.accounts.tokens import find_browser_session
 from portside.billing.selectors import list_crew_subscriptions, list_payments
 from portside.billing.subscriptions import get_price_cents
 from portside.catalog.models import Artist
@@ -31,7 +30,7 @@ PAYMENT_PAGE_SIZE = 12
 @require_safe
 def show_account(request: HttpRequest) -> HttpResponse:
     user = get_signed_in_user(request)
-    session = find_browser_session(django_session=request.session)
+    session = get_browser_session(request)
     badge_memberships = list_active_memberships().filter(
         user=user, source=MembershipSource.TOP_LISTENER
     )
@@ -46,7 +45,7 @@ def show_account(request: HttpRequest) -> HttpResponse:
         ),
         "page": payments.get_page(request.GET.get("page")),
         "devices": list_devices(user=user),
-        "current_device_id": session and (session.parent_id or session.id),
+        "current_device_id": session.parent_id or session.id,
         **get_billing_context(user=user),
         **get_money_context(user=user),
     }

@@ -4,7 +4,8 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.http import require_safe
 
-from portside.catalog.selectors import ALBUM_SUMMARY_FIELDS, get_album_detail, list_visible_albums
+from portside.catalog.selectors import get_album_detail
+from portside.catalog.summaries import ALBUM_ROWS, summarize_albums
 from portside.discovery.selectors.artist_profile import get_artist_profile
 from portside.shows.selectors import get_visible_show
 from portside.website.authentication import find_signed_in_user
@@ -28,14 +29,12 @@ def show_artist(request: HttpRequest, artist_id: int) -> HttpResponse:
 @require_safe
 def show_album(request: HttpRequest, album_id: int) -> HttpResponse:
     album, tracks = get_album_detail(album_id=album_id)
-    other_albums = list_visible_albums().filter(artist=album.artist).exclude(id=album.id)
+    other_albums = ALBUM_ROWS.filter(artist=album.artist).exclude(id=album.id).order_by("-id")
     context = {
         "album": album,
         "tracks": tracks,
         "total_seconds": sum(track.duration_sec for track in tracks),
-        "other_albums": other_albums.only(*ALBUM_SUMMARY_FIELDS).order_by("-id")[
-            :OTHER_ALBUM_COUNT
-        ],
+        "other_albums": summarize_albums(other_albums[:OTHER_ALBUM_COUNT]),
         **get_player_context(user=find_signed_in_user(request)),
     }
     return render(request, "website/catalog/album.html", context)

@@ -8,7 +8,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, render
 from django.views.decorators.http import require_POST, require_safe
 
-from portside.catalog.selectors import load_visible_tracks
+from portside.catalog.summaries import load_visible_tracks
 from portside.discovery.selectors.catalog_search import search_catalog
 from portside.library import selectors
 from portside.library.services import downloads

@@ -7,7 +7,7 @@
         <li class="list-item">
           {% artwork subscription.crew_artist.artwork_key is_round=True %}
           <div class="list-item-text">
-            <a class="list-item-title" href="{% url 'website:crew' subscription.crew_artist_id %}"><bdi>{{ subscription.crew_artist.name }}</bdi></a>
+            <a class="list-item-title" href="/crews/{{ subscription.crew_artist_id }}"><bdi>{{ subscription.crew_artist.name }}</bdi></a>
             <span class="caption">{% include "website/includes/renewal_text.html" %}</span>
           </div>
           {% if subscription.will_renew %}{% include "website/includes/cancel_crew_form.html" with action_text="Cancel" %}{% endif %}
@@ -17,7 +17,7 @@
         <li class="list-item">
           {% artwork membership.artist.artwork_key is_round=True %}
           <div class="list-item-text">
-            <a class="list-item-title" href="{% url 'website:crew' membership.artist_id %}"><bdi>{{ membership.artist.name }}</bdi></a>
+            <a class="list-item-title" href="/crews/{{ membership.artist_id }}"><bdi>{{ membership.artist.name }}</bdi></a>
             <span class="caption">Free while you’re a top listener</span>
           </div>
           <span class="chip">{% icon "award" 16 %}Top 1%</span>

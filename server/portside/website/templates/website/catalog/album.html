@@ -1,5 +1,5 @@
 {% extends "website/player/base.html" %}
-{% load website %}
+{% load track_rows website %}
 {% block title %}{{ album.title }} by {{ album.artist.name }}{% endblock %}
 {% block link_preview %}
   {% include "website/includes/link_preview.html" with title=album.title description="A human-made release by "|add:album.artist.name|add:" on Portside." artwork_key=album.artwork_key %}
@@ -20,7 +20,7 @@
 
   <section id="album-{{ album.id }}" class="stack stack-tight" data-live>
     <h2>{{ tracks|length }} track{{ tracks|pluralize }} <span class="caption">{{ total_seconds|format_listening_time }}</span></h2>
-    {% include "website/player/track_list.html" with is_numbered=True %}
+    {% track_list tracks is_numbered=True %}
   </section>
   {% if other_albums %}
     <section class="stack">

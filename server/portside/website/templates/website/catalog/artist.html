@@ -1,5 +1,5 @@
 {% extends "website/player/base.html" %}
-{% load tz website %}
+{% load track_rows tz website %}
 {% block title %}{{ artist.name }}{% endblock %}
 {% block link_preview %}
   {% include "website/includes/link_preview.html" with title=artist.name description=artist.bio|default:"Human-made music on Portside." artwork_key=artist.artwork_key %}
@@ -23,7 +23,7 @@
       <section class="stack stack-tight">
         <h2>Tracks</h2>
         {% if profile.tracks %}
-          {% include "website/player/track_list.html" with tracks=profile.tracks %}
+          {% track_list profile.tracks %}
         {% else %}
           {% include "website/includes/empty_state.html" with icon_name="music" title="No tracks yet" message="Their first release will appear here." %}
         {% endif %}

@@ -16,7 +16,7 @@
             {% if download.track %}{% artwork download.track.album.artwork_key %}{% else %}{% artwork "" %}{% endif %}
             <div class="list-item-text">
               {% if download.track %}
-                <a class="list-item-title" href="{% url 'website:album' download.track.album_id %}"><bdi>{{ download.track.title }}</bdi></a>
+                <a class="list-item-title" href="/albums/{{ download.track.album.id }}"><bdi>{{ download.track.title }}</bdi></a>
               {% else %}
                 <span class="list-item-title muted">Unavailable track</span>
               {% endif %}
@@ -25,7 +25,7 @@
                 {% if download.state == "done" %}{{ download.bytes|filesizeformat }}{% elif download.state == "failed" %}<span class="field-error">Download failed</span>{% else %}{{ download.state|capfirst }}{% endif %}
               </span>
             </div>
-            <button id="download-{{ download.id }}" class="icon-button" data-action="removeDownload" data-url="{% url 'website:remove-download' device_id download.track_id %}" aria-label="Remove download of {% if download.track %}{{ download.track.title }}{% else %}an unavailable track{% endif %}">{{ remove_icon }}</button>
+            <button id="download-{{ download.id }}" class="icon-button" data-action="removeDownload" data-url="/library/downloads/{{ device_id }}/{{ download.track_id }}/remove" aria-label="Remove download of {% if download.track %}{{ download.track.title }}{% else %}an unavailable track{% endif %}">{{ remove_icon }}</button>
           </li>
         {% endfor %}
       </ul>

@@ -1,5 +1,5 @@
 {% extends "website/library/base.html" %}
-{% load humanize %}
+{% load humanize track_rows %}
 {% block title %}Liked tracks{% endblock %}
 {% block section %}
   {% if page %}
@@ -7,7 +7,7 @@
       <h2>{{ page.paginator.count|intcomma }} liked track{{ page.paginator.count|pluralize }}</h2>
       {% if tracks %}<div class="cluster">{% include "website/player/play_buttons.html" %}</div>{% endif %}
     </header>
-    {% include "website/player/track_list.html" %}
+    {% track_list tracks %}
     {% if unavailable_count %}
       <p class="caption">{{ unavailable_count }} liked track{{ unavailable_count|pluralize:" isn’t,s aren’t" }} available right now.</p>
     {% endif %}

@@ -1,5 +1,5 @@
 {% extends "website/library/base.html" %}
-{% load website %}
+{% load track_rows website %}
 {% block title %}{{ playlist.name }}{% endblock %}
 {% block section %}
   <header class="playlist-header" data-playlist-id="{{ playlist.id }}" data-name="{{ playlist.name }}">
@@ -15,7 +15,7 @@
     </div>
   </header>
   {% if summary.tracks %}
-    {% include "website/player/track_list.html" with tracks=summary.tracks %}
+    {% track_list summary.tracks playlist=playlist %}
   {% else %}
     {% include "website/includes/empty_state.html" with icon_name="list-plus" title="This playlist is empty" message="Choose Add to playlist in any track’s menu." action_url="/library/search" action_text="Find music" %}
   {% endif %}

@@ -1,5 +1,5 @@
 {% extends "website/library/base.html" %}
-{% load website %}
+{% load track_rows website %}
 {% block title %}Search{% endblock %}
 {% block section %}
   {% if results.artists %}
@@ -8,7 +8,7 @@
       <ul class="list tile-grid tile-grid-round">
         {% for artist in results.artists %}
           <li>
-            <a class="tile" href="{% url 'website:artist' artist.id %}">
+            <a class="tile" href="/artists/{{ artist.id }}">
               {% artwork artist.artwork_key "medium" is_round=True %}
               <bdi class="tile-title">{{ artist.name }}</bdi>
             </a>
@@ -20,11 +20,7 @@
   {% if results.tracks or recent_tracks %}
     <section class="stack stack-tight">
       <h2>{% if query %}Tracks{% else %}Recently played{% endif %}</h2>
-      {% if query %}
-        {% include "website/player/track_list.html" with tracks=results.tracks %}
-      {% else %}
-        {% include "website/player/track_list.html" with tracks=recent_tracks %}
-      {% endif %}
+      {% if query %}{% track_list results.tracks %}{% else %}{% track_list recent_tracks %}{% endif %}
     </section>
   {% endif %}
   {% if results.albums %}
