@@ -3245,9 +3245,15 @@ components:
           type: array
           items:
             type: string
+        formerNames:
+          type: array
+          items:
+            type: string
+          description: The reported display names that their owner has changed since.
       required:
       - availableActions
       - firstReportedAt
+      - formerNames
       - reasons
       - reportCount
       - target

@@ -142,5 +142,5 @@ test('a progress tick re-renders only the progress indicators', async () => {
     meterPosition(2);
   });
 
-  expect(componentNames).toEqual(['PositionRing', 'SeekBar']);
+  expect(componentNames).toEqual(['PositionRing', 'PlayerSeekBar']);
 });

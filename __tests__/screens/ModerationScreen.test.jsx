@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '../../src/navigation/actions';
 import { playTracks } from '../../src/playback/controller';
@@ -17,8 +18,13 @@ import { pressButton, renderApp, user } from '../support/renderApp';
 import { createTestServices, fixtures } from '../support/runtime';
 import { scene } from '../support/scene';
 
-function InertVideoPlayer(props) {
-  return <View aria-label="Video" {...props} />;
+/** Exposes its props, and the position of the last seek as seekPositionSec. */
+function InertVideoPlayer({ ref, ...props }) {
+  const [seekPositionSec, seek] = useState(null);
+  useImperativeHandle(ref, () => ({ seek }));
+  return (
+    <View aria-label="Video" seekPositionSec={seekPositionSec} {...props} />
+  );
 }
 
 /** Tests share one database, so each list is narrowed to the target with targetId. */
@@ -213,16 +219,48 @@ test('a hidden track plays for review and credits no play', async () => {
   const { target } = await createReportedTrack(5);
   const { session } = await renderModeration(target);
   await pressButton('Play Test Track for review');
-  const { url, onProgress } = (await screen.findByLabelText('Video')).props;
+  const { url, onDurationChange, onProgress } = (
+    await screen.findByLabelText('Video')
+  ).props;
+  act(() => onDurationChange(60));
 
   act(() => onProgress(45));
 
-  expect(screen.getByText('0:45')).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: '0:45 of 1:00',
+  });
   expect((await fetch(url, { method: 'HEAD' })).status).toBe(200);
   expect(listUnsentPlays(session.user.id)).toEqual([]);
   expect(
     await fixtures.callApi(session, 'GET', '/me/recent-tracks'),
   ).toMatchObject({ results: [] });
+});
+
+test('a review can seek', async () => {
+  const { target } = await createReportedTrack(1);
+  await renderModeration(target);
+  await pressButton('Play Test Track for review');
+  const video = await screen.findByLabelText('Video');
+  act(() => video.props.onDurationChange(60));
+
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(video).toHaveProp('seekPositionSec', 10);
+});
+
+test('a name that changed after its report shows as it was reported', async () => {
+  const owner = await fixtures.createListener({ displayName: 'Cheap Tickets' });
+  const target = { targetType: 'displayName', targetId: owner.user.id };
+  await fileReports(target);
+  await fixtures.callApi(owner, 'PATCH', '/me', { displayName: 'Sam' });
+
+  await renderModeration(target);
+
+  expect(
+    await screen.findByText(/Reported as “Cheap Tickets”/),
+  ).toBeOnTheScreen();
 });
 
 test('a review pauses the music', async () => {

@@ -22,6 +22,7 @@ test('url and isPaused reach the native view', () => {
 
 test.each([
   ['progress', { currentTime: 2.5 }, 'onProgress', 2.5],
+  ['load', { duration: 61.5 }, 'onDurationChange', 61.5],
   ['buffer', { isBuffering: true }, 'onBufferingChange', true],
   ['readyForDisplay', undefined, 'onBufferingChange', false],
 ])(

@@ -8,7 +8,7 @@ import { PlayerActions } from '../components/player/PlayerActions';
 import { PlayerArtwork } from '../components/player/PlayerArtwork';
 import { PlayerHeader } from '../components/player/PlayerHeader';
 import { PlayerStatus } from '../components/player/PlayerStatus';
-import { SeekBar } from '../components/player/SeekBar';
+import { PlayerSeekBar } from '../components/player/PlayerSeekBar';
 import { TrackHeading } from '../components/player/TrackHeading';
 import { TransportControls } from '../components/player/TransportControls';
 import { ArtworkBackdrop } from '../components/ui/ArtworkBackdrop';
@@ -54,9 +54,9 @@ function PlayerPanel({ entry }) {
           <PlayerArtwork entry={entry} />
           <View>
             <TrackHeading track={track} />
-            <SeekBar durationSec={track.durationSec}>
+            <PlayerSeekBar durationSec={track.durationSec}>
               <PlayerStatus />
-            </SeekBar>
+            </PlayerSeekBar>
             <TransportControls />
           </View>
           <PlayerActions track={track} />

@@ -5,13 +5,16 @@ import Video from 'react-native-video';
 /**
  * Fills its parent with the video at url, without controls. onInterruption
  * fires when the system pauses it, for another app's audio or unplugged headphones.
+ * ref receives an object with seek(positionSec).
  *
  * On iOS the view deactivates the audio session when it unmounts, so music must
  * resume after that. The track player then restores its own session category.
  */
 export function VideoPlayer({
+  ref,
   url,
   isPaused,
+  onDurationChange,
   onProgress,
   onBufferingChange,
   onInterruption,
@@ -21,10 +24,12 @@ export function VideoPlayer({
   const source = useMemo(() => ({ uri: url }), [url]);
   return (
     <Video
+      ref={ref}
       source={source}
       paused={isPaused}
       resizeMode="contain"
       allowsExternalPlayback={false}
+      onLoad={({ duration }) => onDurationChange?.(duration)}
       onReadyForDisplay={() => onBufferingChange(false)}
       onBuffer={({ isBuffering }) => onBufferingChange(isBuffering)}
       onProgress={({ currentTime }) => onProgress(currentTime)}

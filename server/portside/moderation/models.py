@@ -1,6 +1,8 @@
 from django.db import models
 from django.utils import timezone
 
+from portside.accounts.models import DISPLAY_NAME_MAX_LENGTH
+
 REASON_MAX_LENGTH = 500
 # Leaves room for the appeal instructions in a notification body.
 DECISION_REASON_MAX_LENGTH = 300
@@ -34,6 +36,8 @@ class Report(models.Model):
     target_id = models.BigIntegerField()
     reporter = models.ForeignKey("accounts.User", models.CASCADE, related_name="reports")
     reason = models.CharField(max_length=REASON_MAX_LENGTH)
+    # For a display name, the name that was reported. It is erased when the report closes.
+    reported_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True, default="")
     state = models.CharField(max_length=16, choices=ReportState, default=ReportState.OPEN)
     created_at = models.DateTimeField(default=timezone.now)
 

@@ -57,6 +57,7 @@ class QueueItem:
     report_count: int
     first_reported_at: datetime
     reasons: list[str]
+    former_names: list[str]
     available_actions: list[Action]
 
 
@@ -127,6 +128,9 @@ def build_queue_items(*, moderator: User, first_reports: Sequence[Report]) -> li
             report_count=group[0].target_report_count,
             first_reported_at=group[0].created_at,
             reasons=[report.reason for report in group if report.reason],
+            former_names=sorted(
+                {report.reported_name for report in group} - {"", targets[key].title}
+            ),
             available_actions=list_available_actions(
                 moderator=moderator, target=targets[key], has_open_reports=True
             ),

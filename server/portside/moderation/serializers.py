@@ -58,6 +58,10 @@ class QueueItemSerializer(ActionableTargetSerializer):
     report_count = serializers.IntegerField()
     first_reported_at = serializers.DateTimeField()
     reasons = serializers.ListField(child=serializers.CharField())
+    former_names = serializers.ListField(
+        child=serializers.CharField(),
+        help_text="The reported display names that their owner has changed since.",
+    )
 
 
 class RestrictionQuerySerializer(Serializer):

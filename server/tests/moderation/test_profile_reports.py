@@ -2,6 +2,8 @@
 
 import pytest
 
+from portside.moderation.models import Report
+from portside.profiles.deletion import delete_account
 from portside.profiles.services import update_profile
 from tests.factories import ArtistFactory, UserFactory
 from tests.helpers import get_error_code
@@ -19,7 +21,33 @@ def test_reported_name_reaches_the_queue(api_client, moderator_client, author):
     [item] = list_results(moderator_client, "queue")
 
     assert item["target"]["title"] == "Cheap Tickets"
+    assert item["formerNames"] == []
     assert item["availableActions"] == ["dismiss", "remove", "ban"]
+
+
+def test_queue_shows_a_name_as_it_was_reported(api_client, moderator_client, author):
+    send_report(api_client, "displayName", author)
+    update_profile(user=author, display_name="Sam")
+
+    [item] = list_results(moderator_client, "queue")
+
+    assert (item["target"]["title"], item["formerNames"]) == ("Sam", ["Cheap Tickets"])
+
+
+def test_decision_erases_the_reported_name(api_client, moderator_client, author):
+    send_report(api_client, "displayName", author)
+
+    send_decision(moderator_client, "dismiss", "displayName", author)
+
+    assert Report.objects.get().reported_name == ""
+
+
+def test_account_deletion_erases_the_reported_name(api_client, author):
+    send_report(api_client, "displayName", author)
+
+    delete_account(user=author)
+
+    assert Report.objects.get().reported_name == ""
 
 
 @pytest.mark.parametrize(

@@ -14,7 +14,12 @@ function countReasons(reasons) {
   return [...counts].sort((first, second) => second[1] - first[1]);
 }
 
-export function ReportSummary({ reportCount, firstReportedAt, reasons }) {
+export function ReportSummary({
+  reportCount,
+  firstReportedAt,
+  reasons,
+  formerNames,
+}) {
   const backgroundColor = useColors().background;
   return (
     <View style={[styles.panel, { backgroundColor }]}>
@@ -27,6 +32,11 @@ export function ReportSummary({ reportCount, firstReportedAt, reasons }) {
           {formatAge(firstReportedAt)}
         </Text>
       </View>
+      {formerNames.map(name => (
+        <Text key={name} variant="caption">
+          Reported as “{name}”, and changed since.
+        </Text>
+      ))}
       {countReasons(reasons).map(([reason, count]) => (
         <View key={reason} style={styles.reason}>
           <Text aria-hidden variant="caption" color="primary">

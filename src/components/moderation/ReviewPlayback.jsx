@@ -1,13 +1,13 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlayerStore } from '../../playback/stores';
 import { services } from '../../services/registry';
 import { palettes } from '../../theme/palettes';
 import { radii } from '../../theme/tokens';
-import { formatClockTime } from '../../utils/format';
 import { FormError } from '../form/FormError';
+import { SeekBar } from '../player/SeekBar';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -17,10 +17,12 @@ import { Text } from '../ui/Text';
  */
 export function ReviewPlayback({ url, hasPicture, onRestart }) {
   const { VideoPlayer } = services;
+  const videoRef = useRef(null);
   // One of 'playing', 'paused', 'ended' and 'failed'.
   const [status, setStatus] = useState('playing');
   const [isBuffering, setIsBuffering] = useState(true);
   const [positionSec, setPositionSec] = useState(0);
+  const [durationSec, setDurationSec] = useState(0);
   const isMusicPlaying = usePlayerStore(state => state.isPlaying);
   const pauseReview = () => setStatus('paused');
 
@@ -30,6 +32,15 @@ export function ReviewPlayback({ url, hasPicture, onRestart }) {
       pauseReview();
     }
   }, [isMusicPlaying]);
+
+  function seekTo(seconds) {
+    videoRef.current.seek(seconds);
+    // A paused player reports no progress.
+    setPositionSec(seconds);
+    if (status === 'ended') {
+      pauseReview();
+    }
+  }
 
   const { label, ...buttonProps } = {
     playing: { label: 'Pause', icon: Pause, onPress: pauseReview },
@@ -42,18 +53,22 @@ export function ReviewPlayback({ url, hasPicture, onRestart }) {
     <View style={styles.container}>
       <View style={hasPicture ? styles.picture : styles.noPicture}>
         <VideoPlayer
+          ref={videoRef}
           url={url}
           isPaused={status !== 'playing'}
-          onProgress={seconds => setPositionSec(Math.floor(seconds))}
+          onDurationChange={seconds => setDurationSec(Math.round(seconds))}
+          onProgress={setPositionSec}
           onBufferingChange={setIsBuffering}
           onInterruption={pauseReview}
           onEnd={() => setStatus('ended')}
           onError={() => setStatus('failed')}
         />
       </View>
-      <Text variant="display" align="center" isTabular>
-        {formatClockTime(positionSec)}
-      </Text>
+      <SeekBar
+        playerPositionSec={positionSec}
+        durationSec={durationSec}
+        onSeek={seekTo}
+      />
       <Text variant="caption" color="onSurfaceVariant" align="center">
         {isBuffering && status === 'playing'
           ? 'Loading…'

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { useTextSpace } from '../../hooks/useTextSpace';
-import { seekTo } from '../../playback/controller';
-import { useProgressStore } from '../../playback/stores';
 import { sizes } from '../../theme/tokens';
 import { formatClockTime } from '../../utils/format';
 import { Text } from '../ui/Text';
@@ -21,10 +19,12 @@ function Time({ children }) {
   );
 }
 
-/** children lie between the elapsed and the remaining time, or below them when the text is large. */
-export function SeekBar({ durationSec, children }) {
+/**
+ * children lie between the elapsed and the remaining time, or below them when the text is large.
+ * The thumb stays at a released position until onSeek resolves.
+ */
+export function SeekBar({ playerPositionSec, durationSec, onSeek, children }) {
   const { isTextLarge } = useTextSpace();
-  const playerPositionSec = useProgressStore(state => state.positionSec);
   const [dragPositionSec, setDragPositionSec] = useState(null);
   const [width, setWidth] = useState(0);
   const positionSec = clamp(
@@ -41,7 +41,7 @@ export function SeekBar({ durationSec, children }) {
 
   async function handleRelease({ x }, isCompleted) {
     if (isCompleted) {
-      await seekTo(getPositionAt(x));
+      await onSeek(getPositionAt(x));
     }
     setDragPositionSec(null);
   }
@@ -49,7 +49,7 @@ export function SeekBar({ durationSec, children }) {
   function handleAction({ nativeEvent }) {
     const stepSec =
       nativeEvent.actionName === 'increment' ? STEP_SEC : -STEP_SEC;
-    seekTo(positionSec + stepSec);
+    onSeek(clamp(positionSec + stepSec, 0, durationSec));
   }
 
   const gesture = Gesture.Race(
@@ -82,7 +82,7 @@ export function SeekBar({ durationSec, children }) {
           style={styles.wave}
         >
           <SeekWave
-            progress={positionSec / durationSec}
+            progress={durationSec ? positionSec / durationSec : 0}
             width={width}
             isDragging={dragPositionSec !== null}
           />

@@ -53,7 +53,9 @@ def record_decision(
     if action in (Action.SUSPEND, Action.BAN) and owner_row and owner_row != target.row:
         set_restriction(row=owner_row, is_restricted=True)
     set_flag(row=target.row, is_flagged=False)
-    open_reports.update(state=UPHELD_REPORT_STATES.get(action, ReportState.DISMISSED))
+    open_reports.update(
+        state=UPHELD_REPORT_STATES.get(action, ReportState.DISMISSED), reported_name=""
+    )
     return log_decision(
         moderator=moderator, target=target, action=action, reason=reason, report_count=report_count
     )

@@ -50,7 +50,12 @@ def file_report(*, user: User, target_type: str, target_id: int, reason: str) ->
     target = get_target(key=TargetKey(target_type, target_id))
     check_reportable(user=user, target=target)
     check_daily_limit(user=user)
-    report = user.reports.create(target_type=target_type, target_id=target_id, reason=reason)
+    report = user.reports.create(
+        target_type=target_type,
+        target_id=target_id,
+        reason=reason,
+        reported_name=target.title if target.type == TargetType.DISPLAY_NAME else "",
+    )
     set_flag(row=target.row, is_flagged=True)
     if target.type == TargetType.TRACK:
         hide_track_at_threshold(target=target)
@@ -99,9 +104,10 @@ def hide_track_at_threshold(*, target: Target) -> None:
 
 
 def erase_moderation_text(*, user: User) -> None:
-    """Erase the reasons that user wrote or was sent, for account deletion.
+    """Erase the reasons that user wrote or was sent, and their name, for account deletion.
 
     The rows stay, so that a track that these reports hid still reaches a moderator.
     """
     Report.objects.filter(reporter=user).update(reason="")
+    list_open_reports(key=TargetKey(TargetType.DISPLAY_NAME, user.id)).update(reported_name="")
     Decision.objects.filter(Q(moderator=user) | Q(owner=user)).update(reason="")
