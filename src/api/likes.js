@@ -99,11 +99,16 @@ export function useLikedTracks({ fallbackTracks }) {
   return { query, tracks, trackCount };
 }
 
-/** @returns {Promise<Track[]>} The liked tracks that follow the loaded pages, up to 500. */
-export async function fetchUnloadedLikes() {
+/** @returns {Promise<Track[]>} Up to maxCount liked tracks that follow the loaded pages. */
+export async function fetchUnloadedLikes(maxCount = MAX_PAGE_SIZE) {
   const { pages } = queryClient.getQueryData(likedTracksQuery.queryKey);
-  const page = await api.get('/library/likes', {
-    query: { cursor: pages[pages.length - 1].next, limit: MAX_PAGE_SIZE },
-  });
-  return page.results;
+  const tracks = [];
+  let cursor = pages[pages.length - 1].next;
+  while (cursor && tracks.length < maxCount) {
+    const limit = Math.min(maxCount - tracks.length, MAX_PAGE_SIZE);
+    const page = await api.get('/library/likes', { query: { cursor, limit } });
+    tracks.push(...page.results);
+    cursor = page.next;
+  }
+  return tracks;
 }
