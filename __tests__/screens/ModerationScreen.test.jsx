@@ -259,7 +259,7 @@ test('a name that changed after its report shows as it was reported', async () =
   await renderModeration(target);
 
   expect(
-    await screen.findByText(/Reported as “Cheap Tickets”/),
+    await screen.findByText(/Renamed from “Cheap Tickets”/),
   ).toBeOnTheScreen();
 });
 

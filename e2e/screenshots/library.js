@@ -165,4 +165,11 @@ test('downloading more than one page of likes', async ({ page }) => {
   await expect(page.getByText('120 tracks')).toBeVisible();
   await pressButton(page, 'Download');
   await captureScreen(page, 'library-liked-download');
+
+  await page.route('**/tracks/*/download*', () => {});
+  await pressButton(page.getByRole('dialog'), 'Download');
+  await expect(
+    page.getByRole('button', { name: 'Cancel download' }),
+  ).toBeVisible();
+  await captureScreen(page, 'library-liked-downloading');
 });

@@ -56,13 +56,16 @@ test('report a name', async ({ page }) => {
 });
 
 test('moderation of a name', async ({ page }) => {
-  const { user } = await fixtures.createListener({
+  const owner = await fixtures.createListener({
     displayName: 'Cheap Tickets Here',
   });
   await fixtures.callApi(await fixtures.createListener(), 'POST', '/reports', {
     targetType: 'displayName',
-    targetId: user.id,
+    targetId: owner.user.id,
     reason: 'Spam or advertising',
+  });
+  await fixtures.callApi(owner, 'PATCH', '/me', {
+    displayName: 'Tickets 4 Less',
   });
   await page.route('**/moderation/queue*', async route => {
     const { results } = await (await route.fetch()).json();
@@ -86,6 +89,7 @@ test('moderation', async ({ page }) => {
   await pressButton(page, /for review/);
   await expect(page.getByText('0:01', { exact: true })).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Pause' }).click();
+  await page.getByRole('slider').click();
   await captureScreen(page, 'moderation-review');
   await closeSheet(page);
 

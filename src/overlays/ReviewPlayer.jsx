@@ -17,7 +17,7 @@ export function ReviewPlayer({ target }) {
         subject="the file"
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={152} radius={radii.card} />
+            <SkeletonBlock height={160} radius={radii.card} />
           </Skeleton>
         }
       >

@@ -34,7 +34,7 @@ export function ReportSummary({
       </View>
       {formerNames.map(name => (
         <Text key={name} variant="caption">
-          Reported as “{name}”, and changed since.
+          Renamed from “{name}” after the report.
         </Text>
       ))}
       {countReasons(reasons).map(([reason, count]) => (
