@@ -20,6 +20,3 @@ class CurrentTime(Expression):
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[str]]:
         return "%s", (connection.ops.adapt_datetimefield_value(timezone.now() + self.offset),)
-
-    def get_group_by_cols(self) -> list[Any]:
-        return []
