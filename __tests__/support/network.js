@@ -26,7 +26,7 @@ export function setConnected(isConnected) {
 
 /**
  * Replies to each later request whose path, without /api/v1, equals or matches
- * pathPattern with handleRequest(sendRequest, path). Returns a stop function.
+ * pathPattern with handleRequest(sendRequest, path, request). Returns a stop function.
  */
 export function interceptRequests({ network }, pathPattern, handleRequest) {
   const originalFetch = network.fetch;
@@ -37,7 +37,7 @@ export function interceptRequests({ network }, pathPattern, handleRequest) {
       pathPattern instanceof RegExp
         ? pathPattern.test(path)
         : path === pathPattern;
-    return isMatch ? handleRequest(sendRequest, path) : sendRequest();
+    return isMatch ? handleRequest(sendRequest, path, request) : sendRequest();
   };
   return () => {
     network.fetch = originalFetch;

@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useMemo } from 'react';
 import { fetchUnloadedLikes, likeIdsQuery } from '../../api/likes';
 import { downloadTracks } from '../../downloads/commands';
+import { getDownload } from '../../downloads/stores';
 import { useDownloads } from '../../downloads/useDownload';
 import { useEntitlements } from '../../hooks/useEntitlements';
 import { openOverlay } from '../../navigation/overlayStore';
@@ -51,7 +52,10 @@ export function LikedDownloadButton({ loadedTracks, trackCount, isComplete }) {
     return <DownloadButton tracks={loadedTracks} isOutlined />;
   }
   const hasAllTracks =
-    downloads.length >= Math.min(trackCount, MAX_DOWNLOAD_COUNT);
+    downloads.length >= Math.min(trackCount, MAX_DOWNLOAD_COUNT) &&
+    loadedTracks
+      .slice(0, MAX_DOWNLOAD_COUNT)
+      .every(({ id }) => getDownload(id));
   if (hasAllTracks || downloads.some(({ state }) => state === 'queued')) {
     return (
       <DownloadButton tracks={downloads.map(({ track }) => track)} isOutlined />
