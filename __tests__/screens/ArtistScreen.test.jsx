@@ -2,8 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { Share } from 'react-native';
 import { PORTLAND_PORT_ID } from '../../dev/createFixtureClient';
+import { invalidateResources } from '../../src/api/queryClient';
 import { useQueueStore } from '../../src/playback/stores';
 import { renderDetailScreen } from '../support/browse';
+import { createPendingReply, interceptRequests } from '../support/network';
 import { waitUntilAudible } from '../support/playback';
 import { user } from '../support/renderApp';
 import { fixtures } from '../support/runtime';
@@ -122,6 +124,18 @@ test('an unavailable artist offers the way to Home', async () => {
   await renderArtist({ id: '99999999' });
 
   await user.press(await screen.findByRole('button', { name: 'Go to Home' }));
+
+  expect(await screen.findByText(/^Good /)).toBeVisible();
+});
+
+test('a background refetch does not swallow a press on "Go to Home"', async () => {
+  const services = await renderArtist({ id: '99999999' });
+  const button = await screen.findByRole('button', { name: 'Go to Home' });
+  interceptRequests(services, '/artists/99999999', createPendingReply);
+
+  const press = user.press(button);
+  invalidateResources(['artists']);
+  await press;
 
   expect(await screen.findByText(/^Good /)).toBeVisible();
 });
